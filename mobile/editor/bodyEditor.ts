@@ -1,0 +1,67 @@
+import { Editor, type JSONContent } from '@tiptap/core';
+import { ListKeymap } from '@tiptap/extension-list';
+import { Placeholder, UndoRedo } from '@tiptap/extensions';
+import type { EditorLabels } from '../src/features/editor/protocol';
+import { computeBlockSplice } from './blockSplice';
+import { CommandShortcuts, getCommandState } from './commands';
+import { bodyElement } from './elements';
+import { postEvent } from './messaging';
+import { convertPastedHtml, parsePastedText } from './paste';
+import { SCHEMA_EXTENSIONS } from './schema';
+import { SizeLimit } from './sizeLimit';
+
+/** The space kept between the caret and the edge of the viewport. */
+const CARET_MARGIN = 32;
+
+/** Posts every change at once, so that the app always holds the current document. */
+function reportTransactions(editor: Editor): void {
+  let reportedDocument = editor.state.doc;
+  let reportedCommandStateJson = '';
+
+  editor.on('transaction', () => {
+    const { doc, selection } = editor.state;
+    if (doc !== reportedDocument) {
+      postEvent({ type: 'bodyChanged', splice: computeBlockSplice(reportedDocument, doc) });
+      reportedDocument = doc;
+    }
+    postEvent({
+      type: 'selectionChanged',
+      selection: { anchor: selection.anchor, head: selection.head },
+    });
+
+    const commandState = getCommandState(editor);
+    const commandStateJson = JSON.stringify(commandState);
+    if (commandStateJson !== reportedCommandStateJson) {
+      postEvent({ type: 'commandStateChanged', commandState });
+      reportedCommandStateJson = commandStateJson;
+    }
+  });
+}
+
+export function createBodyEditor(content: JSONContent, labels: EditorLabels): Editor {
+  const editor = new Editor({
+    element: bodyElement,
+    content,
+    extensions: [
+      ...SCHEMA_EXTENSIONS,
+      ListKeymap,
+      UndoRedo,
+      Placeholder.configure({ placeholder: labels.bodyPlaceholder }),
+      CommandShortcuts,
+      SizeLimit,
+    ],
+    // The rules for marks would remove the asterisks of `2 * 3 * 4`.
+    enableInputRules: ['heading', 'bulletList', 'taskItem'],
+    enablePasteRules: false,
+    coreExtensionOptions: { clipboardTextSerializer: { blockSeparator: '\n' } },
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': labels.body },
+      transformPastedHTML: convertPastedHtml,
+      clipboardTextParser: parsePastedText,
+      scrollMargin: CARET_MARGIN,
+      scrollThreshold: CARET_MARGIN,
+    },
+  });
+  reportTransactions(editor);
+  return editor;
+}

@@ -1,0 +1,39 @@
+import {
+  EDITOR_MESSAGE_TYPE,
+  type EditorEvent,
+  type EditorRequest,
+} from '../src/features/editor/protocol';
+
+declare global {
+  interface Window {
+    ReactNativeWebView: { postMessage: (message: string) => void };
+  }
+}
+
+/** The envelope of react-native-pell-rich-editor's `sendAction`. */
+export type HostMessage =
+  | { type: typeof EDITOR_MESSAGE_TYPE; name: 'request'; data: EditorRequest }
+  | { type: 'content'; name: 'focus' | 'blur' }
+  | { type: 'content'; name: 'setDisable'; data: boolean };
+
+function postMessage(message: { type: string; data?: unknown }): void {
+  window.ReactNativeWebView.postMessage(JSON.stringify(message));
+}
+
+export function postEvent(event: EditorEvent): void {
+  postMessage({ type: EDITOR_MESSAGE_TYPE, data: event });
+}
+
+export function postFocusChange(isFocused: boolean): void {
+  postMessage({ type: isFocused ? 'CONTENT_FOCUSED' : 'CONTENT_BLUR' });
+  postEvent({ type: 'focusChanged', isFocused });
+}
+
+export function subscribeToHost(listener: (message: HostMessage) => void): void {
+  // iOS dispatches on `window` and Android on `document`. A capturing listener receives both, once.
+  window.addEventListener(
+    'message',
+    (event: MessageEvent<string>) => listener(JSON.parse(event.data) as HostMessage),
+    { capture: true },
+  );
+}

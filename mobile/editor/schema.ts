@@ -1,0 +1,39 @@
+import { getSchema, type JSONContent } from '@tiptap/core';
+import { Bold } from '@tiptap/extension-bold';
+import { Document } from '@tiptap/extension-document';
+import { HardBreak } from '@tiptap/extension-hard-break';
+import { Heading } from '@tiptap/extension-heading';
+import { Highlight } from '@tiptap/extension-highlight';
+import { Italic } from '@tiptap/extension-italic';
+import { BulletList, ListItem, TaskItem, TaskList } from '@tiptap/extension-list';
+import { Paragraph } from '@tiptap/extension-paragraph';
+import { Text } from '@tiptap/extension-text';
+import { Underline } from '@tiptap/extension-underline';
+
+/** These nodes and marks define the stored format of `bodyJson`. */
+export const SCHEMA_EXTENSIONS = [
+  Document,
+  Paragraph,
+  Text,
+  Heading.configure({ levels: [1, 2] }),
+  BulletList,
+  ListItem,
+  TaskList,
+  TaskItem.configure({ nested: true, a11y: { checkboxLabel: (node) => node.textContent } }),
+  HardBreak,
+  Bold,
+  Italic,
+  Underline,
+  Highlight,
+];
+
+/** Returns null if `bodyJson` does not match the schema. Tiptap would load it as a blank page. */
+export function parseBody(bodyJson: string): JSONContent | null {
+  try {
+    const content = JSON.parse(bodyJson) as JSONContent;
+    getSchema(SCHEMA_EXTENSIONS).nodeFromJSON(content).check();
+    return content.type === Document.name ? content : null;
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { radius, size, spacing } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  color?: 'danger' | 'accent';
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void } | undefined;
+}
+
+export function Banner({
+  message,
+  color = 'danger',
+  icon = CircleAlert,
+  action,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  const backgroundColor = color === 'danger' ? colors.dangerTint : colors.tint;
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon icon={icon} color={color} />
+      <Text role="alert" aria-live="polite" variant="chip" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color={color}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

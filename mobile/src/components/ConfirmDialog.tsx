@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { useSheet } from './useSheet';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
+  onConfirm: () => unknown;
+  onClosed: () => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  confirmVariant = 'danger',
+  onConfirm,
+  onClosed,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  const buttons = (
+    <>
+      <Button
+        variant={confirmVariant}
+        label={confirmLabel}
+        onPress={() => sheet.close(onConfirm)}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => sheet.close()} />
+    </>
+  );
+  return (
+    <Sheet isDialog sheet={sheet} title={title} footer={buttons}>
+      <Text color="secondary" style={styles.message}>
+        {message}
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { marginHorizontal: spacing.xs } });

@@ -1,0 +1,127 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme/theme';
+import { radius, size, spacing } from '../theme/tokens';
+import { useIsWideWindow } from '../theme/useIsWideWindow';
+import { Text } from './Text';
+import type { SheetController } from './useSheet';
+import { useSheetMotion } from './useSheetMotion';
+
+interface SheetProps extends PropsWithChildren {
+  sheet: SheetController;
+  title: string;
+  /** The content draws its own heading, and `title` is only the accessibility label. */
+  isTitleHidden?: boolean;
+  /** Centres the sheet on phones too. In wide windows every sheet is centred. */
+  isDialog?: boolean;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  /** Focus inputs here: Android opens no keyboard for `autoFocus` inside a modal. */
+  onShow?: () => void;
+}
+
+export function Sheet({
+  sheet,
+  title,
+  isTitleHidden = false,
+  isDialog = false,
+  footer,
+  onShow,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCentered = useIsWideWindow() || isDialog;
+  const { scrimStyle, panelStyle, dragGesture } = useSheetMotion(sheet, isCentered);
+  const insetStyle = isCentered
+    ? { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg }
+    : { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.md };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      visible={sheet.phase === 'open' || sheet.phase === 'closing'}
+      onShow={onShow}
+      onRequestClose={() => sheet.close()}
+      onDismiss={sheet.handleModalDismiss}
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={isCentered ? styles.centeredLayout : styles.bottomLayout}
+        >
+          <Animated.View style={[styles.scrim, scrimStyle]}>
+            <Pressable
+              role="button"
+              aria-label={t('common.close')}
+              onPress={() => sheet.close()}
+              style={styles.scrimButton}
+            />
+          </Animated.View>
+          <Animated.View
+            style={[styles.panel, isCentered && styles.centeredPanel, insetStyle, panelStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                {!isCentered && <View style={styles.handle} />}
+                {!isTitleHidden && (
+                  <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                    {title}
+                  </Text>
+                )}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bottomLayout: { flex: 1, justifyContent: 'flex-end' },
+  centeredLayout: { flex: 1, justifyContent: 'center', alignItems: 'center' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrimButton: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  centeredPanel: {
+    width: '90%',
+    maxWidth: size.dialogWidth,
+    paddingBottom: spacing.lg,
+    borderRadius: radius.sheet,
+  },
+  header: { minHeight: spacing.xl, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: spacing.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
+  title: { marginTop: spacing.lg, marginBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

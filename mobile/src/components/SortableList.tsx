@@ -1,0 +1,59 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import type { Reordering } from '../db/sortOrder';
+import { DRAG_DELAY_MS, SortableRow, type DragProps } from './SortableRow';
+import { useListContentStyle } from './useListContentStyle';
+
+interface SortableListProps<Item> {
+  items: Item[];
+  /** Spread `dragProps` on the row's touchable. */
+  renderItem: (item: Item, dragProps: DragProps) => ReactElement;
+  /** Saves the new order. The list reverts if the result has an `error`. */
+  onReorder: (reordering: Reordering) => Promise<{ error?: unknown }>;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A screen's virtualized list, whose rows reorder by long press and drag. */
+export function SortableList<Item extends { id: string }>({
+  items,
+  renderItem,
+  onReorder,
+  header,
+  emptyState,
+}: SortableListProps<Item>): ReactElement {
+  const contentStyle = useListContentStyle();
+  // Activating just after the long press leaves scrolling and swiping to their own gestures.
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
+  // The dropped order is shown at once, until the saved order arrives as new `items`.
+  const [optimistic, setOptimistic] = useState<{ base: Item[]; reordered: Item[] } | null>(null);
+  const visibleItems = optimistic?.base === items ? optimistic.reordered : items;
+
+  async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
+    const item = visibleItems[fromIndex];
+    if (!item || !visibleItems[toIndex]) return;
+    setOptimistic({ base: items, reordered: reorderItems(visibleItems, fromIndex, toIndex) });
+    const { error } = await onReorder({ id: item.id, toIndex });
+    if (error) setOptimistic(null);
+  }
+
+  return (
+    <ReorderableList<Item>
+      data={visibleItems}
+      // The library rereads its data after a drop, when a row may no longer exist.
+      keyExtractor={(item: Item | undefined, index) => item?.id ?? String(index)}
+      renderItem={({ item, index }) => (
+        <SortableRow onMove={(step) => void moveItem(index, index + step)}>
+          {(dragProps) => renderItem(item, dragProps)}
+        </SortableRow>
+      )}
+      onReorder={({ from, to }) => void moveItem(from, to)}
+      panGesture={panGesture}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}

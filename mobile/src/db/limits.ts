@@ -1,0 +1,7 @@
+/** Lengths are in code points. */
+export const MAX_TAB_NAME_LENGTH = 40;
+export const MAX_PAGE_TITLE_LENGTH = 120;
+
+/** The UTF-8 size of `bodyJson`. */
+export const MAX_BODY_MEGABYTES = 5;
+export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;

@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { Clock } from './clock';
+import type { EditorHostProps } from './editorHost';
+import type { Haptics } from './haptics';
+import type { IdGenerator } from './idGenerator';
+import type { Lifecycle } from './lifecycle';
+import type { Localization } from './localization';
+import type { Sqlite } from './sqlite';
+import type { SystemUi } from './systemUi';
+
+/** Everything that needs a device. The entry point passes the implementations to `<App>`. */
+export interface DeviceServices {
+  clock: Clock;
+  EditorHost: ComponentType<EditorHostProps>;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  lifecycle: Lifecycle;
+  localization: Localization;
+  sqlite: Sqlite;
+  systemUi: SystemUi;
+}

@@ -1,0 +1,79 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStylesHook } from '../../theme/theme';
+import { COMPACT_MAX_FONT_SCALE, radius, size } from '../../theme/tokens';
+import { useCalendar } from './CalendarContext';
+import { getDayOfMonth, type LocalDate } from './localDate';
+
+export type PageCountsByDate = Partial<Record<LocalDate, number>>;
+
+interface DayCellProps extends PropsWithChildren {
+  date: LocalDate;
+  pageCount: number;
+  isSelected: boolean;
+  isTinted?: boolean;
+  diameter: number;
+  onSelect: (date: LocalDate) => void;
+}
+
+/** One day of the date strip or the month grid. `children` go under the number. */
+export function DayCell({
+  date,
+  pageCount,
+  isSelected,
+  isTinted = false,
+  diameter,
+  onSelect,
+  children,
+}: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { today, formatDate } = useCalendar();
+  const isToday = date === today;
+  const unselectedColor = isToday || isTinted ? 'accent' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={t('calendar.dayWithPages', { date: formatDate(date, 'long'), count: pageCount })}
+      onPress={() => onSelect(date)}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.circle,
+          { width: diameter, height: diameter },
+          isTinted && styles.tinted,
+          isToday && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text
+          variant={isSelected || isToday || isTinted ? 'label' : 'labelMedium'}
+          color={isSelected ? 'onAccent' : unselectedColor}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {getDayOfMonth(date)}
+        </Text>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  tinted: { backgroundColor: colors.tint },
+  today: { borderColor: colors.accent },
+  selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,102 @@
+import type { EditorHostHandle } from '../../device/editorHost';
+import { createObservable } from '../../lib/observable';
+import type { EditorCommand } from './commands';
+import type { EditorSession } from './EditorSession';
+import { parseEditorEvent } from './parseEditorEvent';
+import type {
+  CommandState,
+  EditorLabels,
+  EditorNotice,
+  EditorRequest,
+  EditorSelection,
+} from './protocol';
+
+/** `starting` lasts until the document's script runs, `loading` until it shows the page. */
+export type DocumentStatus = 'starting' | 'loading' | 'editable' | 'readOnly';
+
+/**
+ * Connects an editor document to its session. Components subscribe to the single values that
+ * they show, so a keystroke does not render the screen.
+ */
+export class EditorBridge {
+  readonly documentStatus = createObservable<DocumentStatus>('starting');
+  readonly commandState = createObservable<CommandState>({
+    activeCommands: [],
+    canUndo: false,
+    canRedo: false,
+  });
+  readonly isFocused = createObservable(false);
+  readonly notice = createObservable<EditorNotice | null>(null);
+  /** The host's React key. */
+  readonly crashCount = createObservable(0);
+
+  private host: EditorHostHandle | null = null;
+  private selection: EditorSelection | null = null;
+
+  constructor(readonly session: EditorSession) {}
+
+  readonly attachHost = (host: EditorHostHandle | null): void => {
+    this.host = host;
+  };
+
+  readonly handleCrash = (): void => {
+    this.documentStatus.set('starting');
+    this.crashCount.set(this.crashCount.get() + 1);
+    void this.session.save();
+  };
+
+  readonly handleMessage = (message: unknown): void => {
+    const event = parseEditorEvent(message);
+    if (!event) return;
+    switch (event.type) {
+      case 'ready':
+        this.documentStatus.set('loading');
+        break;
+      case 'loaded':
+        this.documentStatus.set(event.isReadOnly ? 'readOnly' : 'editable');
+        if (this.isFocused.get() || this.isPageEmpty()) this.host?.focus();
+        break;
+      case 'titleChanged':
+        this.session.setTitle(event.title);
+        break;
+      case 'bodyChanged':
+        this.session.applySplice(event.splice);
+        break;
+      case 'selectionChanged':
+        this.selection = event.selection;
+        break;
+      case 'commandStateChanged':
+        this.commandState.set(event.commandState);
+        break;
+      case 'focusChanged':
+        this.isFocused.set(event.isFocused);
+        break;
+      case 'notice':
+        this.notice.set(event.notice);
+    }
+  };
+
+  sendRequest(request: EditorRequest): void {
+    this.host?.sendRequest(request);
+  }
+
+  loadPage(labels: EditorLabels): void {
+    this.sendRequest({
+      type: 'load',
+      ...this.session.getContent(),
+      selection: this.selection,
+      labels,
+    });
+  }
+
+  runCommand(command: EditorCommand): void {
+    // Only the host can open the soft keyboard on Android.
+    if (!this.isFocused.get()) this.host?.focus();
+    this.sendRequest({ type: 'runCommand', command });
+  }
+
+  private isPageEmpty(): boolean {
+    const { title, plainText } = this.session.getContent();
+    return title === '' && plainText === '';
+  }
+}

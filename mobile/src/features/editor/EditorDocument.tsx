@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Skeleton } from '../../components/Skeleton';
+import { useServices } from '../../device/ServicesContext';
+import { useObservable } from '../../lib/observable';
+import { createStylesHook, useTheme } from '../../theme/theme';
+import type { EditorBridge } from './EditorBridge';
+import { EDITOR_HTML } from './generated/editorHtml';
+
+/** The WebView with the page's caption, title and body, which scroll together. */
+export function EditorDocument({ bridge }: { bridge: EditorBridge }): ReactElement {
+  const { t } = useTranslation();
+  const { EditorHost } = useServices();
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { attachHost, handleMessage, handleCrash } = bridge;
+  const crashCount = useObservable(bridge.crashCount);
+  const documentStatus = useObservable(bridge.documentStatus);
+  const saveStatus = useObservable(bridge.session.saveStatus);
+  const isRunning = documentStatus !== 'starting';
+  const caption = t(`editor.saveStatus.${saveStatus}`);
+
+  useEffect(() => {
+    const cssVariables = { ...colors, scheme, fontScale: String(fontScale) };
+    if (isRunning) bridge.sendRequest({ type: 'setTheme', cssVariables });
+  }, [bridge, isRunning, colors, scheme, fontScale]);
+
+  useEffect(() => {
+    if (isRunning) bridge.sendRequest({ type: 'setCaption', caption });
+  }, [bridge, isRunning, caption]);
+
+  useEffect(() => {
+    if (documentStatus === 'loading') bridge.loadPage(t('editor.labels', { returnObjects: true }));
+  }, [bridge, documentStatus, t]);
+
+  return (
+    <View style={styles.document}>
+      <EditorHost
+        key={crashCount}
+        ref={attachHost}
+        html={EDITOR_HTML}
+        onEvent={handleMessage}
+        onCrash={handleCrash}
+      />
+      {(documentStatus === 'starting' || documentStatus === 'loading') && (
+        <View style={styles.loadingCover}>
+          <Skeleton variant="text" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  document: { flex: 1 },
+  loadingCover: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+}));

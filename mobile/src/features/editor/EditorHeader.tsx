@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { Dot } from '../../components/Dot';
+import { HeaderBar } from '../../components/HeaderBar';
+import { IconButton } from '../../components/IconButton';
+import { useObservable } from '../../lib/observable';
+import { BackButton } from '../../navigation/BackButton';
+import { CommandButton } from './CommandButton';
+import type { EditorBridge } from './EditorBridge';
+import type { EditorSheetName } from './EditorSheets';
+import { useIsTyping } from './useIsTyping';
+
+interface EditorHeaderProps {
+  bridge: EditorBridge;
+  /** The page's Tab and date. */
+  location: string;
+  onOpenSheet: (name: EditorSheetName) => void;
+}
+
+export function EditorHeader({ bridge, location, onOpenSheet }: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isTyping = useIsTyping(bridge);
+  const isEditable = useObservable(bridge.documentStatus) === 'editable';
+
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      label={t('editor.moreActions')}
+      onPress={() => onOpenSheet('menu')}
+    />
+  );
+  const typingActions = (
+    <>
+      <CommandButton bridge={bridge} command="undo" />
+      <CommandButton bridge={bridge} command="redo" />
+      {menuButton}
+      <IconButton
+        icon={Check}
+        color="accent"
+        label={t('common.done')}
+        onPress={() => bridge.sendRequest({ type: 'blur' })}
+      />
+    </>
+  );
+  const readingActions = (
+    <>
+      <IconButton
+        icon={ListTree}
+        label={t('editor.outline.title')}
+        disabled={!isEditable}
+        onPress={() => onOpenSheet('outline')}
+      />
+      {menuButton}
+    </>
+  );
+  return (
+    <HeaderBar leading={<BackButton />} trailing={isTyping ? typingActions : readingActions}>
+      <Chip
+        variant="tinted"
+        leading={<Dot />}
+        label={location}
+        aria-label={t('editor.location', { location })}
+        onPress={() => onOpenSheet('move')}
+      />
+    </HeaderBar>
+  );
+}

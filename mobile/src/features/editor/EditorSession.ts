@@ -1,0 +1,90 @@
+import type { Database } from '../../db/database';
+import { createObservable } from '../../lib/observable';
+import { savePageContent, type PageContent } from '../pages/pagesRepository';
+import { parseBlocks, serializeBody, type BodyNode } from './body';
+import type { BlockSplice } from './protocol';
+
+export const AUTOSAVE_IDLE_MS = 1000;
+export const AUTOSAVE_MAX_DELAY_MS = 2000;
+
+export type SaveStatus = 'saved' | 'unsaved' | 'failed';
+
+/** The current text of one open page, and its autosave. It outlives the WebView and the screen. */
+export class EditorSession {
+  readonly saveStatus = createObservable<SaveStatus>('saved');
+
+  private title: string;
+  /** Null until the body is edited, so that a body that the editor cannot read is never written. */
+  private editedBlocks: BodyNode[] | null = null;
+  private editCount = 0;
+  private lastSave = Promise.resolve(true);
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+  private maxDelayTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly database: Database,
+    readonly pageId: string,
+    private savedContent: PageContent,
+  ) {
+    this.title = savedContent.title;
+  }
+
+  getContent(): PageContent {
+    const body = this.editedBlocks ? serializeBody(this.editedBlocks) : this.savedContent;
+    return { ...body, title: this.title };
+  }
+
+  getBlocks(): BodyNode[] {
+    return this.editedBlocks ?? parseBlocks(this.savedContent.bodyJson);
+  }
+
+  setTitle(title: string): void {
+    this.title = title;
+    this.scheduleSave();
+  }
+
+  applySplice({ index, deleteCount, blocks }: BlockSplice): void {
+    const currentBlocks = this.getBlocks();
+    // Not splice(): spreading a long paste into arguments overflows the stack.
+    this.editedBlocks = currentBlocks
+      .slice(0, index)
+      .concat(blocks, currentBlocks.slice(index + deleteCount));
+    this.scheduleSave();
+  }
+
+  /** Writes unsaved edits now. Resolves to false if the write failed; it never rejects. */
+  save(): Promise<boolean> {
+    clearTimeout(this.idleTimer);
+    clearTimeout(this.maxDelayTimer);
+    this.maxDelayTimer = undefined;
+    this.lastSave = this.lastSave.then(() => this.writeChanges());
+    return this.lastSave;
+  }
+
+  private scheduleSave(): void {
+    this.editCount += 1;
+    if (this.saveStatus.get() === 'saved') this.saveStatus.set('unsaved');
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => void this.save(), AUTOSAVE_IDLE_MS);
+    this.maxDelayTimer ??= setTimeout(() => void this.save(), AUTOSAVE_MAX_DELAY_MS);
+  }
+
+  private async writeChanges(): Promise<boolean> {
+    if (this.saveStatus.get() === 'saved') return true;
+    const editCountAtStart = this.editCount;
+    const content = this.getContent();
+    const { title, ...body } = content;
+    try {
+      await savePageContent(this.database, this.pageId, {
+        ...(title !== this.savedContent.title && { title }),
+        ...(body.bodyJson !== this.savedContent.bodyJson && body),
+      });
+    } catch {
+      this.saveStatus.set('failed');
+      return false;
+    }
+    this.savedContent = content;
+    this.saveStatus.set(this.editCount === editCountAtStart ? 'saved' : 'unsaved');
+    return true;
+  }
+}

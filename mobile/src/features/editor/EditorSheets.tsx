@@ -1,0 +1,67 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { useObservable } from '../../lib/observable';
+import { MovePageSheet } from '../pages/MovePageSheet';
+import type { PageSummary } from '../pages/pagesRepository';
+import { listHeadings } from './body';
+import type { EditorBridge } from './EditorBridge';
+import { OutlineSheet } from './OutlineSheet';
+import { ShortcutsSheet } from './ShortcutsSheet';
+
+export type EditorSheetName = 'menu' | 'outline' | 'move' | 'shortcuts';
+
+interface EditorSheetsProps {
+  bridge: EditorBridge;
+  page: PageSummary;
+  openSheet: EditorSheetName;
+  onOpenSheet: (name: EditorSheetName) => void;
+  onClosed: () => void;
+  onDeletePage: () => unknown;
+}
+
+export function EditorSheets({
+  bridge,
+  page,
+  openSheet,
+  onOpenSheet,
+  onClosed,
+  onDeletePage,
+}: EditorSheetsProps): ReactElement {
+  const { t } = useTranslation();
+  const isEditable = useObservable(bridge.documentStatus) === 'editable';
+  const menuActions: SheetAction[] = [
+    {
+      icon: ListTree,
+      label: t('editor.outline.title'),
+      isHidden: !isEditable,
+      onPress: () => onOpenSheet('outline'),
+    },
+    { icon: FolderInput, label: t('pages.move.action'), onPress: () => onOpenSheet('move') },
+    { icon: Keyboard, label: t('editor.shortcuts.title'), onPress: () => onOpenSheet('shortcuts') },
+    { icon: Trash, label: t('pages.delete.action'), isDestructive: true, onPress: onDeletePage },
+  ];
+
+  switch (openSheet) {
+    case 'menu':
+      return (
+        <ActionSheet title={t('editor.menuTitle')} actions={menuActions} onClosed={onClosed} />
+      );
+    case 'outline':
+      return (
+        <OutlineSheet
+          headings={listHeadings(bridge.session.getBlocks())}
+          onSelect={(index) => bridge.sendRequest({ type: 'scrollToHeading', index })}
+          onClosed={onClosed}
+        />
+      );
+    case 'move':
+      return <MovePageSheet page={page} onClosed={onClosed} />;
+    case 'shortcuts':
+      return <ShortcutsSheet onClosed={onClosed} />;
+  }
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/Screen';
+import { useObservable } from '../../lib/observable';
+import { TabAccent } from '../../theme/TabAccent';
+import { useCalendar } from '../calendar/CalendarContext';
+import type { PageSummary } from '../pages/pagesRepository';
+import type { Tab } from '../tabs/tabsRepository';
+import { useMoveToTrash } from '../trash/useMoveToTrash';
+import { EditorBanners } from './EditorBanners';
+import { EditorBridge } from './EditorBridge';
+import { EditorDocument } from './EditorDocument';
+import { EditorHeader } from './EditorHeader';
+import type { EditorSession } from './EditorSession';
+import { EditorSheets, type EditorSheetName } from './EditorSheets';
+import { FormatToolbar } from './FormatToolbar';
+
+interface PageEditorProps {
+  page: PageSummary;
+  tab: Tab;
+  session: EditorSession;
+  onClose: () => void;
+}
+
+/** Edits one page. Key it by page id, so that each page gets its own document and undo history. */
+export function PageEditor({ page, tab, session, onClose }: PageEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useCalendar();
+  const insets = useSafeAreaInsets();
+  const moveToTrash = useMoveToTrash();
+  const [bridge] = useState(() => new EditorBridge(session));
+  const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
+  const isReadOnly = useObservable(bridge.documentStatus) === 'readOnly';
+
+  function showSheet(name: EditorSheetName): void {
+    bridge.sendRequest({ type: 'blur' });
+    setOpenSheet(name);
+  }
+
+  async function deletePage(): Promise<void> {
+    // Undo must bring back the last keystroke too.
+    if (!(await session.save())) return;
+    onClose();
+    await moveToTrash({ entity: 'page', id: page.id }, t('pages.delete.done'));
+  }
+
+  return (
+    <TabAccent colour={tab.colour}>
+      <Screen background="surface">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: insets.bottom }}>
+          <EditorHeader
+            bridge={bridge}
+            location={`${tab.name} · ${formatDate(page.date, 'short')}`}
+            onOpenSheet={showSheet}
+          />
+          <EditorBanners bridge={bridge} />
+          <EditorDocument bridge={bridge} />
+          {!isReadOnly && <FormatToolbar bridge={bridge} />}
+        </KeyboardAvoidingView>
+        {openSheet && (
+          <EditorSheets
+            key={openSheet}
+            bridge={bridge}
+            page={page}
+            openSheet={openSheet}
+            onOpenSheet={showSheet}
+            onClosed={() => setOpenSheet(null)}
+            onDeletePage={deletePage}
+          />
+        )}
+      </Screen>
+    </TabAccent>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useSheet } from '../../components/useSheet';
+import { createStylesHook } from '../../theme/theme';
+import { radius, size, spacing } from '../../theme/tokens';
+import { COMMAND_ICONS } from './commandIcons';
+import { COMMAND_SHORTCUTS, EDITOR_COMMANDS } from './commands';
+
+const MODIFIER_LABELS: Record<string, string> =
+  Platform.OS === 'ios'
+    ? { Mod: '⌘', Alt: '⌥', Shift: '⇧' }
+    : { Mod: 'Ctrl', Alt: 'Alt', Shift: 'Shift' };
+
+export function ShortcutsSheet({ onClosed }: { onClosed: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheet = useSheet(onClosed);
+  return (
+    <Sheet sheet={sheet} title={t('editor.shortcuts.title')}>
+      {EDITOR_COMMANDS.map((command) => (
+        <View key={command} accessible style={styles.row}>
+          <Icon icon={COMMAND_ICONS[command]} color="secondary" />
+          <Text variant="row" style={styles.name}>
+            {t(`editor.commands.${command}`)}
+          </Text>
+          {COMMAND_SHORTCUTS[command].split('-').map((key) => (
+            <View key={key} style={styles.key}>
+              <Text variant="caption">{MODIFIER_LABELS[key] ?? key.toUpperCase()}</Text>
+            </View>
+          ))}
+        </View>
+      ))}
+      <Text variant="caption" color="secondary" style={styles.hint}>
+        {t('editor.shortcuts.hint')}
+      </Text>
+    </Sheet>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  name: { flex: 1, marginLeft: spacing.sm },
+  key: {
+    minWidth: 28,
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.fill,
+  },
+  hint: { marginTop: spacing.md, marginHorizontal: spacing.xs },
+}));

@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+import type { BodyNode } from './body';
+import { EDITOR_COMMANDS } from './commands';
+import type { EditorEvent } from './protocol';
+
+const indexSchema = z.int().check(z.nonnegative());
+
+// The document has checked each block against its schema, so the content is not traversed again.
+const blockSchema: z.ZodMiniType<BodyNode> = z.looseObject({ type: z.string() });
+
+const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('loaded'), isReadOnly: z.boolean() }),
+  z.object({ type: z.literal('titleChanged'), title: z.string() }),
+  z.object({
+    type: z.literal('bodyChanged'),
+    splice: z.object({
+      index: indexSchema,
+      deleteCount: indexSchema,
+      blocks: z.array(blockSchema),
+    }),
+  }),
+  z.object({
+    type: z.literal('selectionChanged'),
+    selection: z.object({ anchor: indexSchema, head: indexSchema }),
+  }),
+  z.object({
+    type: z.literal('commandStateChanged'),
+    commandState: z.object({
+      activeCommands: z.array(z.enum(EDITOR_COMMANDS)),
+      canUndo: z.boolean(),
+      canRedo: z.boolean(),
+    }),
+  }),
+  z.object({ type: z.literal('focusChanged'), isFocused: z.boolean() }),
+  z.object({
+    type: z.literal('notice'),
+    notice: z.enum(['bodyTooLarge', 'titleTooLong', 'titleOverflowed']),
+  }),
+]);
+
+/** Returns null for a message that is not an EditorEvent. */
+export function parseEditorEvent(message: unknown): EditorEvent | null {
+  return eventSchema.safeParse(message).data ?? null;
+}

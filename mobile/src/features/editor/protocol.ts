@@ -1,0 +1,61 @@
+// The messages between the app and the editor document (mobile/editor).
+import type { BodyNode } from './body';
+import type { EditorCommand } from './commands';
+
+/** The envelope type that separates these messages from those of the host library. */
+export const EDITOR_MESSAGE_TYPE = 'DAYBINDER';
+
+export interface EditorLabels {
+  title: string;
+  titlePlaceholder: string;
+  body: string;
+  bodyPlaceholder: string;
+}
+
+export interface EditorSelection {
+  anchor: number;
+  head: number;
+}
+
+export interface LoadRequest {
+  type: 'load';
+  title: string;
+  bodyJson: string;
+  /** Shown read-only when `bodyJson` does not match the editor's schema. */
+  plainText: string;
+  selection: EditorSelection | null;
+  labels: EditorLabels;
+}
+
+export type EditorRequest =
+  | LoadRequest
+  | { type: 'setTheme'; cssVariables: Record<string, string> }
+  | { type: 'setCaption'; caption: string }
+  | { type: 'runCommand'; command: EditorCommand }
+  | { type: 'scrollToHeading'; index: number }
+  | { type: 'blur' };
+
+/** Replaces `deleteCount` top-level blocks at `index`. */
+export interface BlockSplice {
+  index: number;
+  deleteCount: number;
+  blocks: BodyNode[];
+}
+
+export interface CommandState {
+  activeCommands: EditorCommand[];
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+export type EditorNotice = 'bodyTooLarge' | 'titleTooLong' | 'titleOverflowed';
+
+export type EditorEvent =
+  | { type: 'ready' }
+  | { type: 'loaded'; isReadOnly: boolean }
+  | { type: 'titleChanged'; title: string }
+  | { type: 'bodyChanged'; splice: BlockSplice }
+  | { type: 'selectionChanged'; selection: EditorSelection }
+  | { type: 'commandStateChanged'; commandState: CommandState }
+  | { type: 'focusChanged'; isFocused: boolean }
+  | { type: 'notice'; notice: EditorNotice };

@@ -1,0 +1,57 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import type { DragProps } from '../../components/SortableRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { spacing } from '../../theme/tokens';
+import { getPagePreview } from './pagePreview';
+import type { PageSummary } from './pagesRepository';
+
+interface PageCardProps {
+  page: PageSummary;
+  dragProps?: DragProps;
+  onOpen: (pageId: string) => void;
+}
+
+export function PageCard({ page, dragProps, onOpen }: PageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, firstLine } = getPagePreview(page);
+  const subtitle = page.excerpt === '' ? t('pages.noText') : firstLine;
+  const progress = { checked: page.checkedItemCount, total: page.checklistItemCount };
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => onOpen(page.id)} style={styles.content} {...dragProps}>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text color="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+        {progress.total > 0 && (
+          <View style={styles.detail}>
+            <Icon icon={ListChecks} size="small" color="secondary" />
+            <Text
+              variant="caption"
+              color="secondary"
+              aria-label={t('pages.checklistProgress', progress)}
+            >
+              {progress.checked}/{progress.total}
+            </Text>
+          </View>
+        )}
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  content: { gap: spacing.xs, padding: spacing.lg },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+});

@@ -1,0 +1,161 @@
+import type { Database, Queryable, Transaction } from '../../db/database';
+import type { PageRow } from '../../db/entities';
+import {
+  computeLastSortOrder,
+  reorderRow,
+  type Reordering,
+  type SortedRow,
+} from '../../db/sortOrder';
+import { insertRow, updateRow } from '../../db/writeRow';
+import type { DateRange, LocalDate } from '../calendar/localDate';
+import { EMPTY_BODY } from '../editor/body';
+
+export type PageLocation = Pick<PageRow, 'tabId' | 'date'>;
+export type PageContent = Pick<PageRow, 'title' | 'bodyJson' | 'plainText'>;
+
+export interface PageSummary extends Pick<PageRow, 'id' | 'tabId' | 'date' | 'title'> {
+  /** The start of `plainText`. */
+  excerpt: string;
+  checklistItemCount: number;
+  checkedItemCount: number;
+}
+
+/** Quotes inside JSON strings are escaped, so `jsonFragment` never matches the user's text. */
+function buildOccurrenceCountSql(jsonFragment: string): string {
+  return `(octet_length(bodyJson) - octet_length(replace(bodyJson, '${jsonFragment}', ''))) / ${jsonFragment.length}`;
+}
+
+export const PAGE_EXCERPT_SQL = `substr(ltrim(plainText, ' \t\n'), 1, 400)`;
+
+const SELECT_SUMMARIES = `
+  SELECT id, tabId, date, title,
+    ${PAGE_EXCERPT_SQL} AS excerpt,
+    ${buildOccurrenceCountSql('"type":"taskItem"')} AS checklistItemCount,
+    ${buildOccurrenceCountSql('"checked":true')} AS checkedItemCount
+  FROM livePages`;
+
+export function listPagesByDate(
+  source: Queryable,
+  { tabId, date }: PageLocation,
+): Promise<PageSummary[]> {
+  return source.query(`${SELECT_SUMMARIES} WHERE tabId = ? AND date = ? ORDER BY sortOrder, id`, [
+    tabId,
+    date,
+  ]);
+}
+
+export async function findPageSummary(source: Queryable, id: string): Promise<PageSummary | null> {
+  const [page] = await source.query<PageSummary>(`${SELECT_SUMMARIES} WHERE id = ?`, [id]);
+  return page ?? null;
+}
+
+/** Returns the last page on or before `date`, or else the first one after it. */
+export async function findLatestPage(
+  source: Queryable,
+  { tabId, date }: PageLocation,
+): Promise<PageSummary | null> {
+  const [page] = await source.query<PageSummary>(
+    `${SELECT_SUMMARIES} WHERE id = coalesce(
+       (SELECT id FROM livePages WHERE tabId = ?1 AND date <= ?2
+        ORDER BY date DESC, sortOrder DESC, id DESC LIMIT 1),
+       (SELECT id FROM livePages WHERE tabId = ?1 AND date > ?2
+        ORDER BY date, sortOrder, id LIMIT 1))`,
+    [tabId, date],
+  );
+  return page ?? null;
+}
+
+/** Returns the closest other date that has pages. A tie goes to the earlier date. */
+export async function findNearestDateWithPages(
+  source: Queryable,
+  { tabId, date }: PageLocation,
+): Promise<LocalDate | null> {
+  const [nearest] = await source.query<{ date: LocalDate }>(
+    `SELECT date FROM (
+       SELECT (SELECT date FROM livePages WHERE tabId = ?1 AND date < ?2 ORDER BY date DESC) AS date
+       UNION ALL
+       SELECT (SELECT date FROM livePages WHERE tabId = ?1 AND date > ?2 ORDER BY date))
+     WHERE date IS NOT NULL ORDER BY abs(julianday(date) - julianday(?2)), date LIMIT 1`,
+    [tabId, date],
+  );
+  return nearest?.date ?? null;
+}
+
+export async function countPagesByDate(
+  source: Queryable,
+  { tabId, firstDate, lastDate }: DateRange & { tabId: string },
+): Promise<Record<LocalDate, number>> {
+  const rows = await source.query<{ date: LocalDate; pageCount: number }>(
+    `SELECT date, count(*) AS pageCount FROM livePages
+     WHERE tabId = ? AND date BETWEEN ? AND ? GROUP BY date`,
+    [tabId, firstDate, lastDate],
+  );
+  return Object.fromEntries(rows.map(({ date, pageCount }) => [date, pageCount]));
+}
+
+export async function countPagesInTab(source: Queryable, tabId: string): Promise<number> {
+  const [row] = await source.query<{ pageCount: number }>(
+    'SELECT count(*) AS pageCount FROM livePages WHERE tabId = ?',
+    [tabId],
+  );
+  return row?.pageCount ?? 0;
+}
+
+export async function getPageContent(source: Queryable, id: string): Promise<PageContent> {
+  const [content] = await source.query<PageContent>(
+    'SELECT title, bodyJson, plainText FROM pages WHERE id = ?',
+    [id],
+  );
+  if (!content) throw new Error(`page ${id} does not exist`);
+  return content;
+}
+
+function listSortOrders(source: Queryable, { tabId, date }: PageLocation): Promise<SortedRow[]> {
+  return source.query(
+    'SELECT id, sortOrder FROM livePages WHERE tabId = ? AND date = ? ORDER BY sortOrder, id',
+    [tabId, date],
+  );
+}
+
+export type NewPage = PageLocation & { content?: PageContent };
+
+/** Adds a page after the others of its day, and returns its id. */
+export async function appendPage(
+  transaction: Transaction,
+  { tabId, date, content = { title: '', ...EMPTY_BODY } }: NewPage,
+): Promise<string> {
+  const id = transaction.generateId();
+  const sortOrder = computeLastSortOrder(await listSortOrders(transaction, { tabId, date }));
+  await insertRow(transaction, 'page', { id, tabId, date, sortOrder, ...content });
+  return id;
+}
+
+export function createPage(database: Database, newPage: NewPage): Promise<string> {
+  return database.runTransaction((transaction) => appendPage(transaction, newPage));
+}
+
+export function savePageContent(
+  database: Database,
+  id: string,
+  changes: Partial<PageContent>,
+): Promise<void> {
+  return database.runTransaction((transaction) => updateRow(transaction, 'page', id, changes));
+}
+
+export function movePage(
+  database: Database,
+  { id, tabId, date }: PageLocation & { id: string },
+): Promise<void> {
+  return database.runTransaction((transaction) =>
+    updateRow(transaction, 'page', id, { tabId, date }),
+  );
+}
+
+export function reorderPage(
+  database: Database,
+  { id, toIndex, ...location }: Reordering & PageLocation,
+): Promise<void> {
+  return database.runTransaction(async (transaction) =>
+    reorderRow(transaction, 'page', await listSortOrders(transaction, location), { id, toIndex }),
+  );
+}

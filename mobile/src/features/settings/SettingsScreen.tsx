@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionLabel } from '../../components/SectionLabel';
+import { TopLevelHeader } from '../../navigation/TopLevelHeader';
+import { TrashSettingsRow } from '../trash/TrashSettingsRow';
+import { AppearanceRow } from './AppearanceRow';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TopLevelHeader title={t('settings.title')} />
+      <ScreenScrollView>
+        <SectionLabel>{t('settings.general')}</SectionLabel>
+        <RowGroup>
+          <AppearanceRow />
+          <TrashSettingsRow />
+        </RowGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Database, Queryable } from '../../db/database';
+import type { Appearance } from '../../device/systemUi';
+
+/** Preferences of this device. They are not synced. */
+export interface Settings {
+  appearance: Appearance;
+  hasSeenWelcome: boolean;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  appearance: 'system',
+  hasSeenWelcome: false,
+};
+
+export async function getSettings(source: Queryable): Promise<Settings> {
+  const rows = await source.query<{ name: string; valueJson: string }>(
+    'SELECT name, valueJson FROM settings',
+  );
+  const entries = rows.map(({ name, valueJson }): [string, unknown] => [
+    name,
+    JSON.parse(valueJson),
+  ]);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(entries) };
+}
+
+export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const [name, value] of Object.entries(changes)) {
+      await transaction.query(
+        `INSERT INTO settings (name, valueJson) VALUES (?, ?)
+         ON CONFLICT (name) DO UPDATE SET valueJson = excluded.valueJson`,
+        [name, JSON.stringify(value)],
+      );
+    }
+    transaction.markChanged('settings');
+  });
+}

@@ -1,0 +1,64 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { Touchable } from '../../components/Touchable';
+import { TabAccent } from '../../theme/TabAccent';
+import { createStylesHook } from '../../theme/theme';
+import { size, spacing } from '../../theme/tokens';
+import { IndexTab } from './IndexTab';
+import type { Tab } from './tabsRepository';
+
+/** How much of the earlier Tabs stays visible before the selected one. */
+const LEADING_SCROLL_MARGIN = 100;
+
+interface TabBarProps {
+  tabs: Tab[];
+  selectedTabId: string;
+  onSelect: (tabId: string) => void;
+}
+
+export function TabBar({ tabs, selectedTabId, onSelect }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A Tab grows when it is selected, so every selection causes a layout event.
+  function revealSelectedTab(tabId: string, { nativeEvent }: LayoutChangeEvent): void {
+    if (tabId !== selectedTabId) return;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - LEADING_SCROLL_MARGIN),
+    });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ id, name, colour }) => (
+          <Touchable
+            key={id}
+            role="tab"
+            aria-selected={id === selectedTabId}
+            onPress={() => onSelect(id)}
+            onLayout={(event) => revealSelectedTab(id, event)}
+            style={styles.touchTarget}
+          >
+            <TabAccent colour={colour}>
+              <IndexTab name={name} isSelected={id === selectedTabId} />
+            </TabAccent>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: { borderBottomWidth: 3, borderColor: colors.accent },
+  tabs: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  touchTarget: { minHeight: size.touchTarget, justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Folder from 'lucide-react-native/icons/folder';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { i18n } from '../../i18n/i18n';
+import type { DateFormatter } from '../calendar/dateFormatter';
+import { getPagePreview } from '../pages/pagePreview';
+import type { TrashItem } from './trashRepository';
+
+interface TrashItemDescription {
+  icon: LucideIcon;
+  name: string;
+  detail: string;
+}
+
+export function describeTrashItem(
+  item: TrashItem,
+  { formatDate }: DateFormatter,
+): TrashItemDescription {
+  switch (item.entity) {
+    case 'tab':
+      return {
+        icon: Folder,
+        name: item.tabName,
+        detail: i18n.t('trash.tabDetail', { count: item.pageCount }),
+      };
+    case 'page':
+      return {
+        icon: NotebookText,
+        name: getPagePreview(item).title,
+        detail: `${item.tabName} · ${formatDate(item.date, 'dayMonth')}`,
+      };
+  }
+}

@@ -1,0 +1,75 @@
+import type { Database, Queryable } from '../../db/database';
+import type { RowReference, Timestamp } from '../../db/entities';
+import { listTrashedLineage } from '../../db/hierarchy';
+import { purgeRow, updateRow } from '../../db/writeRow';
+import type { LocalDate } from '../calendar/localDate';
+import { PAGE_EXCERPT_SQL } from '../pages/pagesRepository';
+import { computeExpiryCutoff } from './retention';
+
+interface TrashedRow {
+  id: string;
+  deletedAt: Timestamp;
+  tabName: string;
+  colour: string;
+}
+
+interface TrashedTab extends TrashedRow {
+  entity: 'tab';
+  pageCount: number;
+}
+
+interface TrashedPage extends TrashedRow {
+  entity: 'page';
+  title: string;
+  excerpt: string;
+  date: LocalDate;
+}
+
+export type TrashItem = TrashedTab | TrashedPage;
+
+const TRASH_QUERIES = [
+  `SELECT 'tab' AS entity, id, deletedAt, name AS tabName, colour,
+     (SELECT count(*) FROM pages WHERE tabId = tabs.id AND pages.deletedAt IS NULL) AS pageCount
+   FROM tabs WHERE deletedAt IS NOT NULL`,
+  `SELECT 'page' AS entity, pages.id, pages.deletedAt, tabs.name AS tabName, colour,
+     title, ${PAGE_EXCERPT_SQL} AS excerpt, date
+   FROM pages JOIN tabs ON tabs.id = pages.tabId WHERE pages.deletedAt IS NOT NULL`,
+];
+
+/** Returns the rows that the user deleted, newest first. Their descendants are not listed. */
+export async function listTrashItems(source: Queryable): Promise<TrashItem[]> {
+  const itemsByEntity = await Promise.all(TRASH_QUERIES.map((sql) => source.query<TrashItem>(sql)));
+  return itemsByEntity
+    .flat()
+    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
+}
+
+export function moveToTrash(database: Database, { entity, id }: RowReference): Promise<void> {
+  return database.runTransaction((transaction) =>
+    updateRow(transaction, entity, id, { deletedAt: transaction.startedAt }),
+  );
+}
+
+/** Restores the row's ancestors too, so that it is visible again. */
+export function restoreFromTrash(database: Database, reference: RowReference): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const { entity, id } of await listTrashedLineage(transaction, reference)) {
+      await updateRow(transaction, entity, id, { deletedAt: null });
+    }
+  });
+}
+
+export function purgeTrashItems(database: Database, references: RowReference[]): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const reference of references) await purgeRow(transaction, reference);
+  });
+}
+
+export function purgeExpiredTrash(database: Database): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const cutoff = computeExpiryCutoff(new Date(transaction.startedAt));
+    for (const item of await listTrashItems(transaction)) {
+      if (item.deletedAt <= cutoff) await purgeRow(transaction, item);
+    }
+  });
+}

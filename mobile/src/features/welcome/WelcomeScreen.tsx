@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Wordmark } from '../../components/Wordmark';
+import { size, spacing } from '../../theme/tokens';
+import { useUpdateSettingsMutation } from '../settings/settingsApi';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+const MAX_COLUMN_HEIGHT = 840;
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [updateSettings] = useUpdateSettingsMutation();
+  return (
+    <Screen>
+      <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Wordmark />
+          <WelcomeIllustration />
+          <View style={styles.introduction}>
+            <Text role="heading" variant="hero">
+              {t('welcome.headline')}
+            </Text>
+            <Text variant="pageBody" color="secondary">
+              {t('welcome.message')}
+            </Text>
+          </View>
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            label={t('welcome.useOffline')}
+            onPress={() => void updateSettings({ hasSeenWelcome: true })}
+          />
+          <Text variant="caption" color="secondary" style={styles.footnote}>
+            {t('welcome.footnote')}
+          </Text>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.dialogWidth + 2 * spacing.xxl,
+    maxHeight: MAX_COLUMN_HEIGHT,
+    margin: 'auto',
+  },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  introduction: { gap: spacing.md },
+  actions: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
+  footnote: { textAlign: 'center' },
+});

@@ -1,0 +1,13 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { Appearance } from 'react-native';
+import type { SystemUi } from '../device/systemUi';
+
+/** Keeps the splash screen visible until `hideSplashScreen`. Call it before the first render. */
+export function createSystemUi(): SystemUi {
+  void preventAutoHideAsync();
+  return {
+    hideSplashScreen: hide,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  };
+}

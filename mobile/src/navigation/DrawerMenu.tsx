@@ -1,0 +1,98 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { findFocusedRoute } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
+import Settings from 'lucide-react-native/icons/settings';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SectionLabel } from '../components/SectionLabel';
+import { Wordmark } from '../components/Wordmark';
+import { useCalendar } from '../features/calendar/CalendarContext';
+import { useListTabsQuery } from '../features/tabs/tabsApi';
+import { TabAccent } from '../theme/TabAccent';
+import { spacing } from '../theme/tokens';
+import { DrawerRow } from './DrawerRow';
+import type { DrawerRoutes, StackRoutes } from './routes';
+
+export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useCalendar();
+  const isClosed = useDrawerStatus() === 'closed';
+  const { data: tabs = [] } = useListTabsQuery();
+
+  const focusedRoute = findFocusedRoute(state);
+  // The stack has no state of its own until the first navigation.
+  const activeName = focusedRoute?.name === 'Main' ? 'TabsHome' : focusedRoute?.name;
+  const activeDay = activeName === 'Day' ? (focusedRoute?.params as StackRoutes['Day']) : undefined;
+
+  function openScreen(target: DrawerRoutes['Main']): void {
+    navigation.navigate('Main', { ...target, pop: true });
+    navigation.closeDrawer();
+  }
+
+  return (
+    <SafeAreaView
+      role="navigation"
+      aria-hidden={isClosed}
+      edges={['top', 'bottom', 'left']}
+      style={styles.menu}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.wordmark}>
+          <Wordmark />
+        </View>
+        <DrawerRow
+          icon={Layers}
+          label={t('tabs.title')}
+          isActive={activeName === 'TabsHome'}
+          onPress={() => openScreen({ screen: 'TabsHome' })}
+        />
+        <View style={styles.tabs}>
+          <View style={styles.sectionLabel}>
+            {tabs.length > 0 && <SectionLabel>{t('tabs.section')}</SectionLabel>}
+          </View>
+          {tabs.map(({ id, name, colour }) => (
+            <TabAccent key={id} colour={colour}>
+              <DrawerRow
+                label={name}
+                isActive={id === activeDay?.tabId}
+                onPress={() =>
+                  openScreen({
+                    screen: 'Day',
+                    params: { tabId: id, date: activeDay?.date ?? today },
+                  })
+                }
+              />
+            </TabAccent>
+          ))}
+        </View>
+        <DrawerRow
+          icon={Trash}
+          label={t('trash.title')}
+          isActive={activeName === 'Trash'}
+          onPress={() => openScreen({ screen: 'Trash' })}
+        />
+        <DrawerRow
+          icon={Settings}
+          label={t('settings.title')}
+          isActive={activeName === 'Settings'}
+          onPress={() => openScreen({ screen: 'Settings' })}
+        />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  content: { flexGrow: 1, padding: spacing.md },
+  wordmark: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  tabs: { flexGrow: 1, paddingBottom: spacing.xl },
+  sectionLabel: { paddingHorizontal: spacing.sm },
+});

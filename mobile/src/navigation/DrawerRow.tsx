@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStylesHook } from '../theme/theme';
+import { iconSize, radius, size, spacing } from '../theme/tokens';
+
+interface DrawerRowProps {
+  label: string;
+  /** Without an icon, the row shows an index tab in the accent colour. */
+  icon?: LucideIcon;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+export function DrawerRow({ label, icon, isActive, onPress }: DrawerRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="link"
+      accessibilityState={{ selected: isActive }}
+      onPress={onPress}
+      style={[styles.row, isActive && styles.active]}
+    >
+      {icon ? (
+        <Icon icon={icon} color={isActive ? 'accent' : 'secondary'} />
+      ) : (
+        <View style={styles.marker} />
+      )}
+      <Text
+        variant={isActive ? 'label' : 'labelMedium'}
+        color={isActive ? 'accent' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.thumbnail,
+  },
+  active: { backgroundColor: colors.tint },
+  marker: {
+    width: iconSize.medium,
+    height: 14,
+    borderTopRightRadius: radius.small,
+    borderBottomRightRadius: radius.small,
+    backgroundColor: colors.accent,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { PageScreen } from '../features/editor/PageScreen';
+import { DayScreen } from '../features/pages/DayScreen';
+import { useSettings } from '../features/settings/SettingsContext';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
+import { TrashScreen } from '../features/trash/TrashScreen';
+import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function MainStack(): ReactElement {
+  const { hasSeenWelcome } = useSettings();
+  return (
+    // A full-screen back gesture would take the Day view's swipe to the previous day.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      {hasSeenWelcome ? (
+        <>
+          <Stack.Screen name="TabsHome" component={TabsHomeScreen} />
+          <Stack.Screen name="Day" component={DayScreen} />
+          <Stack.Screen name="Page" component={PageScreen} getId={({ params }) => params.pageId} />
+          <Stack.Screen name="Trash" component={TrashScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { LocalDate } from '../features/calendar/localDate';
+
+/* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs the implicit index signature of a type alias. */
+export type StackRoutes = {
+  Welcome: undefined;
+  TabsHome: undefined;
+  Day: { tabId: string; date: LocalDate };
+  Page: { pageId: string };
+  Trash: undefined;
+  Settings: undefined;
+};
+
+export type DrawerRoutes = { Main: NavigatorScreenParams<StackRoutes> };
+/* eslint-enable @typescript-eslint/consistent-type-definitions -- End of the route types. */
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

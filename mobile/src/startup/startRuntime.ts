@@ -1,0 +1,32 @@
+import { createToasts } from '../components/toasts';
+import { openDatabase } from '../db/database';
+import type { DeviceServices } from '../device/DeviceServices';
+import { createEditorSessions } from '../features/editor/editorSessions';
+import { startTrashExpiry } from '../features/trash/startTrashExpiry';
+import { i18n } from '../i18n/i18n';
+import { createStore } from '../store/store';
+import type { Runtime } from './runtime';
+
+export async function startRuntime(services: DeviceServices): Promise<Runtime> {
+  const database = await openDatabase(services);
+  const toasts = createToasts();
+  const store = createStore(database, () => toasts.show({ message: i18n.t('common.writeFailed') }));
+  const editorSessions = createEditorSessions(database);
+
+  const stopFunctions = [
+    services.lifecycle.subscribe(() => void editorSessions.saveAll()),
+    startTrashExpiry(database, services.lifecycle),
+  ];
+
+  return {
+    database,
+    editorSessions,
+    store,
+    toasts,
+    async stop() {
+      for (const stop of stopFunctions) stop();
+      await editorSessions.saveAll();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import type { DeviceServices } from '../../src/device/DeviceServices';
+import type { LifecycleState } from '../../src/device/lifecycle';
+import { createEmitter } from '../../src/lib/emitter';
+import { createFakeClock } from './clock';
+import { createFakeSqlite } from './sqlite';
+
+export function createFakeServices() {
+  return {
+    clock: createFakeClock(),
+    EditorHost: () => null,
+    haptics: { playImpact: jest.fn() },
+    idGenerator: { generateId: () => randomUUID() },
+    lifecycle: createEmitter<LifecycleState>(),
+    localization: { getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1 }) },
+    sqlite: createFakeSqlite(),
+    systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
+  } satisfies DeviceServices;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
