@@ -1,0 +1,27 @@
+import { systemClock } from '@daybinder/mobile/src/device/clock';
+import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices';
+import { EditorHost } from './EditorHost';
+import { lifecycle } from './lifecycle';
+import { localization } from './localization';
+import { installPreviewControls } from './previewControls';
+import { sqlite } from './sqlite';
+
+export function createPreviewServices(): DeviceServices {
+  installPreviewControls();
+  return {
+    clock: systemClock,
+    EditorHost,
+    haptics: { playImpact: () => undefined },
+    idGenerator: { generateId: () => crypto.randomUUID() },
+    lifecycle,
+    localization,
+    sqlite,
+    systemUi: {
+      hideSplashScreen: () => undefined,
+      setAppearance(appearance) {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { Localization, RegionalFormat } from '@daybinder/mobile/src/device/localization';
+
+export const localization: Localization = {
+  getRegionalFormat() {
+    const locale: object = new Intl.Locale(navigator.language);
+    // Intl numbers the weekdays from 1 (Monday) to 7 (Sunday).
+    const { firstDay } = (locale as { getWeekInfo: () => { firstDay: number } }).getWeekInfo();
+    return {
+      languageTag: navigator.language,
+      firstWeekday: (firstDay % 7) as RegionalFormat['firstWeekday'],
+    };
+  },
+};

@@ -1,0 +1,24 @@
+/** Faults and device events that tests, or a developer in the console, trigger through `window.preview`. */
+export interface PreviewControls {
+  /** Every database commit fails. */
+  isDiskFull?: boolean;
+  /** The database does not open. */
+  isDatabaseUnavailable?: boolean;
+  /** Queries whose SQL contains this text fail. */
+  failingSql?: string;
+  /** Queries whose SQL contains this text never finish. */
+  blockedSql?: string;
+  /** Ends the process of the open editor. */
+  crashEditor?: () => void;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewControls;
+  }
+}
+
+/** Keeps the controls that a test set before the page loaded. */
+export function installPreviewControls(): void {
+  window.preview = { ...window.preview };
+}

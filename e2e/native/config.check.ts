@@ -1,0 +1,14 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { androidManifest, infoPlist } from './nativeConfig';
+
+void test('Android requests only the permissions that the app uses', () => {
+  const permissions = androidManifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
+  assert.deepEqual(permissions.sort(), ['INTERNET', 'VIBRATE']);
+});
+
+void test('iOS declares no background mode', () => {
+  assert.equal(infoPlist.UIBackgroundModes, undefined);
+});

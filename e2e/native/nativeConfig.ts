@@ -1,0 +1,22 @@
+import { runExpo } from './runExpo';
+
+export interface ManifestElement {
+  $: Record<string, string>;
+}
+
+interface IntrospectedConfig {
+  _internal: {
+    modResults: {
+      ios: { infoPlist: Record<string, unknown> };
+      android: { manifest: { manifest: { 'uses-permission': ManifestElement[] } } };
+    };
+  };
+}
+
+const config = JSON.parse(
+  runExpo('config', '--type', 'introspect', '--json'),
+) as IntrospectedConfig;
+
+/** The native files as every config plugin leaves them. */
+export const infoPlist = config._internal.modResults.ios.infoPlist;
+export const androidManifest = config._internal.modResults.android.manifest.manifest;

@@ -1,0 +1,20 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { AppDriver } from './AppDriver';
+import { EditorDriver } from './EditorDriver';
+
+interface Fixtures {
+  app: AppDriver;
+  editor: EditorDriver;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  app: async ({ page }, use) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await use(new AppDriver(page));
+    expect(uncaughtErrors).toEqual([]);
+  },
+  editor: ({ page }, use) => use(new EditorDriver(page)),
+});
+
+export { expect };

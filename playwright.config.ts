@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const port = Number(process.env.PREVIEW_PORT ?? 8090);
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
+const PHONE = { width: 390, height: 844 };
+
+const SCREENSHOT_DEVICES = {
+  light: { viewport: PHONE },
+  dark: { viewport: PHONE, colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 568 } },
+  tablet: { viewport: { width: 1194, height: 834 } },
+} as const;
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    viewport: PHONE,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e/tests' },
+    ...Object.entries(SCREENSHOT_DEVICES).map(([name, device]) => ({
+      name: `screenshots-${name}`,
+      testDir: 'e2e/screenshots',
+      use: {
+        ...device,
+        deviceScaleFactor: 2,
+        // The emulated scale factor does not reach the editor's sandboxed frame.
+        launchOptions: { executablePath, args: ['--force-device-scale-factor=2'] },
+        contextOptions: { reducedMotion: 'reduce' as const },
+      },
+    })),
+  ],
+  webServer: { command: `sirv dev/dist --quiet --port ${port}`, port },
+});
