@@ -4,6 +4,7 @@ import { EditorHost } from './EditorHost';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { installPreviewControls } from './previewControls';
+import { quickActions } from './quickActions';
 import { sqlite } from './sqlite';
 
 export function createPreviewServices(): DeviceServices {
@@ -15,6 +16,7 @@ export function createPreviewServices(): DeviceServices {
     idGenerator: { generateId: () => crypto.randomUUID() },
     lifecycle,
     localization,
+    quickActions,
     sqlite,
     systemUi: {
       hideSplashScreen: () => undefined,

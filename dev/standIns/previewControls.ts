@@ -10,6 +10,8 @@ export interface PreviewControls {
   blockedSql?: string;
   /** Ends the process of the open editor. */
   crashEditor?: () => void;
+  /** Chooses "New page" in the app icon's menu. */
+  pressQuickAction?: () => void;
 }
 
 declare global {

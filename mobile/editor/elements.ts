@@ -5,5 +5,7 @@ function getElement<Type extends HTMLElement>(id: string, constructor: new () =>
 }
 
 export const captionElement = getElement('caption', HTMLParagraphElement);
+export const previousPageButton = getElement('previous-page', HTMLButtonElement);
+export const nextPageButton = getElement('next-page', HTMLButtonElement);
 export const titleElement = getElement('title', HTMLTextAreaElement);
 export const bodyElement = getElement('body', HTMLDivElement);

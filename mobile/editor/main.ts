@@ -2,8 +2,9 @@
 import type { Editor } from '@tiptap/core';
 import type { EditorRequest, LoadRequest } from '../src/features/editor/protocol';
 import { createBodyEditor } from './bodyEditor';
+import { showCaption } from './caption';
 import { runCommand } from './commands';
-import { bodyElement, captionElement, titleElement } from './elements';
+import { bodyElement, nextPageButton, previousPageButton, titleElement } from './elements';
 import { postEvent, postFocusChange, subscribeToHost } from './messaging';
 import { parseBody } from './schema';
 import { enableTitleEditing, fitTitleHeight } from './titleField';
@@ -15,6 +16,8 @@ function loadPage({ title, bodyJson, plainText, selection, labels }: LoadRequest
   titleElement.value = title;
   titleElement.placeholder = labels.titlePlaceholder;
   titleElement.ariaLabel = labels.title;
+  previousPageButton.ariaLabel = labels.previousPage;
+  nextPageButton.ariaLabel = labels.nextPage;
   fitTitleHeight();
 
   const content = parseBody(bodyJson);
@@ -48,7 +51,7 @@ function handleRequest(request: EditorRequest): void {
       fitTitleHeight();
       break;
     case 'setCaption':
-      captionElement.textContent = request.caption;
+      showCaption(request);
       break;
     case 'runCommand':
       if (editor) runCommand(editor, request.command);

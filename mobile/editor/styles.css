@@ -24,12 +24,47 @@ main {
   max-width: 720px;
   min-height: 100vh;
   margin: 0 auto;
-  padding: 12px 20px 0;
+  padding: 0 20px;
+}
+
+header {
+  display: flex;
+  align-items: center;
+  margin: 0 -12px -4px 0;
+}
+
+header button {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: 44px;
+  height: 44px;
+  border: 0;
+  color: var(--secondary);
+  background: none;
+}
+
+header button:is(:disabled, :active) {
+  opacity: 0.3;
+}
+
+header button::before {
+  content: '';
+  width: 7px;
+  height: 7px;
+  border: solid;
+  border-width: 2px 2px 0 0;
+  border-radius: 1px;
+  transform: rotate(45deg);
+}
+
+#previous-page::before {
+  transform: rotate(-135deg);
 }
 
 #caption {
-  min-height: 1.125rem;
-  margin: 0 0 4px;
+  flex: 1;
+  margin: 0;
   font-size: 0.8125rem;
   line-height: 1.125rem;
   color: var(--secondary);

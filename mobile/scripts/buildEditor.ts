@@ -59,7 +59,10 @@ async function buildEditor(): Promise<void> {
     <title>Daybinder</title>
     <style>${FONT_FACES.flatMap(buildFontFaceRules).join('')}${styles}</style>
     </head><body><main>
-    <p id="caption"></p>
+    <header>
+      <p id="caption"></p>
+      <button id="previous-page" disabled></button><button id="next-page" disabled></button>
+    </header>
     <textarea id="title" rows="1" dir="auto" enterkeyhint="next" readonly></textarea>
     <div id="body"></div>
     </main><script>${script}</script></body></html>`;

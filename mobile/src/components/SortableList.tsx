@@ -12,6 +12,7 @@ interface SortableListProps<Item> {
   /** Saves the new order. The list reverts if the result has an `error`. */
   onReorder: (reordering: Reordering) => Promise<{ error?: unknown }>;
   header: ReactElement;
+  footer?: ReactElement | null;
   emptyState: ReactElement;
 }
 
@@ -21,6 +22,7 @@ export function SortableList<Item extends { id: string }>({
   renderItem,
   onReorder,
   header,
+  footer = null,
   emptyState,
 }: SortableListProps<Item>): ReactElement {
   const contentStyle = useListContentStyle();
@@ -51,6 +53,7 @@ export function SortableList<Item extends { id: string }>({
       onReorder={({ from, to }) => void moveItem(from, to)}
       panGesture={panGesture}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}

@@ -5,6 +5,7 @@ import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { Lifecycle } from './lifecycle';
 import type { Localization } from './localization';
+import type { QuickActions } from './quickActions';
 import type { Sqlite } from './sqlite';
 import type { SystemUi } from './systemUi';
 
@@ -16,6 +17,7 @@ export interface DeviceServices {
   idGenerator: IdGenerator;
   lifecycle: Lifecycle;
   localization: Localization;
+  quickActions: QuickActions;
   sqlite: Sqlite;
   systemUi: SystemUi;
 }

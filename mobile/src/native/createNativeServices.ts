@@ -5,6 +5,7 @@ import { EditorHost } from './EditorHost';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
+import { createQuickActions } from './quickActions';
 import { sqlite } from './sqlite';
 import { createSystemUi } from './systemUi';
 
@@ -16,6 +17,7 @@ export function createNativeServices(): DeviceServices {
     idGenerator: { generateId: randomUUID },
     lifecycle,
     localization,
+    quickActions: createQuickActions(),
     sqlite,
     systemUi: createSystemUi(),
   };

@@ -15,11 +15,13 @@ import { TabAccent } from '../theme/TabAccent';
 import { spacing } from '../theme/tokens';
 import { DrawerRow } from './DrawerRow';
 import type { DrawerRoutes, StackRoutes } from './routes';
+import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 
 export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useCalendar();
-  const isClosed = useDrawerStatus() === 'closed';
+  const isPermanent = useIsDrawerPermanent();
+  const isClosed = useDrawerStatus() === 'closed' && !isPermanent;
   const { data: tabs = [] } = useListTabsQuery();
 
   const focusedRoute = findFocusedRoute(state);

@@ -1,18 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { PageScreen } from '../features/editor/PageScreen';
-import { DayScreen } from '../features/pages/DayScreen';
+import { DayScreen } from '../features/panes/DayScreen';
+import { PageScreen } from '../features/panes/PageScreen';
 import { useSettings } from '../features/settings/SettingsContext';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
 import { TrashScreen } from '../features/trash/TrashScreen';
 import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
 import type { StackRoutes } from './routes';
+import { useScreenRequests } from './useScreenRequests';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function MainStack(): ReactElement {
   const { hasSeenWelcome } = useSettings();
+  useScreenRequests(hasSeenWelcome);
   return (
     // A full-screen back gesture would take the Day view's swipe to the previous day.
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

@@ -13,6 +13,7 @@ import { size } from '../theme/tokens';
 import { DrawerMenu } from './DrawerMenu';
 import { MainStack } from './MainStack';
 import type { DrawerRoutes, StackRoutes } from './routes';
+import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
@@ -23,6 +24,8 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
   const { scheme, colors } = useTheme();
   const { hasSeenWelcome } = useSettings();
   const insets = useSafeAreaInsets();
+  const isPermanent = useIsDrawerPermanent() && hasSeenWelcome;
+  const drawerWidth = isPermanent ? size.permanentDrawer : size.drawer;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationTheme = {
     ...baseTheme,
@@ -40,8 +43,8 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         drawerContent={(props) => hasSeenWelcome && <DrawerMenu {...props} />}
         screenOptions={({ route }) => ({
           headerShown: false,
-          drawerType: 'front',
-          drawerStyle: { width: size.drawer + insets.left },
+          drawerType: isPermanent ? 'permanent' : 'front',
+          drawerStyle: { width: drawerWidth + insets.left },
           overlayStyle: { backgroundColor: colors.scrim },
           swipeEnabled:
             hasSeenWelcome &&

@@ -5,6 +5,7 @@ import { CONTENT_COLUMN } from '../components/useListContentStyle';
 import { COMPACT_MAX_FONT_SCALE, size, spacing } from '../theme/tokens';
 import { BackButton } from './BackButton';
 import { MenuButton } from './MenuButton';
+import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 
 type TopLevelHeaderProps = PropsWithChildren<{ title?: string; leadingButton?: 'menu' | 'back' }>;
 
@@ -14,9 +15,11 @@ export function TopLevelHeader({
   leadingButton = 'menu',
   children,
 }: TopLevelHeaderProps): ReactElement {
+  const isDrawerPermanent = useIsDrawerPermanent();
+  const button = leadingButton === 'menu' ? <MenuButton /> : <BackButton isOutlined />;
   return (
     <View style={styles.header}>
-      {leadingButton === 'menu' ? <MenuButton /> : <BackButton isOutlined />}
+      {!isDrawerPermanent && button}
       {title !== undefined && (
         <Text
           role="heading"

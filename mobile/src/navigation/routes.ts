@@ -9,7 +9,7 @@ import type { LocalDate } from '../features/calendar/localDate';
 export type StackRoutes = {
   Welcome: undefined;
   TabsHome: undefined;
-  Day: { tabId: string; date: LocalDate };
+  Day: { tabId: string; date: LocalDate; openPageId?: string | undefined };
   Page: { pageId: string };
   Trash: undefined;
   Settings: undefined;

@@ -2,12 +2,14 @@ import type { Toasts } from '../components/toasts';
 import type { Database } from '../db/database';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import { createRequiredContext } from '../lib/createRequiredContext';
+import type { ScreenRequests } from '../navigation/screenRequests';
 import type { AppStore } from '../store/store';
 
 /** The long-lived objects that exist once the database is open, above navigation. */
 export interface Runtime {
   database: Database;
   editorSessions: EditorSessions;
+  screenRequests: ScreenRequests;
   store: AppStore;
   toasts: Toasts;
   /** Ends background work and closes the database. */

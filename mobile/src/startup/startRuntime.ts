@@ -2,8 +2,10 @@ import { createToasts } from '../components/toasts';
 import { openDatabase } from '../db/database';
 import type { DeviceServices } from '../device/DeviceServices';
 import { createEditorSessions } from '../features/editor/editorSessions';
+import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
+import { createScreenRequests } from '../navigation/screenRequests';
 import { createStore } from '../store/store';
 import type { Runtime } from './runtime';
 
@@ -12,15 +14,18 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const toasts = createToasts();
   const store = createStore(database, () => toasts.show({ message: i18n.t('common.writeFailed') }));
   const editorSessions = createEditorSessions(database);
+  const screenRequests = createScreenRequests();
 
   const stopFunctions = [
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
+    startNewPageAction(database, services, screenRequests),
     startTrashExpiry(database, services.lifecycle),
   ];
 
   return {
     database,
     editorSessions,
+    screenRequests,
     store,
     toasts,
     async stop() {

@@ -9,6 +9,8 @@ export const size = {
   floatingButton: 56,
   header: 56,
   drawer: 280,
+  permanentDrawer: 248,
+  listPane: 376,
   dialogWidth: 420,
   textWidth: 680,
 } as const;
@@ -16,7 +18,7 @@ export const size = {
 export const iconSize = { small: 16, medium: 20, large: 22 } as const;
 
 /** Minimum window widths. */
-export const breakpoint = { twoPanes: 700 } as const;
+export const breakpoint = { twoPanes: 700, permanentDrawer: 1100 } as const;
 
 export const durationMs = { short: 150, medium: 220 } as const;
 

@@ -13,6 +13,7 @@ export function createFakeServices() {
     idGenerator: { generateId: () => randomUUID() },
     lifecycle: createEmitter<LifecycleState>(),
     localization: { getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1 }) },
+    quickActions: { ...createEmitter<undefined>(), registerNewPageAction: jest.fn() },
     sqlite: createFakeSqlite(),
     systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
   } satisfies DeviceServices;

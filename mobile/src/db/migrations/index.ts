@@ -1,4 +1,5 @@
 import { createNotebookTables } from './001-notebook';
+import { createTimelineIndex } from './002-timeline';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
-export const MIGRATIONS: readonly string[] = [createNotebookTables];
+export const MIGRATIONS: readonly string[] = [createNotebookTables, createTimelineIndex];

@@ -12,6 +12,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   month: { month: 'short' },
   weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,4 +1,5 @@
 import type { EditorHostHandle } from '../../device/editorHost';
+import { createEmitter } from '../../lib/emitter';
 import { createObservable } from '../../lib/observable';
 import type { EditorCommand } from './commands';
 import type { EditorSession } from './EditorSession';
@@ -27,6 +28,8 @@ export class EditorBridge {
   });
   readonly isFocused = createObservable(false);
   readonly notice = createObservable<EditorNotice | null>(null);
+  /** Emits the id of an adjacent page that the user asked for. */
+  readonly pageRequests = createEmitter<string>();
   /** The host's React key. */
   readonly crashCount = createObservable(0);
 
@@ -70,6 +73,9 @@ export class EditorBridge {
         break;
       case 'focusChanged':
         this.isFocused.set(event.isFocused);
+        break;
+      case 'pageRequested':
+        this.pageRequests.emit(event.pageId);
         break;
       case 'notice':
         this.notice.set(event.notice);

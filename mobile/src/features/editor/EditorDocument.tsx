@@ -7,9 +7,15 @@ import { useObservable } from '../../lib/observable';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import type { EditorBridge } from './EditorBridge';
 import { EDITOR_HTML } from './generated/editorHtml';
+import { useEditorCaption } from './useEditorCaption';
+
+interface EditorDocumentProps {
+  bridge: EditorBridge;
+  onOpenPage: (pageId: string) => void;
+}
 
 /** The WebView with the page's caption, title and body, which scroll together. */
-export function EditorDocument({ bridge }: { bridge: EditorBridge }): ReactElement {
+export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): ReactElement {
   const { t } = useTranslation();
   const { EditorHost } = useServices();
   const styles = useStyles();
@@ -18,18 +24,14 @@ export function EditorDocument({ bridge }: { bridge: EditorBridge }): ReactEleme
   const { attachHost, handleMessage, handleCrash } = bridge;
   const crashCount = useObservable(bridge.crashCount);
   const documentStatus = useObservable(bridge.documentStatus);
-  const saveStatus = useObservable(bridge.session.saveStatus);
   const isRunning = documentStatus !== 'starting';
-  const caption = t(`editor.saveStatus.${saveStatus}`);
 
   useEffect(() => {
     const cssVariables = { ...colors, scheme, fontScale: String(fontScale) };
     if (isRunning) bridge.sendRequest({ type: 'setTheme', cssVariables });
   }, [bridge, isRunning, colors, scheme, fontScale]);
 
-  useEffect(() => {
-    if (isRunning) bridge.sendRequest({ type: 'setCaption', caption });
-  }, [bridge, isRunning, caption]);
+  useEditorCaption(bridge, onOpenPage);
 
   useEffect(() => {
     if (documentStatus === 'loading') bridge.loadPage(t('editor.labels', { returnObjects: true }));

@@ -8,7 +8,6 @@ import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { useObservable } from '../../lib/observable';
-import { BackButton } from '../../navigation/BackButton';
 import { CommandButton } from './CommandButton';
 import type { EditorBridge } from './EditorBridge';
 import type { EditorSheetName } from './EditorSheets';
@@ -16,12 +15,18 @@ import { useIsTyping } from './useIsTyping';
 
 interface EditorHeaderProps {
   bridge: EditorBridge;
+  leading: ReactElement;
   /** The page's Tab and date. */
   location: string;
   onOpenSheet: (name: EditorSheetName) => void;
 }
 
-export function EditorHeader({ bridge, location, onOpenSheet }: EditorHeaderProps): ReactElement {
+export function EditorHeader({
+  bridge,
+  leading,
+  location,
+  onOpenSheet,
+}: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isTyping = useIsTyping(bridge);
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
@@ -58,7 +63,7 @@ export function EditorHeader({ bridge, location, onOpenSheet }: EditorHeaderProp
     </>
   );
   return (
-    <HeaderBar leading={<BackButton />} trailing={isTyping ? typingActions : readingActions}>
+    <HeaderBar leading={leading} trailing={isTyping ? typingActions : readingActions}>
       <Chip
         variant="tinted"
         leading={<Dot />}

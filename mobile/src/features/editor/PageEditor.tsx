@@ -17,15 +17,24 @@ import type { EditorSession } from './EditorSession';
 import { EditorSheets, type EditorSheetName } from './EditorSheets';
 import { FormatToolbar } from './FormatToolbar';
 
-interface PageEditorProps {
+export interface PageEditorProps {
   page: PageSummary;
   tab: Tab;
   session: EditorSession;
+  headerLeading: ReactElement;
+  onOpenPage: (pageId: string) => void;
   onClose: () => void;
 }
 
 /** Edits one page. Key it by page id, so that each page gets its own document and undo history. */
-export function PageEditor({ page, tab, session, onClose }: PageEditorProps): ReactElement {
+export function PageEditor({
+  page,
+  tab,
+  session,
+  headerLeading,
+  onOpenPage,
+  onClose,
+}: PageEditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useCalendar();
   const insets = useSafeAreaInsets();
@@ -52,11 +61,12 @@ export function PageEditor({ page, tab, session, onClose }: PageEditorProps): Re
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, marginBottom: insets.bottom }}>
           <EditorHeader
             bridge={bridge}
+            leading={headerLeading}
             location={`${tab.name} · ${formatDate(page.date, 'short')}`}
             onOpenSheet={showSheet}
           />
           <EditorBanners bridge={bridge} />
-          <EditorDocument bridge={bridge} />
+          <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
           {!isReadOnly && <FormatToolbar bridge={bridge} />}
         </KeyboardAvoidingView>
         {openSheet && (

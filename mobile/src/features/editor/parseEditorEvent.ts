@@ -33,6 +33,7 @@ const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
     }),
   }),
   z.object({ type: z.literal('focusChanged'), isFocused: z.boolean() }),
+  z.object({ type: z.literal('pageRequested'), pageId: z.string() }),
   z.object({
     type: z.literal('notice'),
     notice: z.enum(['bodyTooLarge', 'titleTooLong', 'titleOverflowed']),

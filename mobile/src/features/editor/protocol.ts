@@ -8,6 +8,8 @@ export const EDITOR_MESSAGE_TYPE = 'DAYBINDER';
 export interface EditorLabels {
   title: string;
   titlePlaceholder: string;
+  previousPage: string;
+  nextPage: string;
   body: string;
   bodyPlaceholder: string;
 }
@@ -27,10 +29,17 @@ export interface LoadRequest {
   labels: EditorLabels;
 }
 
+export interface CaptionRequest {
+  type: 'setCaption';
+  caption: string;
+  previousPageId: string | null;
+  nextPageId: string | null;
+}
+
 export type EditorRequest =
   | LoadRequest
   | { type: 'setTheme'; cssVariables: Record<string, string> }
-  | { type: 'setCaption'; caption: string }
+  | CaptionRequest
   | { type: 'runCommand'; command: EditorCommand }
   | { type: 'scrollToHeading'; index: number }
   | { type: 'blur' };
@@ -58,4 +67,5 @@ export type EditorEvent =
   | { type: 'selectionChanged'; selection: EditorSelection }
   | { type: 'commandStateChanged'; commandState: CommandState }
   | { type: 'focusChanged'; isFocused: boolean }
+  | { type: 'pageRequested'; pageId: string }
   | { type: 'notice'; notice: EditorNotice };

@@ -13,7 +13,8 @@ import type { Tab } from '../tabs/tabsRepository';
 import { useMonthPageCounts } from './useMonthPageCounts';
 
 interface CalendarSheetProps {
-  tab: Tab;
+  /** Null means all Tabs. */
+  tab: Tab | null;
   selectedDate: LocalDate;
   onSelect: (date: LocalDate) => void;
   onClosed: () => void;
@@ -28,7 +29,7 @@ export function CalendarSheet({
   const { t } = useTranslation();
   const { today } = useCalendar();
   const sheet = useSheet(onClosed);
-  const monthProps = useMonthPageCounts(tab.id, selectedDate);
+  const monthProps = useMonthPageCounts(tab?.id ?? null, selectedDate);
   const { pageCounts } = monthProps;
 
   function selectDate(date: LocalDate): void {
@@ -42,7 +43,10 @@ export function CalendarSheet({
       <View style={styles.footer}>
         <Text variant="caption" color="secondary" style={styles.summary}>
           {pageCounts &&
-            t('pages.monthSummary', { count: Object.keys(pageCounts).length, tab: tab.name })}
+            t('pages.monthSummary', {
+              count: Object.keys(pageCounts).length,
+              tab: tab?.name ?? t('pages.yourTabs'),
+            })}
         </Text>
         <Chip label={t('calendar.today')} onPress={() => selectDate(today)} />
       </View>

@@ -10,35 +10,32 @@ import { SwipeArea } from '../../components/SwipeArea';
 import { useCalendar } from '../calendar/CalendarContext';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
 import { EmptyDay } from './EmptyDay';
+import { OnThisDay } from './OnThisDay';
 import { PageCard } from './PageCard';
-import { useCreatePageMutation, useListPagesByDateQuery, useReorderPageMutation } from './pagesApi';
+import { useListPagesByDateQuery, useReorderPageMutation } from './pagesApi';
 import type { PageLocation } from './pagesRepository';
+import { useAddPage } from './useAddPage';
 
 interface DayPageListProps {
   location: PageLocation;
+  openPageId: string | undefined;
   onSelectDate: (date: LocalDate) => void;
   onOpenPage: (pageId: string) => void;
 }
 
 export function DayPageList({
   location,
+  openPageId,
   onSelectDate,
   onOpenPage,
 }: DayPageListProps): ReactElement {
   const { t } = useTranslation();
   const { today, formatDate, formatDistance } = useCalendar();
   const pagesQuery = useListPagesByDateQuery(location);
-  const [createPage, creation] = useCreatePageMutation();
+  const addPage = useAddPage(location, onOpenPage);
   const [reorderPage] = useReorderPageMutation();
   const pages = pagesQuery.currentData;
   const isToday = location.date === today;
-
-  function addPage(): void {
-    if (creation.isLoading) return;
-    void createPage(location).then(({ data: pageId }) => {
-      if (pageId !== undefined) onOpenPage(pageId);
-    });
-  }
 
   const headline = (
     <Headline
@@ -61,9 +58,15 @@ export function DayPageList({
           key={`${location.tabId}/${location.date}`}
           items={pages ?? []}
           header={headline}
+          footer={<OnThisDay location={location} onOpenPage={onOpenPage} />}
           emptyState={pages ? emptyDay : <QueryFallback query={pagesQuery} />}
           renderItem={(page, dragProps) => (
-            <PageCard page={page} dragProps={dragProps} onOpen={onOpenPage} />
+            <PageCard
+              page={page}
+              isOpen={page.id === openPageId}
+              dragProps={dragProps}
+              onOpen={onOpenPage}
+            />
           )}
           onReorder={(reordering) => reorderPage({ ...reordering, ...location })}
         />

@@ -12,7 +12,8 @@ import type { Tab } from '../tabs/tabsRepository';
 import { CalendarSheet } from './CalendarSheet';
 
 interface MonthButtonProps {
-  tab: Tab;
+  /** Null means all Tabs. */
+  tab: Tab | null;
   selectedDate: LocalDate;
   onSelect: (date: LocalDate) => void;
 }

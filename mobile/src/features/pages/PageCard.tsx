@@ -1,30 +1,47 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import type { DragProps } from '../../components/SortableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { getPagePreview } from './pagePreview';
 import type { PageSummary } from './pagesRepository';
 
 interface PageCardProps {
   page: PageSummary;
+  /** Shown in lists that mix Tabs. */
+  tabName?: string | undefined;
+  /** The page is in the editor beside the list. */
+  isOpen: boolean;
   dragProps?: DragProps;
   onOpen: (pageId: string) => void;
 }
 
-export function PageCard({ page, dragProps, onOpen }: PageCardProps): ReactElement {
+export function PageCard({
+  page,
+  tabName,
+  isOpen,
+  dragProps,
+  onOpen,
+}: PageCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { title, firstLine } = getPagePreview(page);
   const subtitle = page.excerpt === '' ? t('pages.noText') : firstLine;
   const progress = { checked: page.checkedItemCount, total: page.checklistItemCount };
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isOpen && styles.open]}>
       <Touchable onPress={() => onOpen(page.id)} style={styles.content} {...dragProps}>
+        {tabName !== undefined && (
+          <Text variant="captionStrong" color="accent" numberOfLines={1}>
+            {tabName}
+          </Text>
+        )}
         <Text variant="cardTitle" numberOfLines={2}>
           {title}
         </Text>
@@ -50,8 +67,9 @@ export function PageCard({ page, dragProps, onOpen }: PageCardProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   card: { marginBottom: spacing.md },
+  open: { backgroundColor: colors.tint, borderColor: colors.accent },
   content: { gap: spacing.xs, padding: spacing.lg },
   detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-});
+}));

@@ -1,4 +1,6 @@
+import type { ChangeTag } from '../../db/database';
 import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
+import { findPagePosition } from './pagePositionRepository';
 import {
   countPagesByDate,
   countPagesInTab,
@@ -7,11 +9,17 @@ import {
   findLatestPage,
   findPageSummary,
   listPagesByDate,
+  listPagesOfEarlierYears,
   movePage,
   reorderPage,
 } from './pagesRepository';
 
+/** What a PageSummary is read from. */
+export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page'];
+
 export const {
+  useListPagesOfEarlierYearsQuery,
+  useFindPagePositionQuery,
   useListPagesByDateQuery,
   useFindPageSummaryQuery,
   useFindLatestPageQuery,
@@ -23,9 +31,11 @@ export const {
   useReorderPageMutation,
 } = notebookApi.injectEndpoints({
   endpoints: (build) => ({
-    listPagesByDate: build.query(defineQuery(listPagesByDate, ['tab', 'page'])),
-    findPageSummary: build.query(defineQuery(findPageSummary, ['tab', 'page'])),
-    findLatestPage: build.query(defineQuery(findLatestPage, ['tab', 'page'])),
+    listPagesByDate: build.query(defineQuery(listPagesByDate, PAGE_SUMMARY_TAGS)),
+    findPageSummary: build.query(defineQuery(findPageSummary, PAGE_SUMMARY_TAGS)),
+    findLatestPage: build.query(defineQuery(findLatestPage, PAGE_SUMMARY_TAGS)),
+    listPagesOfEarlierYears: build.query(defineQuery(listPagesOfEarlierYears, PAGE_SUMMARY_TAGS)),
+    findPagePosition: build.query(defineQuery(findPagePosition, ['tab', 'page'])),
     findNearestDateWithPages: build.query(defineQuery(findNearestDateWithPages, ['tab', 'page'])),
     countPagesByDate: build.query(defineQuery(countPagesByDate, ['tab', 'page'])),
     countPagesInTab: build.query(defineQuery(countPagesInTab, ['tab', 'page'])),

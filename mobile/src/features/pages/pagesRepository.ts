@@ -27,12 +27,18 @@ function buildOccurrenceCountSql(jsonFragment: string): string {
 
 export const PAGE_EXCERPT_SQL = `substr(ltrim(plainText, ' \t\n'), 1, 400)`;
 
-const SELECT_SUMMARIES = `
+export const SELECT_SUMMARIES = `
   SELECT id, tabId, date, title,
     ${PAGE_EXCERPT_SQL} AS excerpt,
     ${buildOccurrenceCountSql('"type":"taskItem"')} AS checklistItemCount,
     ${buildOccurrenceCountSql('"checked":true')} AS checkedItemCount
   FROM livePages`;
+
+/** A condition on parameter 1, which holds `tabId`. Null means all Tabs. */
+export function buildTabFilterSql(tabId: string | null): string {
+  // One statement with `OR` would keep SQLite from using either index.
+  return tabId === null ? '?1 IS NULL' : 'tabId = ?1';
+}
 
 export function listPagesByDate(
   source: Queryable,
@@ -42,6 +48,24 @@ export function listPagesByDate(
     tabId,
     date,
   ]);
+}
+
+/** Returns the pages with the same month and day as `date` in earlier years, newest year first. */
+export function listPagesOfEarlierYears(
+  source: Queryable,
+  { tabId, date }: PageLocation,
+): Promise<PageSummary[]> {
+  return source.query(
+    `WITH RECURSIVE years (year) AS (
+       SELECT substr(?2, 1, 4) - 1
+       UNION ALL
+       SELECT year - 1 FROM years
+       WHERE year > (SELECT CAST(min(date) AS INTEGER) FROM livePages WHERE tabId = ?1))
+     ${SELECT_SUMMARIES}
+     WHERE tabId = ?1 AND date IN (SELECT year || substr(?2, 5) FROM years)
+     ORDER BY date DESC, sortOrder, id`,
+    [tabId, date],
+  );
 }
 
 export async function findPageSummary(source: Queryable, id: string): Promise<PageSummary | null> {
@@ -83,11 +107,11 @@ export async function findNearestDateWithPages(
 
 export async function countPagesByDate(
   source: Queryable,
-  { tabId, firstDate, lastDate }: DateRange & { tabId: string },
+  { tabId, firstDate, lastDate }: DateRange & { tabId: string | null },
 ): Promise<Record<LocalDate, number>> {
   const rows = await source.query<{ date: LocalDate; pageCount: number }>(
     `SELECT date, count(*) AS pageCount FROM livePages
-     WHERE tabId = ? AND date BETWEEN ? AND ? GROUP BY date`,
+     WHERE ${buildTabFilterSql(tabId)} AND date BETWEEN ?2 AND ?3 GROUP BY date`,
     [tabId, firstDate, lastDate],
   );
   return Object.fromEntries(rows.map(({ date, pageCount }) => [date, pageCount]));

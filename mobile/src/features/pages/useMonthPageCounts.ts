@@ -10,7 +10,7 @@ interface MonthPageCounts {
 }
 
 /** The props that make a CalendarPicker mark the days on which a Tab has pages. */
-export function useMonthPageCounts(tabId: string, initialMonth: LocalDate): MonthPageCounts {
+export function useMonthPageCounts(tabId: string | null, initialMonth: LocalDate): MonthPageCounts {
   const [month, setMonth] = useState(initialMonth);
   const { data: pageCounts } = useCountPagesByDateQuery({ tabId, ...getMonthRange(month) });
   return { month, onMonthChange: setMonth, pageCounts };

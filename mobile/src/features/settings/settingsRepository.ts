@@ -5,11 +5,13 @@ import type { Appearance } from '../../device/systemUi';
 export interface Settings {
   appearance: Appearance;
   hasSeenWelcome: boolean;
+  lastTabId: string | null;
 }
 
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   hasSeenWelcome: false,
+  lastTabId: null,
 };
 
 export async function getSettings(source: Queryable): Promise<Settings> {

@@ -11,7 +11,7 @@ import type { Tab } from './tabsRepository';
 const LEADING_SCROLL_MARGIN = 100;
 
 interface TabBarProps {
-  tabs: Tab[];
+  tabs: Omit<Tab, 'sortOrder'>[];
   selectedTabId: string;
   onSelect: (tabId: string) => void;
 }

@@ -2,12 +2,20 @@ import type { Database, Queryable } from '../../db/database';
 import type { TabRow } from '../../db/entities';
 import { computeLastSortOrder, reorderRow, type Reordering } from '../../db/sortOrder';
 import { insertRow, updateRow } from '../../db/writeRow';
+import { getSettings } from '../settings/settingsRepository';
 
 export type Tab = Pick<TabRow, 'id' | 'name' | 'colour' | 'sortOrder'>;
 export type TabFields = Pick<Tab, 'name' | 'colour'>;
 
 export function listTabs(source: Queryable): Promise<Tab[]> {
   return source.query('SELECT id, name, colour, sortOrder FROM liveTabs ORDER BY sortOrder, id');
+}
+
+/** Falls back to the first Tab when the last used one is gone. */
+export async function findLastUsedTab(source: Queryable): Promise<Tab | null> {
+  const { lastTabId } = await getSettings(source);
+  const tabs = await listTabs(source);
+  return tabs.find(({ id }) => id === lastTabId) ?? tabs[0] ?? null;
 }
 
 /** Returns the new Tab's id. */

@@ -5,5 +5,6 @@ export { default as pages } from './pages.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as tabs } from './tabs.json';
+export { default as timeline } from './timeline.json';
 export { default as trash } from './trash.json';
 export { default as welcome } from './welcome.json';

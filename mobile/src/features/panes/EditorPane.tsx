@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState';
 import { FallbackScreen } from '../../navigation/FallbackScreen';
-import type { ScreenProps } from '../../navigation/routes';
+import { PageEditor, type PageEditorProps } from '../editor/PageEditor';
+import { useEditorSession } from '../editor/useEditorSession';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { DeletedItemState } from '../trash/DeletedItemState';
-import { PageEditor } from './PageEditor';
-import { useEditorSession } from './useEditorSession';
 
-export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactElement {
-  const { pageId } = route.params;
+interface EditorPaneProps extends Omit<PageEditorProps, 'page' | 'tab' | 'session'> {
+  pageId: string;
+}
+
+/** Loads a page and shows its editor. */
+export function EditorPane({ pageId, ...editorProps }: EditorPaneProps): ReactElement {
   const { t } = useTranslation();
   const pageQuery = useFindPageSummaryQuery(pageId);
   const { data: tabs } = useListTabsQuery();
@@ -24,15 +27,12 @@ export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactEle
     return isError ? <ErrorState onRetry={retry} /> : null;
   }
 
-  if (!page || !tab || !session)
-    return <FallbackScreen background="surface">{renderFallback()}</FallbackScreen>;
-  return (
-    <PageEditor
-      key={pageId}
-      page={page}
-      tab={tab}
-      session={session}
-      onClose={() => navigation.goBack()}
-    />
-  );
+  if (!page || !tab || !session) {
+    return (
+      <FallbackScreen background="surface" headerLeading={editorProps.headerLeading}>
+        {renderFallback()}
+      </FallbackScreen>
+    );
+  }
+  return <PageEditor key={pageId} page={page} tab={tab} session={session} {...editorProps} />;
 }

@@ -1,0 +1,17 @@
+import { test } from '../support/screenshotFixtures';
+
+test('the timeline', async ({ app, page, capture }) => {
+  await app.launchSample('Journal');
+  await app.press('Show timeline');
+  await capture('timeline', app.getCard('Ridge walk'));
+  await page.getByRole('tab', { name: 'All' }).click();
+  await capture('timeline-all', app.getCard('Vendor call'));
+});
+
+test('an empty timeline', async ({ app, capture }) => {
+  await app.launchSample('Health');
+  await app.press('Show timeline');
+  await app.press(/choose a date/);
+  await app.choose('Friday 1 January');
+  await capture('timeline-empty', app.getHeading('No pages this far back'));
+});

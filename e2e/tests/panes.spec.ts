@@ -1,0 +1,42 @@
+import { expect, test } from '../support/fixtures';
+
+const PORTRAIT = { width: 390, height: 844 };
+const LANDSCAPE = { width: 844, height: 390 };
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: { width: 1194, height: 834 } });
+  test.beforeEach(({ app }) => app.launchSample('Work', 'Quarterly planning'));
+
+  test('the drawer, the day and the editor are side by side', async ({ app, editor, page }) => {
+    await expect(page.getByRole('link', { name: 'Settings' })).toBeInViewport();
+    await expect(app.getCard('Vendor call')).toBeInViewport();
+    await expect(editor.body).toBeInViewport();
+  });
+
+  test('the list follows the editor to another day', async ({ app, editor }) => {
+    await editor.frame.getByLabel('Previous page').click();
+    await expect(app.getHeading('Thursday 7 Jan')).toBeVisible();
+  });
+
+  test('the editor can hide the list', async ({ app }) => {
+    await app.press('Hide the page list');
+    await expect(app.getCard('Vendor call')).toBeHidden();
+  });
+});
+
+for (const [orientation, before, after] of [
+  ['landscape', PORTRAIT, LANDSCAPE],
+  ['portrait', LANDSCAPE, PORTRAIT],
+] as const) {
+  test(`rotation to ${orientation} keeps the text and the caret`, async ({ app, editor, page }) => {
+    await page.setViewportSize(before);
+    await app.launchSample('Journal');
+    await editor.startPage();
+    await editor.type('ac');
+    await page.keyboard.press('ArrowLeft');
+    await page.setViewportSize(after);
+    await expect(page.getByRole('tablist')).toBeVisible({ visible: after === LANDSCAPE });
+    await editor.type('b');
+    await expect(editor.body).toHaveText('abc');
+  });
+}

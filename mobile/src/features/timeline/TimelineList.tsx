@@ -1,0 +1,103 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo, type ViewToken } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { useListContentStyle } from '../../components/useListContentStyle';
+import { TabAccent } from '../../theme/TabAccent';
+import { spacing } from '../../theme/tokens';
+import type { LocalDate } from '../calendar/localDate';
+import { PageCard } from '../pages/PageCard';
+import type { PageListProps } from '../pages/pageListProps';
+import type { PageSummary } from '../pages/pagesRepository';
+import { useFindLaterStartDateQuery, useGetTimelineInfiniteQuery } from './timelineApi';
+import type { TimelineStart } from './timelineRepository';
+import { TimelineRow } from './TimelineRow';
+
+interface TimelineListProps extends Pick<PageListProps, 'tabs' | 'openPageId' | 'onOpenPage'> {
+  start: TimelineStart;
+  onStartDateChange: (date: LocalDate) => void;
+  /** Receives the date of the first visible page. FlatList needs it to be a stable function. */
+  onVisibleDateChange: (date: LocalDate | undefined) => void;
+}
+
+export function TimelineList({
+  start,
+  tabs,
+  openPageId,
+  onOpenPage,
+  onStartDateChange,
+  onVisibleDateChange,
+}: TimelineListProps): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const timelineQuery = useGetTimelineInfiniteQuery(start);
+  const { currentData: laterDate } = useFindLaterStartDateQuery(start);
+  const pages = timelineQuery.currentData?.pages.flatMap((batch) => batch.pages);
+
+  const reportVisibleDate = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<PageSummary>[] }) =>
+      onVisibleDateChange(viewableItems[0]?.item.date),
+    [onVisibleDateChange],
+  );
+
+  function renderPage({ item: page, index }: ListRenderItemInfo<PageSummary>): ReactElement {
+    const tab = tabs.find(({ id }) => id === page.tabId);
+    return (
+      <TimelineRow date={page.date} precedingDate={pages?.[index - 1]?.date}>
+        <TabAccent colour={tab?.colour}>
+          <PageCard
+            page={page}
+            tabName={start.tabId === null ? tab?.name : undefined}
+            isOpen={page.id === openPageId}
+            onOpen={onOpenPage}
+          />
+        </TabAccent>
+      </TimelineRow>
+    );
+  }
+
+  const laterButton = laterDate ? (
+    <Button
+      variant="link"
+      icon={ArrowUp}
+      label={t('timeline.laterPages')}
+      onPress={() => onStartDateChange(laterDate)}
+      style={styles.laterButton}
+    />
+  ) : null;
+  const emptyState = (
+    <View style={styles.emptyState}>
+      {pages ? (
+        <EmptyState
+          title={t(laterDate ? 'timeline.noEarlierPages' : 'tabs.noPages')}
+          message={t('timeline.emptyMessage')}
+        />
+      ) : (
+        <QueryFallback query={timelineQuery} />
+      )}
+    </View>
+  );
+  return (
+    <FlatList
+      data={pages}
+      renderItem={renderPage}
+      contentContainerStyle={contentStyle}
+      windowSize={7}
+      ListHeaderComponent={laterButton}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        pages && timelineQuery.hasNextPage ? <QueryFallback query={timelineQuery} /> : null
+      }
+      onEndReached={() => void timelineQuery.fetchNextPage()}
+      onViewableItemsChanged={reportVisibleDate}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  laterButton: { marginTop: spacing.sm, marginBottom: -spacing.md },
+  emptyState: { flexGrow: 1, paddingTop: spacing.lg },
+});

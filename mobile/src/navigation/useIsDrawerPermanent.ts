@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { breakpoint } from '../theme/tokens';
+
+export function useIsDrawerPermanent(): boolean {
+  return useWindowDimensions().width >= breakpoint.permanentDrawer;
+}

@@ -1,0 +1,24 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../startup/runtime';
+import type { DrawerRoutes } from './routes';
+import type { ScreenRequest } from './screenRequests';
+
+/** Opens the requested screens while `isEnabled`. Until then the requests wait. */
+export function useScreenRequests(isEnabled: boolean): void {
+  const { t } = useTranslation();
+  const { screenRequests, toasts } = useRuntime();
+  const navigation = useNavigation<NavigationProp<DrawerRoutes>>();
+
+  useEffect(() => {
+    async function openScreen(request: ScreenRequest): Promise<void> {
+      try {
+        navigation.navigate('Main', await request());
+      } catch {
+        toasts.show({ message: t('common.writeFailed') });
+      }
+    }
+    return isEnabled ? screenRequests.setHandler((request) => void openScreen(request)) : undefined;
+  }, [isEnabled, navigation, screenRequests, t, toasts]);
+}
