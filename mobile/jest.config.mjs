@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 export default {
