@@ -1,5 +1,6 @@
 // The write path. Every user edit of an entity goes through one of these three functions.
 import type { SqlValue } from '../device/sqlite';
+import { updateSearchEntries } from '../features/search/searchEntries';
 import type { Transaction } from './database';
 import {
   ENTITY_DEFINITIONS,
@@ -27,6 +28,7 @@ export async function insertRow<Name extends Entity>(
      VALUES (${columns.map(() => '?').join(', ')})`,
     Object.values(row),
   );
+  await updateSearchEntries(transaction, entity, [newRow.id]);
   transaction.markChanged(entity);
 }
 
@@ -66,6 +68,7 @@ export async function updateRow<Name extends Entity>(
     ...Object.values(fields),
     id,
   ]);
+  await updateSearchEntries(transaction, entity, [id]);
   transaction.markChanged(entity);
 }
 

@@ -3,6 +3,7 @@ import { openDatabase } from '../db/database';
 import type { DeviceServices } from '../device/DeviceServices';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
+import { startSearchIndexer } from '../features/search/searchIndexer';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
 import { createScreenRequests } from '../navigation/screenRequests';
@@ -19,6 +20,7 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const stopFunctions = [
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
     startNewPageAction(database, services, screenRequests),
+    startSearchIndexer(database),
     startTrashExpiry(database, services.lifecycle),
   ];
 

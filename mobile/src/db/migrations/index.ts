@@ -1,5 +1,10 @@
 import { createNotebookTables } from './001-notebook';
 import { createTimelineIndex } from './002-timeline';
+import { createSearchTables } from './003-search';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
-export const MIGRATIONS: readonly string[] = [createNotebookTables, createTimelineIndex];
+export const MIGRATIONS: readonly string[] = [
+  createNotebookTables,
+  createTimelineIndex,
+  createSearchTables,
+];

@@ -1,0 +1,49 @@
+// Adds entries to the trigram index in the background. Until then, a search scans them.
+import type { Database } from '../../db/database';
+
+/** Longer than the autosave interval, so that a page is indexed once after the typing ends. */
+export const INDEXING_DELAY_MS = 3000;
+/** Bounds the time for which a batch blocks the connection. */
+const BATCH_SIZE = 100;
+
+const SELECT_BATCH = `SELECT key FROM unindexedSearchKeys ORDER BY key LIMIT ${BATCH_SIZE}`;
+
+/** Returns false if no entry was left to index. */
+export function indexNextBatch(database: Database): Promise<boolean> {
+  return database.runTransaction(async (transaction) => {
+    // FTS5 writes a new segment whenever a rowid is lower than the previous one.
+    await transaction.query(
+      `INSERT INTO searchIndex (rowid, text)
+       SELECT key, text FROM searchEntries WHERE key IN (${SELECT_BATCH}) ORDER BY key`,
+    );
+    const indexedKeys = await transaction.query(
+      `DELETE FROM unindexedSearchKeys WHERE key IN (${SELECT_BATCH}) RETURNING key`,
+    );
+    return indexedKeys.length > 0;
+  });
+}
+
+/** Indexes whenever nothing was written for `INDEXING_DELAY_MS`. Returns the stop function. */
+export function startSearchIndexer(database: Database): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  function scheduleBatch(delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => void runBatch(), delayMs);
+  }
+
+  async function runBatch(): Promise<void> {
+    // A failed batch stays searchable by scan, and the next commit schedules it again.
+    const hasIndexed = await indexNextBatch(database).catch(() => false);
+    if (hasIndexed && !isStopped) scheduleBatch(0);
+  }
+
+  scheduleBatch(INDEXING_DELAY_MS);
+  const unsubscribe = database.subscribeToCommits(() => scheduleBatch(INDEXING_DELAY_MS));
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
