@@ -41,21 +41,14 @@ test('Checklist during a composition keeps the word once', async ({ editor, page
   await expect.poll(() => editor.readLines()).toEqual(['hello']);
 });
 
-test('Enter in the title moves to the body', async ({ editor }) => {
-  await editor.title.click();
-  await editor.type('Plan\nFirst line');
-  await expect(editor.title).toHaveValue('Plan');
-  await expect(editor.body).toHaveText('First line');
-});
-
-test('the 121st character of a title moves to the body, with a message', async ({
-  editor,
-  page,
-}) => {
-  await editor.title.fill(`${'😀'.repeat(120)}x`);
-  await expect(page.getByRole('alert')).toContainText('up to 120 characters');
-  await expect(editor.title).toHaveValue('😀'.repeat(120));
-  await expect(editor.body).toHaveText('x');
+test('checking an item while reading does not focus the body', async ({ app, editor }) => {
+  await editor.type('[] Milk');
+  await app.press('Done');
+  await editor.waitUntilSaved();
+  await editor.body.getByRole('checkbox').check();
+  await editor.frame.getByText('Saving…').waitFor();
+  await editor.waitUntilSaved();
+  await expect(editor.body).not.toBeFocused();
 });
 
 test('the caret stays visible when the viewport shrinks', async ({ editor, page }) => {

@@ -3,10 +3,16 @@ import { ListKeymap } from '@tiptap/extension-list';
 import { Placeholder, UndoRedo } from '@tiptap/extensions';
 import type { EditorLabels } from '../src/features/editor/protocol';
 import { computeBlockSplice } from './blockSplice';
+import { interceptCheckboxChanges } from './checkboxes';
 import { CommandShortcuts, getCommandState } from './commands';
 import { bodyElement } from './elements';
 import { postEvent } from './messaging';
-import { convertPastedHtml, parsePastedText } from './paste';
+import {
+  convertPastedHtml,
+  handleEmptyPaste,
+  handleMultilineInput,
+  parsePastedText,
+} from './paste';
 import { SCHEMA_EXTENSIONS } from './schema';
 import { SizeLimit } from './sizeLimit';
 
@@ -58,10 +64,13 @@ export function createBodyEditor(content: JSONContent, labels: EditorLabels): Ed
       attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': labels.body },
       transformPastedHTML: convertPastedHtml,
       clipboardTextParser: parsePastedText,
+      handlePaste: handleEmptyPaste,
+      handleDOMEvents: { beforeinput: handleMultilineInput },
       scrollMargin: CARET_MARGIN,
       scrollThreshold: CARET_MARGIN,
     },
   });
   reportTransactions(editor);
+  interceptCheckboxChanges(editor);
   return editor;
 }

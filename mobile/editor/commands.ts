@@ -6,6 +6,7 @@ import {
   type EditorCommand,
 } from '../src/features/editor/commands';
 import type { CommandState } from '../src/features/editor/protocol';
+import { insertWordInTitle, isTitleFocused } from './titleField';
 
 interface CommandDefinition {
   apply: (chain: ChainedCommands) => ChainedCommands;
@@ -13,12 +14,16 @@ interface CommandDefinition {
   activeType?: string;
 }
 
+function formatTimeStamp(): string {
+  return lightFormat(new Date(), 'HH:mm');
+}
+
 /** Inserts `HH:MM` as its own word after the selection, which it does not replace. */
 function insertTimeStamp(chain: ChainedCommands): ChainedCommands {
   return chain.command(({ tr, commands }) => {
     if (!tr.selection.empty) commands.setTextSelection(tr.selection.to);
     const separator = /\S$/.test(tr.selection.$to.nodeBefore?.text ?? '') ? ' ' : '';
-    tr.insertText(`${separator}${lightFormat(new Date(), 'HH:mm')} `);
+    tr.insertText(`${separator}${formatTimeStamp()} `);
     return true;
   });
 }
@@ -44,6 +49,10 @@ const COMMAND_DEFINITIONS: Record<EditorCommand, CommandDefinition> = {
 };
 
 export function runCommand(editor: Editor, command: EditorCommand): void {
+  if (command === 'timeStamp' && isTitleFocused()) {
+    insertWordInTitle(formatTimeStamp());
+    return;
+  }
   // Blurring commits an IME composition. Rebuilding its block first would repeat the word.
   if (editor.view.composing) editor.view.dom.blur();
   editor.view.focus();
@@ -56,8 +65,9 @@ export function getCommandState(editor: Editor): CommandState {
       const { activeType } = COMMAND_DEFINITIONS[command];
       return activeType !== undefined && editor.isActive(activeType);
     }),
-    canUndo: editor.can().undo(),
-    canRedo: editor.can().redo(),
+    // The history is the body's: from the title, Undo would remove text that may be off screen.
+    canUndo: !isTitleFocused() && editor.can().undo(),
+    canRedo: !isTitleFocused() && editor.can().redo(),
   };
 }
 

@@ -180,6 +180,7 @@ ul[data-type='taskList'] > li {
 
 /* The padding and its negative margin enlarge the touch target without moving the box. */
 ul[data-type='taskList'] > li > label {
+  position: relative;
   display: flex;
   flex: none;
   align-items: center;
@@ -202,6 +203,13 @@ input[type='checkbox'] {
   border: 1.5px solid var(--accent);
   border-radius: 6px;
   appearance: none;
+}
+
+/* The box covers its label, because a tap on a label would take the focus from the text. */
+input[type='checkbox']::after {
+  content: '';
+  position: absolute;
+  inset: 0;
 }
 
 input[type='checkbox']:checked {

@@ -9,11 +9,35 @@ export function fitTitleHeight(): void {
   titleElement.style.height = `${titleElement.scrollHeight}px`;
 }
 
-/** Makes `text` the first line of the body and puts the caret after it. Returns false if the body is full. */
+export function isTitleFocused(): boolean {
+  return document.activeElement === titleElement;
+}
+
+/** Inserts `word` and a space after the title's selection, which it does not replace. */
+export function insertWordInTitle(word: string): void {
+  const { value, selectionEnd } = titleElement;
+  const separator = /\S$/.test(value.slice(0, selectionEnd)) ? ' ' : '';
+  titleElement.setRangeText(`${separator}${word} `, selectionEnd, selectionEnd, 'end');
+  titleElement.dispatchEvent(new InputEvent('input'));
+}
+
+/** Sets the title's text, and keeps the caret before the text that followed it. */
+function replaceTitle(title: string): void {
+  const trailingLength = titleElement.value.length - titleElement.selectionEnd;
+  const caretIndex = Math.max(0, title.length - trailingLength);
+  titleElement.value = title;
+  titleElement.setSelectionRange(caretIndex, caretIndex);
+}
+
+/** Starts the body with `text` and puts the caret after it. Returns false if the body is full. */
 function prependToBody(editor: Editor, text: string): boolean {
   const previousDocument = editor.state.doc;
   const range = { from: 0, to: editor.isEmpty ? previousDocument.content.size : 0 };
-  editor.commands.insertContentAt(range, { type: 'paragraph', content: [{ type: 'text', text }] });
+  const paragraphs = text.split('\n').map((line) => ({
+    type: 'paragraph',
+    content: line === '' ? [] : [{ type: 'text', text: line }],
+  }));
+  editor.commands.insertContentAt(range, paragraphs);
   editor.view.focus();
   return editor.state.doc !== previousDocument;
 }
@@ -28,25 +52,35 @@ export function enableTitleEditing(editor: Editor): void {
     postEvent({ type: 'titleChanged', title });
   }
 
-  function handleInput(isComposing: boolean): void {
-    const input = titleElement.value.replace(/\n/g, ' ');
-    const title = takeCodePoints(input, MAX_PAGE_TITLE_LENGTH);
-    const isCaretAtEnd = titleElement.selectionEnd === input.length;
-    if (title === input) {
-      acceptTitle(title);
-    } else if (isComposing) {
-      // The limit is applied when the composition ends.
-    } else if (isCaretAtEnd && prependToBody(editor, input.slice(title.length))) {
+  function handleOverflow(): void {
+    const { value, selectionEnd } = titleElement;
+    const [title = ''] = takeCodePoints(value, MAX_PAGE_TITLE_LENGTH).split('\n');
+    const overflow = value.slice(title.length).replace(/^\n/, '');
+    if (selectionEnd === value.length && prependToBody(editor, overflow)) {
       acceptTitle(title);
       postEvent({ type: 'notice', notice: 'titleOverflowed' });
     } else {
       postEvent({ type: 'notice', notice: 'titleTooLong' });
     }
-    if (!isComposing && titleElement.value !== acceptedTitle) titleElement.value = acceptedTitle;
+  }
+
+  function handleInput(isComposing: boolean): void {
+    const input = titleElement.value.replace(/\n/g, ' ');
+    const isWithinLimit = takeCodePoints(input, MAX_PAGE_TITLE_LENGTH) === input;
+    if (isWithinLimit) acceptTitle(input);
+    // Changing the value would cancel a composition, so the limit is applied when it ends.
+    if (!isComposing) {
+      if (!isWithinLimit) handleOverflow();
+      if (titleElement.value !== acceptedTitle) replaceTitle(acceptedTitle);
+    }
     fitTitleHeight();
   }
 
   titleElement.readOnly = false;
+  // The body's selection is now invisible. After a toolbar command, a key would replace it.
+  titleElement.addEventListener('focus', () =>
+    editor.commands.setTextSelection(editor.state.selection.to),
+  );
   titleElement.addEventListener('input', (event) => handleInput(event.isComposing));
   titleElement.addEventListener('compositionend', () => handleInput(false));
   // Soft keyboards report Enter as an input type, not as a key.
