@@ -18,6 +18,16 @@ test.describe('on a tablet', () => {
     await expect(app.getHeading('Thursday 7 Jan')).toBeVisible();
   });
 
+  test('opening a page from the timeline leaves the later pages listed', async ({
+    app,
+    editor,
+  }) => {
+    await app.press('Show timeline');
+    await app.openCard('Stand-up');
+    await expect(editor.title).toHaveValue('Stand-up');
+    await expect(app.getCard('Vendor call')).toBeVisible();
+  });
+
   test('the editor can hide the list', async ({ app }) => {
     await app.press('Hide the page list');
     await expect(app.getCard('Vendor call')).toBeHidden();

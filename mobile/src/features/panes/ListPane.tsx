@@ -27,7 +27,8 @@ export function ListPane(props: ListPaneProps): ReactElement {
   const tabs = tabsQuery.data;
   const tab = tabs?.find(({ id }) => id === tabId);
 
-  useFollowOpenPage(props.openPageId, props.onLocationChange);
+  // In the timeline, following would move its start date under the user.
+  useFollowOpenPage(isTimeline ? undefined : props.openPageId, props.onLocationChange);
 
   useEffect(() => {
     // The last used Tab is only a default, so a failed write needs no message.
