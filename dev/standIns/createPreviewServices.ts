@@ -3,9 +3,12 @@ import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices
 import { EditorHost } from './EditorHost';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
+import { mail } from './mail';
+import { createNotifications } from './notifications';
 import { installPreviewControls } from './previewControls';
 import { quickActions } from './quickActions';
 import { sqlite } from './sqlite';
+import { TimePicker } from './TimePicker';
 
 export function createPreviewServices(): DeviceServices {
   installPreviewControls();
@@ -16,8 +19,11 @@ export function createPreviewServices(): DeviceServices {
     idGenerator: { generateId: () => crypto.randomUUID() },
     lifecycle,
     localization,
+    mail,
+    notifications: createNotifications(),
     quickActions,
     sqlite,
+    systemSettings: { openAppSettings: () => window.alert('System settings') },
     systemUi: {
       hideSplashScreen: () => undefined,
       setAppearance(appearance) {
@@ -25,5 +31,6 @@ export function createPreviewServices(): DeviceServices {
           appearance === 'system' ? 'light dark' : appearance;
       },
     },
+    TimePicker,
   };
 }

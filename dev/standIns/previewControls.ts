@@ -1,3 +1,5 @@
+import type { NotificationPermission } from '@daybinder/mobile/src/device/notifications';
+
 /** Faults and device events that tests, or a developer in the console, trigger through `window.preview`. */
 export interface PreviewControls {
   /** Every database commit fails. */
@@ -8,6 +10,10 @@ export interface PreviewControls {
   failingSql?: string;
   /** Queries whose SQL contains this text never finish. */
   blockedSql?: string;
+  /** Email falls back to the share sheet. */
+  hasNoMailAccount?: boolean;
+  /** The default is `granted`. */
+  notificationPermission?: NotificationPermission;
   /** Ends the process of the open editor. */
   crashEditor?: () => void;
   /** Chooses "New page" in the app icon's menu. */

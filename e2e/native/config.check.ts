@@ -6,7 +6,7 @@ void test('Android requests only the permissions that the app uses', () => {
   const permissions = androidManifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
-  assert.deepEqual(permissions.sort(), ['INTERNET', 'VIBRATE']);
+  assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE']);
 });
 
 void test('iOS declares no background mode', () => {

@@ -5,9 +5,13 @@ import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { Lifecycle } from './lifecycle';
 import type { Localization } from './localization';
+import type { Mail } from './mail';
+import type { Notifications } from './notifications';
 import type { QuickActions } from './quickActions';
 import type { Sqlite } from './sqlite';
+import type { SystemSettings } from './systemSettings';
 import type { SystemUi } from './systemUi';
+import type { TimePickerProps } from './timePicker';
 
 /** Everything that needs a device. The entry point passes the implementations to `<App>`. */
 export interface DeviceServices {
@@ -17,7 +21,11 @@ export interface DeviceServices {
   idGenerator: IdGenerator;
   lifecycle: Lifecycle;
   localization: Localization;
+  mail: Mail;
+  notifications: Notifications;
   quickActions: QuickActions;
   sqlite: Sqlite;
+  systemSettings: SystemSettings;
   systemUi: SystemUi;
+  TimePicker: ComponentType<TimePickerProps>;
 }

@@ -5,6 +5,7 @@ export interface RegionalFormat {
   languageTag: string;
   /** 0 is Sunday. */
   firstWeekday: Day;
+  uses24HourClock: boolean;
 }
 
 export interface Localization {

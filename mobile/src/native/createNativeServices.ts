@@ -5,9 +5,13 @@ import { EditorHost } from './EditorHost';
 import { haptics } from './haptics';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
+import { mail } from './mail';
+import { createNotifications } from './notifications';
 import { createQuickActions } from './quickActions';
 import { sqlite } from './sqlite';
+import { systemSettings } from './systemSettings';
 import { createSystemUi } from './systemUi';
+import { TimePicker } from './TimePicker';
 
 export function createNativeServices(): DeviceServices {
   return {
@@ -17,8 +21,12 @@ export function createNativeServices(): DeviceServices {
     idGenerator: { generateId: randomUUID },
     lifecycle,
     localization,
+    mail,
+    notifications: createNotifications(),
     quickActions: createQuickActions(),
     sqlite,
+    systemSettings,
     systemUi: createSystemUi(),
+    TimePicker,
   };
 }

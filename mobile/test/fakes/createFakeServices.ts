@@ -3,6 +3,8 @@ import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { LifecycleState } from '../../src/device/lifecycle';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeClock } from './clock';
+import { createFakeMail } from './mail';
+import { createFakeNotifications } from './notifications';
 import { createFakeSqlite } from './sqlite';
 
 export function createFakeServices() {
@@ -12,10 +14,16 @@ export function createFakeServices() {
     haptics: { playImpact: jest.fn() },
     idGenerator: { generateId: () => randomUUID() },
     lifecycle: createEmitter<LifecycleState>(),
-    localization: { getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1 }) },
+    localization: {
+      getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
+    },
+    mail: createFakeMail(),
+    notifications: createFakeNotifications(),
     quickActions: { ...createEmitter<undefined>(), registerNewPageAction: jest.fn() },
     sqlite: createFakeSqlite(),
+    systemSettings: { openAppSettings: jest.fn() },
     systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
+    TimePicker: () => null,
   } satisfies DeviceServices;
 }
 

@@ -3,12 +3,13 @@ import { useServices } from '../../device/ServicesContext';
 import { CalendarContext } from './CalendarContext';
 import { createDateFormatter } from './dateFormatter';
 import { toLocalDate } from './localDate';
+import { createTimeFormatter } from './timeFormatter';
 import { useCurrentMinute } from './useCurrentMinute';
 
 export function CalendarProvider({ children }: PropsWithChildren): ReactElement {
   const { lifecycle, localization } = useServices();
   const today = toLocalDate(useCurrentMinute());
-  const [{ languageTag, firstWeekday }, setRegionalFormat] = useState(
+  const [{ languageTag, firstWeekday, uses24HourClock }, setRegionalFormat] = useState(
     localization.getRegionalFormat,
   );
 
@@ -19,8 +20,15 @@ export function CalendarProvider({ children }: PropsWithChildren): ReactElement 
   );
 
   const calendar = useMemo(
-    () => ({ today, languageTag, firstWeekday, ...createDateFormatter(languageTag, today) }),
-    [today, languageTag, firstWeekday],
+    () => ({
+      today,
+      languageTag,
+      firstWeekday,
+      uses24HourClock,
+      formatTime: createTimeFormatter({ languageTag, uses24HourClock }),
+      ...createDateFormatter(languageTag, today),
+    }),
+    [today, languageTag, firstWeekday, uses24HourClock],
   );
   return <CalendarContext value={calendar}>{children}</CalendarContext>;
 }

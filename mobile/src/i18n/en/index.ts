@@ -1,7 +1,9 @@
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
+export { default as mail } from './mail.json';
 export { default as pages } from './pages.json';
+export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as tabs } from './tabs.json';

@@ -1,0 +1,22 @@
+import { composeAsync } from 'expo-mail-composer';
+import { Share } from 'react-native';
+import { mail } from './mail';
+
+jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
+
+test('composes plain text with recipients and attachments', async () => {
+  const message = {
+    recipients: ['notes@example.com'],
+    subject: 'Plan',
+    body: '<b>Text</b>',
+    attachments: ['file:///documents/plan.pdf'],
+  };
+  await mail.composeMessage(message);
+  expect(composeAsync).toHaveBeenCalledWith({ ...message, isHtml: false });
+});
+
+test('gives the share sheet the subject on both platforms', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await mail.shareText({ subject: 'Plan', body: 'Text' });
+  expect(share).toHaveBeenCalledWith({ title: 'Plan', message: 'Text' }, { subject: 'Plan' });
+});
