@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, size, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -23,10 +23,16 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = color === 'danger' ? colors.dangerTint : colors.tint;
+
+  // iOS has no live regions, so `aria-live` would announce on Android only.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} color={color} />
-      <Text role="alert" aria-live="polite" variant="chip" color={color} style={styles.message}>
+      <Text role="alert" variant="chip" color={color} style={styles.message}>
         {message}
       </Text>
       {action && (

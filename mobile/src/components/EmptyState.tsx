@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, spacing } from '../theme/tokens';
+import { useIsCompactWindow } from '../theme/useIsCompactWindow';
 import { PageIllustration } from './PageIllustration';
 import { Text } from './Text';
 
@@ -9,10 +10,11 @@ type EmptyStateProps = PropsWithChildren<{ title: string; message: string; icon?
 
 /** An illustration, a title and one line. `children` are its actions. */
 export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   return (
-    <View style={styles.container}>
-      <PageIllustration icon={icon} />
-      <Text role="heading" variant="title" style={styles.title}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <PageIllustration icon={icon} scale={isCompact ? 0.5 : 1} />
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={[styles.title, isCompact && styles.compactTitle]}>
         {title}
       </Text>
       <Text color="secondary" style={styles.message}>
@@ -31,6 +33,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compactContainer: { padding: spacing.xs },
   title: { marginTop: spacing.lg, textAlign: 'center' },
+  compactTitle: { marginTop: 0 },
   message: { maxWidth: size.dialogWidth, marginBottom: spacing.md, textAlign: 'center' },
 });

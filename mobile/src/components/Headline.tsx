@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
+import { useIsCompactWindow } from '../theme/useIsCompactWindow';
 import { Text } from './Text';
 
 interface HeadlineProps {
@@ -17,6 +18,7 @@ export function Headline({
   title,
   trailing,
 }: HeadlineProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.headline}>
       <View style={styles.text}>
@@ -26,7 +28,7 @@ export function Headline({
         >
           {caption}
         </Text>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
           {title}
         </Text>
       </View>

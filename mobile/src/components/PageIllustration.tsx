@@ -6,12 +6,17 @@ import { useTheme } from '../theme/theme';
 
 const DIAMETER = 128;
 
+interface PageIllustrationProps {
+  icon?: LucideIcon | undefined;
+  scale?: number;
+}
+
 /** A tabbed page in the accent colour, showing `icon` or ruled lines. */
-export function PageIllustration({ icon: Glyph }: { icon?: LucideIcon | undefined }): ReactElement {
+export function PageIllustration({ icon: Glyph, scale = 1 }: PageIllustrationProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={DIAMETER} height={DIAMETER}>
+      <Svg width={DIAMETER * scale} height={DIAMETER * scale} viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
         <Circle cx={64} cy={64} r={64} fill={colors.tint} />
         <Rect x={90} y={28} width={16} height={20} rx={5} fill={colors.accent} />
         <Rect
@@ -38,7 +43,7 @@ export function PageIllustration({ icon: Glyph }: { icon?: LucideIcon | undefine
       </Svg>
       {Glyph && (
         <View style={styles.icon}>
-          <Glyph size={32} strokeWidth={1.75} color={colors.accent} />
+          <Glyph size={32 * scale} strokeWidth={1.75} color={colors.accent} />
         </View>
       )}
     </View>
@@ -46,6 +51,6 @@ export function PageIllustration({ icon: Glyph }: { icon?: LucideIcon | undefine
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: DIAMETER, height: DIAMETER, transform: [{ rotate: '-5deg' }] },
+  illustration: { alignSelf: 'center', transform: [{ rotate: '-5deg' }] },
   icon: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -45,7 +45,7 @@ export function DayCell({
       <View
         style={[
           styles.circle,
-          { width: diameter, height: diameter },
+          { maxWidth: diameter, maxHeight: diameter },
           isTinted && styles.tinted,
           isToday && styles.today,
           isSelected && styles.selected,
@@ -67,6 +67,9 @@ export function DayCell({
 const useStyles = createStylesHook(({ colors }) => ({
   cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
+    // Leaves a gap between adjacent circles when the cell is narrower than `diameter`.
+    width: '94%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

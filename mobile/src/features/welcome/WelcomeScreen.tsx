@@ -7,12 +7,14 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { size, spacing } from '../../theme/tokens';
+import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { useUpdateSettingsMutation } from '../settings/settingsApi';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const MAX_COLUMN_HEIGHT = 840;
 
 export function WelcomeScreen(): ReactElement {
+  const isCompact = useIsCompactWindow();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [updateSettings] = useUpdateSettingsMutation();
@@ -21,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
       <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Wordmark />
-          <WelcomeIllustration />
+          {!isCompact && <WelcomeIllustration />}
           <View style={styles.introduction}>
             <Text role="heading" variant="hero">
               {t('welcome.headline')}
