@@ -14,7 +14,11 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <PageIllustration icon={icon} scale={isCompact ? 0.5 : 1} />
-      <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={[styles.title, isCompact && styles.compactTitle]}>
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        style={[styles.title, isCompact && styles.compactTitle]}
+      >
         {title}
       </Text>
       <Text color="secondary" style={styles.message}>

@@ -16,7 +16,11 @@ export function PageIllustration({ icon: Glyph, scale = 1 }: PageIllustrationPro
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={DIAMETER * scale} height={DIAMETER * scale} viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
+      <Svg
+        width={DIAMETER * scale}
+        height={DIAMETER * scale}
+        viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}
+      >
         <Circle cx={64} cy={64} r={64} fill={colors.tint} />
         <Rect x={90} y={28} width={16} height={20} rx={5} fill={colors.accent} />
         <Rect
