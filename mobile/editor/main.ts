@@ -7,6 +7,7 @@ import { runCommand } from './commands';
 import { bodyElement, nextPageButton, previousPageButton, titleElement } from './elements';
 import { postEvent, postFocusChange, subscribeToHost } from './messaging';
 import { parseBody } from './schema';
+import { showSearchMatches } from './searchMatches';
 import { enableTitleEditing, fitTitleHeight } from './titleField';
 
 /** Null before the page loads, and for a read-only page. */
@@ -58,6 +59,9 @@ function handleRequest(request: EditorRequest): void {
       break;
     case 'scrollToHeading':
       bodyElement.querySelectorAll('h1, h2')[request.index]?.scrollIntoView();
+      break;
+    case 'showSearchMatches':
+      if (editor) showSearchMatches(editor, request.query);
       break;
     case 'blur':
       blurActiveElement();

@@ -80,12 +80,31 @@ header button::before {
   border: 0;
   outline: 0;
   resize: none;
+  color: inherit;
+  background: none;
+}
+
+#title,
+#title-matches {
   font:
     600 2rem / 2.375rem Newsreader,
     Georgia,
     serif;
-  color: inherit;
-  background: none;
+}
+
+#title-matches {
+  height: 0;
+  color: transparent;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+  unicode-bidi: plaintext;
+}
+
+/* The accent distinguishes a search match from text that the user highlighted. */
+.search-match {
+  border-radius: 3px;
+  background: var(--tint);
+  box-shadow: 0 0 0 1.5px var(--accent);
 }
 
 #body {

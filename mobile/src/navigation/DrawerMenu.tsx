@@ -1,6 +1,7 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { findFocusedRoute } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -54,6 +55,12 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
           label={t('tabs.title')}
           isActive={activeName === 'TabsHome'}
           onPress={() => openScreen({ screen: 'TabsHome' })}
+        />
+        <DrawerRow
+          icon={Search}
+          label={t('search.title')}
+          isActive={activeName === 'Search'}
+          onPress={() => openScreen({ screen: 'Search' })}
         />
         <View style={styles.tabs}>
           <View style={styles.sectionLabel}>

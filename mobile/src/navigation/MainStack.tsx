@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DayScreen } from '../features/panes/DayScreen';
 import { PageScreen } from '../features/panes/PageScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { useSettings } from '../features/settings/SettingsContext';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
@@ -23,6 +24,7 @@ export function MainStack(): ReactElement {
           <Stack.Screen name="TabsHome" component={TabsHomeScreen} />
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="Page" component={PageScreen} getId={({ params }) => params.pageId} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </>

@@ -10,7 +10,8 @@ export type StackRoutes = {
   Welcome: undefined;
   TabsHome: undefined;
   Day: { tabId: string; date: LocalDate; openPageId?: string | undefined };
-  Page: { pageId: string };
+  Search: { tabId: string } | undefined;
+  Page: { pageId: string; searchQuery?: string };
   Trash: undefined;
   Settings: undefined;
 };

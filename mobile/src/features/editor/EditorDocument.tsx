@@ -8,6 +8,7 @@ import { createStylesHook, useTheme } from '../../theme/theme';
 import type { EditorBridge } from './EditorBridge';
 import { EDITOR_HTML } from './generated/editorHtml';
 import { useEditorCaption } from './useEditorCaption';
+import { useSearchMatches } from './useSearchMatches';
 
 interface EditorDocumentProps {
   bridge: EditorBridge;
@@ -32,6 +33,7 @@ export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): Rea
   }, [bridge, isRunning, colors, scheme, fontScale]);
 
   useEditorCaption(bridge, onOpenPage);
+  useSearchMatches(bridge);
 
   useEffect(() => {
     if (documentStatus === 'loading') bridge.loadPage(t('editor.labels', { returnObjects: true }));

@@ -42,6 +42,7 @@ export type EditorRequest =
   | CaptionRequest
   | { type: 'runCommand'; command: EditorCommand }
   | { type: 'scrollToHeading'; index: number }
+  | { type: 'showSearchMatches'; query: string }
   | { type: 'blur' };
 
 /** Replaces `deleteCount` top-level blocks at `index`. */

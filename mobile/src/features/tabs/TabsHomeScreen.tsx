@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { TopLevelHeader } from '../../navigation/TopLevelHeader';
 import { TabAccent } from '../../theme/TabAccent';
 import { useCalendar } from '../calendar/CalendarContext';
+import { SearchPill } from '../search/SearchPill';
 import { DeleteTabDialog } from './DeleteTabDialog';
 import { TabCard } from './TabCard';
 import { TabFormSheet } from './TabFormSheet';
@@ -68,7 +69,9 @@ export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactEl
   );
   return (
     <Screen>
-      <TopLevelHeader />
+      <TopLevelHeader>
+        <SearchPill />
+      </TopLevelHeader>
       <SortableList
         items={tabs}
         header={<Headline caption={formatDate(today, 'long')} title={t('tabs.title')} />}

@@ -4,6 +4,7 @@ export { default as editor } from './editor.json';
 export { default as mail } from './mail.json';
 export { default as pages } from './pages.json';
 export { default as reminders } from './reminders.json';
+export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as tabs } from './tabs.json';

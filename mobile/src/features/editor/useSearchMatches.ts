@@ -1,0 +1,16 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useObservable } from '../../lib/observable';
+import type { ScreenProps } from '../../navigation/routes';
+import type { EditorBridge } from './EditorBridge';
+
+/** If a search result opened the page, highlights the matches and scrolls to the first. */
+export function useSearchMatches(bridge: EditorBridge): void {
+  const route = useRoute<ScreenProps<'Day'>['route'] | ScreenProps<'Page'>['route']>();
+  const query = route.name === 'Page' ? route.params.searchQuery : undefined;
+  const isEditable = useObservable(bridge.documentStatus) === 'editable';
+
+  useEffect(() => {
+    if (isEditable && query) bridge.sendRequest({ type: 'showSearchMatches', query });
+  }, [bridge, isEditable, query]);
+}

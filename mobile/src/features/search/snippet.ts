@@ -1,0 +1,24 @@
+import { takeCodePoints } from '../../lib/codePoints';
+import { findMatchRanges } from './matchRanges';
+
+/** In code points. The lead-in is short, so that the match is visible on the narrowest screen. */
+const MAX_LEAD_IN_LENGTH = 24;
+const MAX_SNIPPET_LENGTH = 200;
+
+function shortenLeadIn(leadIn: string): string {
+  const shortLeadIn = Array.from(leadIn.slice(-2 * MAX_LEAD_IN_LENGTH))
+    .slice(-MAX_LEAD_IN_LENGTH)
+    .join('');
+  // The first word may have been cut, so it is dropped.
+  return shortLeadIn === leadIn ? leadIn : `…${shortLeadIn.replace(/^\S*\s+/, '')}`;
+}
+
+/** Returns `text` as one line that starts shortly before its first match, or else at its start. */
+export function buildSnippet(text: string, terms: string[]): string {
+  const matchStart = findMatchRanges(text, terms).next().value?.start ?? 0;
+  const lineStart = text.lastIndexOf('\n', matchStart) + 1;
+  const leadIn = shortenLeadIn(text.slice(lineStart, matchStart));
+  return (leadIn + takeCodePoints(text.slice(matchStart), MAX_SNIPPET_LENGTH))
+    .trim()
+    .replace(/\s*\n\s*/g, ' · ');
+}

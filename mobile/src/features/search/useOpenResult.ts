@@ -1,0 +1,20 @@
+import { Keyboard } from 'react-native';
+import { useStackNavigation } from '../../navigation/routes';
+import type { SearchResult } from './searchRepository';
+
+export function useOpenResult(): (result: SearchResult, searchQuery: string) => void {
+  const navigation = useStackNavigation();
+  return (result, searchQuery) => {
+    Keyboard.dismiss();
+    switch (result.entity) {
+      case 'page':
+        navigation.navigate('Page', { pageId: result.id, searchQuery });
+        break;
+      case 'task':
+        navigation.navigate('Day', { tabId: result.tabId, date: result.date });
+        break;
+      case 'attachment':
+        navigation.navigate('Page', { pageId: result.pageId });
+    }
+  };
+}
