@@ -14,6 +14,10 @@ export interface PreviewControls {
   hasNoMailAccount?: boolean;
   /** The default is `granted`. */
   notificationPermission?: NotificationPermission;
+  /** The connection is not Wi-Fi. */
+  isCellular?: boolean;
+  /** Overrides the API's address. It is read at launch. */
+  serverUrl?: string;
   /** Ends the process of the open editor. */
   crashEditor?: () => void;
   /** Chooses "New page" in the app icon's menu. */

@@ -7,7 +7,7 @@ import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
 
 /** What a transaction can change. These are also the tags of the query cache. */
-export const CHANGE_TAGS = [...ENTITIES, 'settings'] as const;
+export const CHANGE_TAGS = [...ENTITIES, 'settings', 'outbox', 'syncState'] as const;
 export type ChangeTag = (typeof CHANGE_TAGS)[number];
 
 export interface Queryable {
@@ -17,6 +17,7 @@ export interface Queryable {
 export interface Transaction extends Queryable {
   startedAt: Timestamp;
   generateId: () => string;
+  computeSha256: (text: string) => Promise<string>;
   /** Includes `tag` in the notification that follows the commit. */
   markChanged: (tag: ChangeTag) => void;
 }
@@ -33,7 +34,7 @@ export interface Database extends Queryable {
   close: () => Promise<void>;
 }
 
-type DatabaseServices = Pick<DeviceServices, 'sqlite' | 'clock' | 'idGenerator'>;
+type DatabaseServices = Pick<DeviceServices, 'sqlite' | 'clock' | 'hashing' | 'idGenerator'>;
 
 export async function openDatabase(services: DatabaseServices): Promise<Database> {
   const connection = await services.sqlite.openConnection();
@@ -49,7 +50,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
 
 function createDatabase(
   connection: SqliteConnection,
-  { clock, idGenerator }: DatabaseServices,
+  { clock, hashing, idGenerator }: DatabaseServices,
 ): Database {
   const commits = createEmitter<ChangeTag[]>();
   let queueTail: Promise<unknown> = Promise.resolve();
@@ -70,6 +71,7 @@ function createDatabase(
           query: (sql, parameters = []) => connection.query(sql, parameters),
           startedAt: clock.getNow().toISOString(),
           generateId: idGenerator.generateId,
+          computeSha256: hashing.computeSha256,
           markChanged: (tag) => changedTags.add(tag),
         };
         const result = await runInTransaction(connection, () => operation(transaction));

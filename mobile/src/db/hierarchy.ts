@@ -23,6 +23,19 @@ export async function listSubtree(source: Queryable, roots: RowGroup): Promise<R
   return groups;
 }
 
+/** Returns the distinct ids of `roots` and of all their descendants. */
+export async function listSubtreeIds(
+  source: Queryable,
+  roots: { entity: Entity; id: string }[],
+): Promise<string[]> {
+  const groups: RowGroup[] = [];
+  for (const entity of ENTITIES) {
+    const ids = roots.filter((root) => root.entity === entity).map(({ id }) => id);
+    groups.push(...(await listSubtree(source, { entity, ids })));
+  }
+  return [...new Set(groups.flatMap(({ ids }) => ids))];
+}
+
 /** Returns those of `reference` and its ancestors that have `deletedAt` set, parents first. */
 export async function listTrashedLineage(
   source: Queryable,

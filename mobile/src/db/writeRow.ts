@@ -1,6 +1,10 @@
-// The write path. Every user edit of an entity goes through one of these three functions.
-import type { SqlValue } from '../device/sqlite';
+// The write path. Every user edit of an entity goes through one of these three functions,
+// which write the row, its search text and its outbox entry in the caller's transaction.
 import { updateSearchEntries } from '../features/search/searchEntries';
+import { enqueueBodyUpdate, enqueueCreates, enqueueUpdates } from '../features/sync/outbox';
+import { enqueuePurge } from '../features/sync/purge';
+import { BODY_FIELDS, listUpdateFields, type Fields } from '../features/sync/syncedFields';
+import { hasAccount } from '../features/sync/syncState';
 import type { Transaction } from './database';
 import {
   ENTITY_DEFINITIONS,
@@ -9,9 +13,8 @@ import {
   type RowReference,
   type Timestamp,
 } from './entities';
+import { eraseRows } from './eraseRows';
 import { listSubtree } from './hierarchy';
-
-type Fields = Record<string, SqlValue>;
 
 export type NewRow<Name extends Entity> = Omit<EntityRows[Name], 'updatedAt' | 'deletedAt'>;
 export type RowChanges<Name extends Entity> = Partial<Omit<EntityRows[Name], 'id' | 'updatedAt'>>;
@@ -30,18 +33,21 @@ export async function insertRow<Name extends Entity>(
   );
   await updateSearchEntries(transaction, entity, [newRow.id]);
   transaction.markChanged(entity);
+  if (await hasAccount(transaction))
+    await enqueueCreates(transaction, { entity, ids: [newRow.id] });
 }
 
 /**
- * Writes the fields of `changes` that differ from the stored row, if any.
- * `updatedAt` becomes `max(now, updatedAt + 1 ms)`, so that the edit outranks every value that
- * this device has seen, even if its clock is behind.
+ * Writes the fields of `changes` that differ from the stored row, if any. A change of device-only
+ * fields, such as `uploadState`, keeps `updatedAt` and is not enqueued.
+ * `baseBodyJson` is the body that an edit of a page started from. It defaults to the stored body.
  */
 export async function updateRow<Name extends Entity>(
   transaction: Transaction,
   entity: Name,
   id: string,
   changes: RowChanges<Name>,
+  baseBodyJson?: string,
 ): Promise<void> {
   const { table } = ENTITY_DEFINITIONS[entity];
   const [storedRow] = await transaction.query<Fields & { updatedAt: Timestamp }>(
@@ -50,19 +56,14 @@ export async function updateRow<Name extends Entity>(
   );
   if (!storedRow) throw new Error(`cannot update ${entity} ${id}: the row does not exist`);
 
-  const changedEntries = Object.entries(changes as Fields).filter(
-    ([column, value]) => value !== storedRow[column],
+  const fields: Fields = Object.fromEntries(
+    Object.entries(changes as Fields).filter(([column, value]) => value !== storedRow[column]),
   );
-  if (changedEntries.length === 0) return;
+  if (Object.keys(fields).length === 0) return;
+  const syncedFields = listUpdateFields(entity, Object.keys(fields));
+  const updatedAt = computeUpdatedAt(transaction.startedAt, storedRow.updatedAt);
+  if (syncedFields.length > 0) fields.updatedAt = updatedAt;
 
-  const updatedAtMs = Math.max(
-    Date.parse(transaction.startedAt),
-    Date.parse(storedRow.updatedAt) + 1,
-  );
-  const fields: Fields = {
-    ...Object.fromEntries(changedEntries),
-    updatedAt: new Date(updatedAtMs).toISOString(),
-  };
   const assignments = Object.keys(fields).map((column) => `${column} = ?`);
   await transaction.query(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
     ...Object.values(fields),
@@ -70,21 +71,32 @@ export async function updateRow<Name extends Entity>(
   ]);
   await updateSearchEntries(transaction, entity, [id]);
   transaction.markChanged(entity);
+
+  if (!(await hasAccount(transaction))) return;
+  const otherFields = syncedFields.filter((field) => !BODY_FIELDS.includes(field));
+  if (otherFields.length > 0) await enqueueUpdates(transaction, { entity, ids: [id] }, otherFields);
+  if (syncedFields.includes('bodyJson')) {
+    const { bodyJson, plainText } = changes as Fields;
+    await enqueueBodyUpdate(transaction, id, {
+      bodyJson: String(bodyJson),
+      plainText: String(plainText),
+      updatedAt,
+      baseBodyJson: baseBodyJson ?? String(storedRow.bodyJson),
+    });
+  }
 }
 
-/** Erases a row and its descendants, and records their ids so that they are never recreated. */
+/** An edit outranks every value that this device has seen, even if its clock is behind. */
+function computeUpdatedAt(now: Timestamp, storedUpdatedAt: Timestamp): Timestamp {
+  return new Date(Math.max(Date.parse(now), Date.parse(storedUpdatedAt) + 1)).toISOString();
+}
+
+/** Erases a row and its descendants: at once with no account, and otherwise through the server. */
 export async function purgeRow(transaction: Transaction, root: RowReference): Promise<void> {
-  const groups = await listSubtree(transaction, { entity: root.entity, ids: [root.id] });
-  for (const { entity, ids } of groups) {
-    const idsJson = JSON.stringify(ids);
-    await transaction.query(
-      `DELETE FROM ${ENTITY_DEFINITIONS[entity].table} WHERE id IN (SELECT value FROM json_each(?))`,
-      [idsJson],
-    );
-    await transaction.query(
-      'INSERT OR IGNORE INTO erasedRows (entity, id) SELECT ?, value FROM json_each(?)',
-      [entity, idsJson],
-    );
-    transaction.markChanged(entity);
+  if (await hasAccount(transaction)) {
+    await enqueuePurge(transaction, root);
+    return;
   }
+  const groups = await listSubtree(transaction, { entity: root.entity, ids: [root.id] });
+  for (const group of groups) await eraseRows(transaction, group);
 }

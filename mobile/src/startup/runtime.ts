@@ -1,5 +1,6 @@
 import type { Toasts } from '../components/toasts';
 import type { Database } from '../db/database';
+import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { ScreenRequests } from '../navigation/screenRequests';
@@ -7,6 +8,7 @@ import type { AppStore } from '../store/store';
 
 /** The long-lived objects that exist once the database is open, above navigation. */
 export interface Runtime {
+  account: Account;
   database: Database;
   editorSessions: EditorSessions;
   screenRequests: ScreenRequests;

@@ -1,6 +1,7 @@
 import { createToasts } from '../components/toasts';
 import { openDatabase } from '../db/database';
 import type { DeviceServices } from '../device/DeviceServices';
+import { openAccount } from '../features/auth/account';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startSearchIndexer } from '../features/search/searchIndexer';
@@ -12,6 +13,7 @@ import type { Runtime } from './runtime';
 
 export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const database = await openDatabase(services);
+  const account = await openAccount(database, services);
   const toasts = createToasts();
   const store = createStore(database, () => toasts.show({ message: i18n.t('common.writeFailed') }));
   const editorSessions = createEditorSessions(database);
@@ -25,6 +27,7 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   ];
 
   return {
+    account,
     database,
     editorSessions,
     screenRequests,

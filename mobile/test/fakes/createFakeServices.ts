@@ -3,8 +3,12 @@ import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { LifecycleState } from '../../src/device/lifecycle';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeClock } from './clock';
+import { nodeHashing } from './hashing';
 import { createFakeMail } from './mail';
+import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
+import { createFakeSecureStorage } from './secureStorage';
+import { createFakeServer } from './server';
 import { createFakeSqlite } from './sqlite';
 
 export function createFakeServices() {
@@ -12,14 +16,18 @@ export function createFakeServices() {
     clock: createFakeClock(),
     EditorHost: () => null,
     haptics: { playImpact: jest.fn() },
+    hashing: nodeHashing,
     idGenerator: { generateId: () => randomUUID() },
     lifecycle: createEmitter<LifecycleState>(),
     localization: {
       getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
     mail: createFakeMail(),
+    network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     quickActions: { ...createEmitter<undefined>(), registerNewPageAction: jest.fn() },
+    secureStorage: createFakeSecureStorage(),
+    server: createFakeServer(),
     sqlite: createFakeSqlite(),
     systemSettings: { openAppSettings: jest.fn() },
     systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },

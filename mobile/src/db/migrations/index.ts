@@ -1,10 +1,12 @@
 import { createNotebookTables } from './001-notebook';
 import { createTimelineIndex } from './002-timeline';
 import { createSearchTables } from './003-search';
+import { createSyncTables } from './004-sync';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
   createNotebookTables,
   createTimelineIndex,
   createSearchTables,
+  createSyncTables,
 ];

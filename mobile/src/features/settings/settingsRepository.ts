@@ -1,16 +1,19 @@
-import type { Database, Queryable } from '../../db/database';
+import type { Database, Queryable, Transaction } from '../../db/database';
 import type { Appearance } from '../../device/systemUi';
 
 /** Preferences of this device. They are not synced. */
 export interface Settings {
   appearance: Appearance;
   hasSeenWelcome: boolean;
+  /** A backup was restored while the database had no account. */
+  hasUnsyncedRestore: boolean;
   lastTabId: string | null;
 }
 
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   hasSeenWelcome: false,
+  hasUnsyncedRestore: false,
   lastTabId: null,
 };
 
@@ -26,14 +29,19 @@ export async function getSettings(source: Queryable): Promise<Settings> {
 }
 
 export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    for (const [name, value] of Object.entries(changes)) {
-      await transaction.query(
-        `INSERT INTO settings (name, valueJson) VALUES (?, ?)
+  return database.runTransaction((transaction) => writeSettings(transaction, changes));
+}
+
+export async function writeSettings(
+  transaction: Transaction,
+  changes: Partial<Settings>,
+): Promise<void> {
+  for (const [name, value] of Object.entries(changes)) {
+    await transaction.query(
+      `INSERT INTO settings (name, valueJson) VALUES (?, ?)
          ON CONFLICT (name) DO UPDATE SET valueJson = excluded.valueJson`,
-        [name, JSON.stringify(value)],
-      );
-    }
-    transaction.markChanged('settings');
-  });
+      [name, JSON.stringify(value)],
+    );
+  }
+  transaction.markChanged('settings');
 }

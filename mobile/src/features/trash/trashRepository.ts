@@ -4,6 +4,8 @@ import { listTrashedLineage } from '../../db/hierarchy';
 import { purgeRow, updateRow } from '../../db/writeRow';
 import type { LocalDate } from '../calendar/localDate';
 import { PAGE_EXCERPT_SQL } from '../pages/pagesRepository';
+import { listHiddenIds } from '../sync/purge';
+import { hasAccount } from '../sync/syncState';
 import { computeExpiryCutoff } from './retention';
 
 interface TrashedRow {
@@ -39,8 +41,10 @@ const TRASH_QUERIES = [
 /** Returns the rows that the user deleted, newest first. Their descendants are not listed. */
 export async function listTrashItems(source: Queryable): Promise<TrashItem[]> {
   const itemsByEntity = await Promise.all(TRASH_QUERIES.map((sql) => source.query<TrashItem>(sql)));
+  const hiddenIds = new Set(await listHiddenIds(source));
   return itemsByEntity
     .flat()
+    .filter(({ id }) => !hiddenIds.has(id))
     .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
 }
 
@@ -65,8 +69,10 @@ export function purgeTrashItems(database: Database, references: RowReference[]):
   });
 }
 
+/** Does nothing with an account, because the server then purges. */
 export function purgeExpiredTrash(database: Database): Promise<void> {
   return database.runTransaction(async (transaction) => {
+    if (await hasAccount(transaction)) return;
     const cutoff = computeExpiryCutoff(new Date(transaction.startedAt));
     for (const item of await listTrashItems(transaction)) {
       if (item.deletedAt <= cutoff) await purgeRow(transaction, item);

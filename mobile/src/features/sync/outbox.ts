@@ -1,0 +1,107 @@
+// Appends to the outbox. The write path calls these in the transaction that changes the row.
+import type { Mutation } from '../../api/generated/schema';
+import type { Transaction } from '../../db/database';
+import { ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
+import type { RowGroup } from '../../db/hierarchy';
+import { convertToPayload, CREATE_FIELDS, type Fields } from './syncedFields';
+
+const ROWS_PER_STATEMENT = 200;
+
+export interface NewMutation {
+  entity: Entity;
+  id: string;
+  op: Mutation['op'];
+  payload: Record<string, unknown> & { baseBodyHash?: string };
+}
+
+export async function enqueueMutations(
+  transaction: Transaction,
+  mutations: NewMutation[],
+): Promise<void> {
+  if (mutations.length === 0) return;
+  await transaction.query(
+    `INSERT INTO outbox (mutationId, entity, id, op, baseBodyHash, payloadJson)
+     VALUES ${mutations.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
+    mutations.flatMap(({ entity, id, op, payload }) => [
+      transaction.generateId(),
+      entity,
+      id,
+      op,
+      payload.baseBodyHash ?? null,
+      JSON.stringify(payload),
+    ]),
+  );
+  transaction.markChanged('outbox');
+}
+
+interface StoredFieldsOptions {
+  op: 'create' | 'update';
+  fields: string[];
+  baseBodyHash?: string;
+}
+
+/** Enqueues one mutation for each of `ids`, in their order, with the stored values of `fields`. */
+export async function enqueueStoredFields(
+  transaction: Transaction,
+  { entity, ids }: RowGroup,
+  { op, fields, ...extraPayload }: StoredFieldsOptions,
+): Promise<void> {
+  for (let offset = 0; offset < ids.length; offset += ROWS_PER_STATEMENT) {
+    const rows = await transaction.query<Fields & { id: string }>(
+      `SELECT stored.id, ${fields.join(', ')} FROM json_each(?) AS ids
+       JOIN ${ENTITY_DEFINITIONS[entity].table} AS stored ON stored.id = ids.value ORDER BY ids.key`,
+      [JSON.stringify(ids.slice(offset, offset + ROWS_PER_STATEMENT))],
+    );
+    await enqueueMutations(
+      transaction,
+      rows.map(({ id, ...values }) => ({
+        entity,
+        id,
+        op,
+        payload: { ...convertToPayload(values), ...extraPayload },
+      })),
+    );
+  }
+}
+
+export function enqueueCreates(transaction: Transaction, rows: RowGroup): Promise<void> {
+  return enqueueStoredFields(transaction, rows, {
+    op: 'create',
+    fields: CREATE_FIELDS[rows.entity],
+  });
+}
+
+export function enqueueUpdates(
+  transaction: Transaction,
+  rows: RowGroup,
+  fields: string[],
+): Promise<void> {
+  return enqueueStoredFields(transaction, rows, { op: 'update', fields: [...fields, 'updatedAt'] });
+}
+
+export interface BodyUpdate {
+  bodyJson: string;
+  plainText: string;
+  updatedAt: string;
+  /** The body that the edit started from. */
+  baseBodyJson: string;
+}
+
+/** Replaces the unsent update that produced `baseBodyJson`, if there is one, and keeps its base. */
+export async function enqueueBodyUpdate(
+  transaction: Transaction,
+  pageId: string,
+  { baseBodyJson, ...fields }: BodyUpdate,
+): Promise<void> {
+  const [replacedEntry] = await transaction.query<{ baseBodyHash: string }>(
+    `DELETE FROM outbox
+     WHERE sequence = (SELECT max(sequence) FROM outbox WHERE id = ? AND baseBodyHash IS NOT NULL)
+       AND NOT isSent AND payloadJson ->> 'bodyJson' = ?
+     RETURNING baseBodyHash`,
+    [pageId, baseBodyJson],
+  );
+  const baseBodyHash =
+    replacedEntry?.baseBodyHash ?? (await transaction.computeSha256(baseBodyJson));
+  const payload = { ...convertToPayload(fields), baseBodyHash };
+  await enqueueMutations(transaction, [{ entity: 'page', id: pageId, op: 'update', payload }]);
+}

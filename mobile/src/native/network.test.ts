@@ -1,0 +1,23 @@
+import { configure, fetch, type NetInfoState } from '@react-native-community/netinfo';
+import { createNetwork } from './network';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  NetInfoStateType: { wifi: 'wifi' },
+  configure: jest.fn(),
+  fetch: jest.fn(),
+}));
+
+test.each([
+  ['wifi', true, { isConnected: true, isWifi: true }],
+  ['cellular', true, { isConnected: true, isWifi: false }],
+  ['none', false, { isConnected: false, isWifi: false }],
+  ['unknown', null, { isConnected: true, isWifi: false }],
+])('maps the connection type "%s"', async (type, isConnected, expected) => {
+  jest.mocked(fetch).mockResolvedValue({ type, isConnected } as NetInfoState);
+  expect(await createNetwork().getState()).toEqual(expected);
+});
+
+test('disables the reachability requests to a third party', () => {
+  createNetwork();
+  expect(jest.mocked(configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
+});
