@@ -8,6 +8,8 @@ import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { useObservable } from '../../lib/observable';
+import { useCalendar } from '../calendar/CalendarContext';
+import type { LocalDate } from '../calendar/localDate';
 import { CommandButton } from './CommandButton';
 import type { EditorBridge } from './EditorBridge';
 import type { EditorSheetName } from './EditorSheets';
@@ -16,20 +18,23 @@ import { useIsTyping } from './useIsTyping';
 interface EditorHeaderProps {
   bridge: EditorBridge;
   leading: ReactElement;
-  /** The page's Tab and date. */
-  location: string;
+  tabName: string;
+  date: LocalDate;
   onOpenSheet: (name: EditorSheetName) => void;
 }
 
 export function EditorHeader({
   bridge,
   leading,
-  location,
+  tabName,
+  date,
   onOpenSheet,
 }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isTyping = useIsTyping(bridge);
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
+  const { formatDate } = useCalendar();
+  const location = `${tabName} · ${formatDate(date, 'short')}`;
 
   const menuButton = (
     <IconButton
@@ -66,8 +71,9 @@ export function EditorHeader({
     <HeaderBar leading={leading} trailing={isTyping ? typingActions : readingActions}>
       <Chip
         variant="tinted"
-        leading={<Dot />}
-        label={location}
+        // The typing actions leave room for the date only.
+        leading={!isTyping && <Dot />}
+        label={isTyping ? formatDate(date, 'dayMonth') : location}
         aria-label={t('editor.location', { location })}
         onPress={() => onOpenSheet('move')}
       />

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { useObservable } from '../../lib/observable';
 import { TabAccent } from '../../theme/TabAccent';
-import { useCalendar } from '../calendar/CalendarContext';
 import type { PageSummary } from '../pages/pagesRepository';
 import type { Tab } from '../tabs/tabsRepository';
 import { useMoveToTrash } from '../trash/useMoveToTrash';
@@ -36,7 +35,6 @@ export function PageEditor({
   onClose,
 }: PageEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useCalendar();
   const insets = useSafeAreaInsets();
   const moveToTrash = useMoveToTrash();
   const [bridge] = useState(() => new EditorBridge(session));
@@ -62,7 +60,8 @@ export function PageEditor({
           <EditorHeader
             bridge={bridge}
             leading={headerLeading}
-            location={`${tab.name} · ${formatDate(page.date, 'short')}`}
+            tabName={tab.name}
+            date={page.date}
             onOpenSheet={showSheet}
           />
           <EditorBanners bridge={bridge} />

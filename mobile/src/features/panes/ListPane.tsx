@@ -10,6 +10,7 @@ import { useRuntime } from '../../startup/runtime';
 import { DayView } from '../pages/DayView';
 import type { PageListProps } from '../pages/pageListProps';
 import { useFollowOpenPage } from '../pages/useFollowOpenPage';
+import { SearchButton } from '../search/SearchButton';
 import { updateSettings } from '../settings/settingsRepository';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { TimelineView } from '../timeline/TimelineView';
@@ -50,6 +51,7 @@ export function ListPane(props: ListPaneProps): ReactElement {
   const PageList = isTimeline ? TimelineView : DayView;
   const headerButtons = (
     <>
+      <SearchButton tabId={tabId} />
       <IconButton
         icon={isTimeline ? CalendarDays : List}
         label={t(isTimeline ? 'timeline.showDay' : 'timeline.show')}
