@@ -1,24 +1,35 @@
-// `npm run dev`: starts every development process. Ctrl-C, or the exit of one, stops all.
-import concurrently from 'concurrently';
+// `npm run dev`: starts the Go server, the SMTP inbox and the app.
+import { buildInboxArguments, buildServer } from '../server/commands';
+import { checkRedis, createDatabaseIfMissing } from '../server/services';
+import { loadServerSettings, SMTP_PORT } from '../server/settings';
+import { APP_PROCESSES, runProcesses } from './runProcesses';
 
-const PROCESSES = [
-  {
-    name: 'metro',
-    command: 'npm run start -w mobile',
-    description: 'Metro, for the development build: http://localhost:8081',
-  },
-  {
-    name: 'preview',
-    command: 'npm run start -w dev',
-    description: 'Browser preview: http://localhost:8082 (add /?sample for a sample notebook)',
-  },
-];
+const INBOX_PORT = 8025;
 
-console.log(PROCESSES.map(({ description }) => description).join('\n'));
+async function startDevelopment(): Promise<void> {
+  const settings = loadServerSettings();
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  await checkRedis(settings.REDIS_URL);
+  console.log('Building the server…');
+  const executable = await buildServer();
 
-concurrently(PROCESSES, {
-  killOthersOn: ['failure', 'success'],
-  prefixColors: 'auto',
-}).result.catch(() => {
+  runProcesses([
+    {
+      name: 'server',
+      command: `"${executable}"`,
+      env: settings,
+      description: `Server: http://${settings.LISTEN_ADDR.replace(/^:/, 'localhost:')}`,
+    },
+    {
+      name: 'inbox',
+      command: ['maildev', ...buildInboxArguments(SMTP_PORT, INBOX_PORT)].join(' '),
+      description: `Inbox, for sign-in codes: http://localhost:${INBOX_PORT} (SMTP on ${SMTP_PORT})`,
+    },
+    ...APP_PROCESSES,
+  ]);
+}
+
+startDevelopment().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;
 });

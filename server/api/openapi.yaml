@@ -248,12 +248,16 @@ components:
       type: string
       nullable: true
       pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
-      x-oapi-codegen-extra-tags: { validate: 'uuid,lowercase' }
+      x-oapi-codegen-extra-tags: { validate: 'uuid,lowercase', nullable: 'true' }
     Timestamp:
-      description: RFC 3339. The server keeps milliseconds and answers in UTC.
+      description: RFC 3339, in whole milliseconds. The server answers in UTC with three decimals.
       type: string
       format: date-time
-    NullableTimestamp: { type: string, format: date-time, nullable: true }
+    NullableTimestamp:
+      type: string
+      format: date-time
+      nullable: true
+      x-oapi-codegen-extra-tags: { nullable: 'true' }
     LocalDate:
       description: A calendar date with no time zone.
       type: string
@@ -334,7 +338,7 @@ components:
       format: int32
       nullable: true
       minimum: 0
-      x-oapi-codegen-extra-tags: { validate: min=0 }
+      x-oapi-codegen-extra-tags: { validate: min=0, nullable: 'true' }
     Entity:
       type: string
       enum: [tab, page, task, attachment, sketchDoc]

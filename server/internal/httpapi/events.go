@@ -1,0 +1,144 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"net"
+	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/gofiber/contrib/websocket"
+	"github.com/gofiber/fiber/v2"
+
+	"daybinder/server/internal/api"
+	"daybinder/server/internal/apierr"
+)
+
+const (
+	socketAuthenticationTimeout = 5 * time.Second
+	// heartbeatInterval also bounds the delay of a change whose notification was lost.
+	heartbeatInterval  = 25 * time.Second
+	pongTimeout        = 3 * heartbeatInterval
+	socketWriteTimeout = 10 * time.Second
+
+	closeUnauthorized          = 4401
+	closeAuthenticationTimeout = 4408
+)
+
+// StreamEvents handles GET /sync/events.
+func (s *Server) StreamEvents(c *fiber.Ctx) error {
+	return websocket.New(s.serveSocket)(c)
+}
+
+func (s *Server) serveSocket(conn *websocket.Conn) {
+	s.socketLock.RLock()
+	defer s.socketLock.RUnlock()
+
+	token, err := readToken(conn)
+	if netErr, ok := errors.AsType[net.Error](err); ok && netErr.Timeout() {
+		sendClose(conn, closeAuthenticationTimeout)
+		return
+	}
+	if err != nil {
+		sendClose(conn, closeUnauthorized)
+		return
+	}
+
+	disconnected := make(chan struct{})
+	go func() {
+		defer close(disconnected)
+		discardMessages(conn)
+	}()
+	sendClose(conn, s.sendCursors(conn, token, disconnected))
+	// Fiber reuses conn once this function returns, so the reader must end first.
+	_ = conn.NetConn().SetReadDeadline(time.Now().Add(time.Second))
+	<-disconnected
+}
+
+func readToken(conn *websocket.Conn) (string, error) {
+	conn.SetReadLimit(maxSmallBodyBytes)
+	if err := conn.SetReadDeadline(time.Now().Add(socketAuthenticationTimeout)); err != nil {
+		return "", err
+	}
+	_, data, err := conn.ReadMessage()
+	if err != nil {
+		return "", err
+	}
+	var message api.EventsAuthentication
+	err = json.Unmarshal(data, &message)
+	return message.Token, err
+}
+
+// discardMessages processes control frames until the peer closes or stops answering pings.
+func discardMessages(conn *websocket.Conn) {
+	extendDeadline := func(string) error { return conn.SetReadDeadline(time.Now().Add(pongTimeout)) }
+	conn.SetPongHandler(extendDeadline)
+	for err := extendDeadline(""); err == nil; {
+		_, _, err = conn.ReadMessage()
+	}
+}
+
+// sendCursors sends the account's cursor at once and whenever it changes. It checks the token each
+// time, so a revoked token ends the connection. It returns the close code.
+func (s *Server) sendCursors(conn *websocket.Conn, token string, disconnected <-chan struct{}) int {
+	ctx := context.Background()
+	session, err := s.services.Auth.Authenticate(ctx, token)
+	if err != nil {
+		return s.reportSocketError(err)
+	}
+	notifications, unsubscribe := s.services.Events.Subscribe(session.UserID)
+	defer unsubscribe()
+	heartbeat := time.NewTicker(heartbeatInterval)
+	defer heartbeat.Stop()
+
+	for sentCursor := ""; ; {
+		cursor, err := s.readCursor(ctx, token)
+		if err != nil {
+			return s.reportSocketError(err)
+		}
+		if cursor != sentCursor && sendCursor(conn, cursor) != nil {
+			return websocket.CloseGoingAway
+		}
+		sentCursor = cursor
+
+		select {
+		case <-notifications:
+		case <-heartbeat.C:
+			// A failed ping needs no handling: without a pong, the read deadline expires.
+			_ = conn.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
+		case <-disconnected:
+			return websocket.CloseNormalClosure
+		case <-s.socketsClosing:
+			return websocket.CloseGoingAway
+		}
+	}
+}
+
+func (s *Server) readCursor(ctx context.Context, token string) (string, error) {
+	session, err := s.services.Auth.Authenticate(ctx, token)
+	if err != nil {
+		return "", err
+	}
+	return s.services.Replication.ReadLatestCursor(ctx, session.UserID)
+}
+
+// reportSocketError logs an internal error, and returns the close code for err.
+func (s *Server) reportSocketError(err error) int {
+	if failure, ok := errors.AsType[*apierr.Error](err); ok && failure.Code == api.ErrorCodeUnauthorized {
+		return closeUnauthorized
+	}
+	s.logger.Error("event stream failed", "error", err)
+	return websocket.CloseInternalServerErr
+}
+
+func sendCursor(conn *websocket.Conn, cursor string) error {
+	if err := conn.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
+		return err
+	}
+	return conn.WriteJSON(api.CursorEvent{Cursor: cursor})
+}
+
+// sendClose ignores a failure, because the peer may be gone already.
+func sendClose(conn *websocket.Conn, code int) {
+	_ = conn.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(time.Second))
+}

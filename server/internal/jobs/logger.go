@@ -1,0 +1,21 @@
+package jobs
+
+import (
+	"fmt"
+	"log/slog"
+	"os"
+)
+
+// asynqLogger adapts slog to asynq.Logger.
+type asynqLogger struct{ logger *slog.Logger }
+
+func (l asynqLogger) Debug(args ...any) { l.logger.Debug(fmt.Sprint(args...)) }
+func (l asynqLogger) Info(args ...any)  { l.logger.Info(fmt.Sprint(args...)) }
+func (l asynqLogger) Warn(args ...any)  { l.logger.Warn(fmt.Sprint(args...)) }
+func (l asynqLogger) Error(args ...any) { l.logger.Error(fmt.Sprint(args...)) }
+
+// Fatal exits, as asynq.Logger requires.
+func (l asynqLogger) Fatal(args ...any) {
+	l.Error(args...)
+	os.Exit(1)
+}

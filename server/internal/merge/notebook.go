@@ -1,0 +1,79 @@
+// Package merge holds the rules that apply mutations to a notebook. It works on rows in memory and
+// does no I/O. docs/sync.md states the rules.
+package merge
+
+import (
+	"time"
+
+	"daybinder/server/internal/model"
+)
+
+// Notebook is the part of one account's rows that a batch of mutations can read or write.
+//
+// Before Apply, the caller adds the row or tombstone of each Mutation.ReferencedKeys and the
+// ancestors of those rows. For a batch with a purge it also adds the descendants of the mutated
+// rows, and for a batch with a purge or a tombstone, the live Tabs named RecoveredTabName.
+type Notebook struct {
+	Rows       map[model.Key]model.Row
+	Tombstones map[model.Key]*model.Tombstone
+	// ChangedKeys lists the rows and tombstones that need a new sequence, in order of first change.
+	ChangedKeys []model.Key
+	// ErasedRows lists the rows that tombstones replaced.
+	ErasedRows []model.Row
+
+	userID    string
+	now       time.Time
+	isChanged map[model.Key]bool
+	// recoveryPageKeys maps a purged parent to the page that receives its new attachments.
+	recoveryPageKeys map[model.Key]model.Key
+}
+
+// NewNotebook returns an empty Notebook. now is the server's time of receipt.
+func NewNotebook(userID string, now time.Time) *Notebook {
+	return &Notebook{
+		Rows:       map[model.Key]model.Row{},
+		Tombstones: map[model.Key]*model.Tombstone{},
+		userID:     userID,
+		// The app echoes timestamps in milliseconds, so the rows created here must not be finer.
+		now:              now.Truncate(time.Millisecond),
+		isChanged:        map[model.Key]bool{},
+		recoveryPageKeys: map[model.Key]model.Key{},
+	}
+}
+
+// Contains reports whether the notebook has a row or a tombstone with the key.
+func (n *Notebook) Contains(key model.Key) bool {
+	return n.Rows[key] != nil || n.isPurged(key)
+}
+
+func (n *Notebook) isPurged(key model.Key) bool { return n.Tombstones[key] != nil }
+
+func (n *Notebook) markChanged(key model.Key) {
+	if !n.isChanged[key] {
+		n.isChanged[key] = true
+		n.ChangedKeys = append(n.ChangedKeys, key)
+	}
+}
+
+// insertRow adds a live row and restores its ancestors from Trash.
+func (n *Notebook) insertRow(row model.Row) {
+	row.Meta().UserID = n.userID
+	n.Rows[row.Key()] = row
+	n.restoreRow(row)
+	n.markChanged(row.Key())
+}
+
+// listLineage returns the row and its ancestors.
+func (n *Notebook) listLineage(row model.Row) []model.Row {
+	lineage := []model.Row{row}
+	for _, key := range row.ParentKeys() {
+		if parent := n.Rows[key]; parent != nil {
+			lineage = append(lineage, n.listLineage(parent)...)
+		}
+	}
+	return lineage
+}
+
+func newRowMeta(id string, updatedAt time.Time) model.RowMeta {
+	return model.RowMeta{ID: id, UpdatedAt: updatedAt, InitialUpdatedAt: updatedAt}
+}

@@ -1,0 +1,1 @@
+DROP TABLE rate_limit_events, sign_in_codes, sessions, users;

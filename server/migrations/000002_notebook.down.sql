@@ -1,0 +1,2 @@
+DROP TABLE media_deletions, applied_mutations, tombstones, sketch_docs, attachments, tasks, pages,
+    tabs, database_epoch;
