@@ -19,13 +19,17 @@ import { SizeLimit } from './sizeLimit';
 /** The space kept between the caret and the edge of the viewport. */
 const CARET_MARGIN = 32;
 
+/** Marks a transaction that shows pulled text. It is not an edit. */
+export const REMOTE_CHANGE_META = 'isRemoteChange';
+
 /** Posts every change at once, so that the app always holds the current document. */
 function reportTransactions(editor: Editor): void {
   let reportedDocument = editor.state.doc;
   let reportedCommandStateJson = '';
 
-  editor.on('transaction', () => {
+  editor.on('transaction', ({ transaction }) => {
     const { doc, selection } = editor.state;
+    if (transaction.getMeta(REMOTE_CHANGE_META)) reportedDocument = doc;
     if (doc !== reportedDocument) {
       postEvent({ type: 'bodyChanged', splice: computeBlockSplice(reportedDocument, doc) });
       reportedDocument = doc;

@@ -4,22 +4,22 @@ import type { EditorRequest, LoadRequest } from '../src/features/editor/protocol
 import { createBodyEditor } from './bodyEditor';
 import { showCaption } from './caption';
 import { runCommand } from './commands';
+import { replaceContent } from './contentReplacement';
 import { bodyElement, nextPageButton, previousPageButton, titleElement } from './elements';
 import { postEvent, postFocusChange, subscribeToHost } from './messaging';
 import { parseBody } from './schema';
 import { showSearchMatches } from './searchMatches';
-import { enableTitleEditing, fitTitleHeight } from './titleField';
+import { enableTitleEditing, fitTitleHeight, showTitle } from './titleField';
 
 /** Null before the page loads, and for a read-only page. */
 let editor: Editor | null = null;
 
 function loadPage({ title, bodyJson, plainText, selection, labels }: LoadRequest): void {
-  titleElement.value = title;
   titleElement.placeholder = labels.titlePlaceholder;
   titleElement.ariaLabel = labels.title;
   previousPageButton.ariaLabel = labels.previousPage;
   nextPageButton.ariaLabel = labels.nextPage;
-  fitTitleHeight();
+  showTitle(title);
 
   const content = parseBody(bodyJson);
   if (content) {
@@ -44,6 +44,9 @@ function handleRequest(request: EditorRequest): void {
   switch (request.type) {
     case 'load':
       loadPage(request);
+      break;
+    case 'replaceContent':
+      replaceContent(editor, request);
       break;
     case 'setTheme':
       for (const [name, value] of Object.entries(request.cssVariables)) {

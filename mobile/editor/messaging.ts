@@ -1,5 +1,6 @@
 import {
   EDITOR_MESSAGE_TYPE,
+  isEditEvent,
   type EditorEvent,
   type EditorRequest,
 } from '../src/features/editor/protocol';
@@ -20,7 +21,14 @@ function postMessage(message: { type: string; data?: unknown }): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
+let postedEditCount = 0;
+
+export function getPostedEditCount(): number {
+  return postedEditCount;
+}
+
 export function postEvent(event: EditorEvent): void {
+  if (isEditEvent(event)) postedEditCount += 1;
   postMessage({ type: EDITOR_MESSAGE_TYPE, data: event });
 }
 

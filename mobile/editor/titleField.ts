@@ -4,9 +4,19 @@ import { takeCodePoints } from '../src/lib/codePoints';
 import { titleElement } from './elements';
 import { postEvent } from './messaging';
 
+/** The title that the app holds. */
+let acceptedTitle = '';
+
 export function fitTitleHeight(): void {
   titleElement.style.height = 'auto';
   titleElement.style.height = `${titleElement.scrollHeight}px`;
+}
+
+/** Shows a title that comes from the app. */
+export function showTitle(title: string): void {
+  acceptedTitle = title;
+  titleElement.value = title;
+  fitTitleHeight();
 }
 
 export function isTitleFocused(): boolean {
@@ -44,8 +54,6 @@ function prependToBody(editor: Editor, text: string): boolean {
 
 /** Reports title edits. Text typed or pasted past the end of a full title continues in the body. */
 export function enableTitleEditing(editor: Editor): void {
-  let acceptedTitle = titleElement.value;
-
   function acceptTitle(title: string): void {
     if (title === acceptedTitle) return;
     acceptedTitle = title;

@@ -4,12 +4,14 @@ import { createObservable } from '../../lib/observable';
 import type { EditorCommand } from './commands';
 import type { EditorSession } from './EditorSession';
 import { parseEditorEvent } from './parseEditorEvent';
-import type {
-  CommandState,
-  EditorLabels,
-  EditorNotice,
-  EditorRequest,
-  EditorSelection,
+import {
+  isEditEvent,
+  type CommandState,
+  type DocumentContent,
+  type EditorLabels,
+  type EditorNotice,
+  type EditorRequest,
+  type EditorSelection,
 } from './protocol';
 
 /** `starting` lasts until the document's script runs, `loading` until it shows the page. */
@@ -35,6 +37,7 @@ export class EditorBridge {
 
   private host: EditorHostHandle | null = null;
   private selection: EditorSelection | null = null;
+  private receivedEditCount = 0;
 
   constructor(readonly session: EditorSession) {}
 
@@ -51,13 +54,19 @@ export class EditorBridge {
   readonly handleMessage = (message: unknown): void => {
     const event = parseEditorEvent(message);
     if (!event) return;
+    if (isEditEvent(event)) this.receivedEditCount += 1;
     switch (event.type) {
       case 'ready':
+        this.receivedEditCount = 0;
         this.documentStatus.set('loading');
         break;
       case 'loaded':
         this.documentStatus.set(event.isReadOnly ? 'readOnly' : 'editable');
         if (this.isFocused.get() || this.isPageEmpty()) this.host?.focus();
+        break;
+      case 'contentReplaced':
+        this.session.replaceContent(event.content);
+        if (event.needsRestart) this.handleCrash();
         break;
       case 'titleChanged':
         this.session.setTitle(event.title);
@@ -93,6 +102,10 @@ export class EditorBridge {
       selection: this.selection,
       labels,
     });
+  }
+
+  offerContent(content: DocumentContent): void {
+    this.sendRequest({ type: 'replaceContent', content, editCount: this.receivedEditCount });
   }
 
   runCommand(command: EditorCommand): void {

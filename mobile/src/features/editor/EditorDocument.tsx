@@ -8,6 +8,7 @@ import { createStylesHook, useTheme } from '../../theme/theme';
 import type { EditorBridge } from './EditorBridge';
 import { EDITOR_HTML } from './generated/editorHtml';
 import { useEditorCaption } from './useEditorCaption';
+import { usePulledContent } from './usePulledContent';
 import { useSearchMatches } from './useSearchMatches';
 
 interface EditorDocumentProps {
@@ -33,6 +34,7 @@ export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): Rea
   }, [bridge, isRunning, colors, scheme, fontScale]);
 
   useEditorCaption(bridge, onOpenPage);
+  usePulledContent(bridge);
   useSearchMatches(bridge);
 
   useEffect(() => {

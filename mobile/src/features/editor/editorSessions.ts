@@ -35,6 +35,11 @@ export function createEditorSessions(database: Database): EditorSessions {
     updateUnsavedFlag();
   }
 
+  database.subscribeToCommits((tags) => {
+    const isPullOfPages = tags.includes('syncState') && tags.includes('page');
+    if (isPullOfPages) for (const { session } of entries.values()) void session.handlePull();
+  });
+
   return {
     hasUnsavedClosedPage,
     async acquire(pageId) {

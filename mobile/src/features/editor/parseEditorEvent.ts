@@ -11,6 +11,11 @@ const blockSchema: z.ZodMiniType<BodyNode> = z.looseObject({ type: z.string() })
 const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('loaded'), isReadOnly: z.boolean() }),
+  z.object({
+    type: z.literal('contentReplaced'),
+    content: z.object({ title: z.string(), bodyJson: z.string(), plainText: z.string() }),
+    needsRestart: z.boolean(),
+  }),
   z.object({ type: z.literal('titleChanged'), title: z.string() }),
   z.object({
     type: z.literal('bodyChanged'),

@@ -19,14 +19,24 @@ export interface EditorSelection {
   head: number;
 }
 
-export interface LoadRequest {
-  type: 'load';
+export interface DocumentContent {
   title: string;
   bodyJson: string;
   /** Shown read-only when `bodyJson` does not match the editor's schema. */
   plainText: string;
+}
+
+export interface LoadRequest extends DocumentContent {
+  type: 'load';
   selection: EditorSelection | null;
   labels: EditorLabels;
+}
+
+export interface ReplaceContentRequest {
+  type: 'replaceContent';
+  content: DocumentContent;
+  /** The edit events that the app has received. If another is in transit, the document declines. */
+  editCount: number;
 }
 
 export interface CaptionRequest {
@@ -38,6 +48,7 @@ export interface CaptionRequest {
 
 export type EditorRequest =
   | LoadRequest
+  | ReplaceContentRequest
   | { type: 'setTheme'; cssVariables: Record<string, string> }
   | CaptionRequest
   | { type: 'runCommand'; command: EditorCommand }
@@ -63,6 +74,8 @@ export type EditorNotice = 'bodyTooLarge' | 'titleTooLong' | 'titleOverflowed';
 export type EditorEvent =
   | { type: 'ready' }
   | { type: 'loaded'; isReadOnly: boolean }
+  /** `needsRestart`: the old or the new body is read-only, so only a new document can show it. */
+  | { type: 'contentReplaced'; content: DocumentContent; needsRestart: boolean }
   | { type: 'titleChanged'; title: string }
   | { type: 'bodyChanged'; splice: BlockSplice }
   | { type: 'selectionChanged'; selection: EditorSelection }
@@ -70,3 +83,7 @@ export type EditorEvent =
   | { type: 'focusChanged'; isFocused: boolean }
   | { type: 'pageRequested'; pageId: string }
   | { type: 'notice'; notice: EditorNotice };
+
+export function isEditEvent({ type }: EditorEvent): boolean {
+  return type === 'titleChanged' || type === 'bodyChanged';
+}

@@ -9,6 +9,8 @@ import {
 import { insertRow, updateRow } from '../../db/writeRow';
 import type { DateRange, LocalDate } from '../calendar/localDate';
 import { EMPTY_BODY } from '../editor/body';
+import { enqueueBodyUpdate } from '../sync/outbox';
+import { hasAccount } from '../sync/syncState';
 
 export type PageLocation = Pick<PageRow, 'tabId' | 'date'>;
 export type PageContent = Pick<PageRow, 'title' | 'bodyJson' | 'plainText'>;
@@ -16,6 +18,8 @@ export type PageContent = Pick<PageRow, 'title' | 'bodyJson' | 'plainText'>;
 export interface PageSummary extends Pick<PageRow, 'id' | 'tabId' | 'date' | 'title'> {
   /** The start of `plainText`. */
   excerpt: string;
+  /** Set on a Conflict copy. The original may no longer exist. */
+  conflictOfPageId: string | null;
   checklistItemCount: number;
   checkedItemCount: number;
 }
@@ -28,7 +32,7 @@ function buildOccurrenceCountSql(jsonFragment: string): string {
 export const PAGE_EXCERPT_SQL = `substr(ltrim(plainText, ' \t\n'), 1, 400)`;
 
 export const SELECT_SUMMARIES = `
-  SELECT id, tabId, date, title,
+  SELECT id, tabId, date, title, conflictOfPageId,
     ${PAGE_EXCERPT_SQL} AS excerpt,
     ${buildOccurrenceCountSql('"type":"taskItem"')} AS checklistItemCount,
     ${buildOccurrenceCountSql('"checked":true')} AS checkedItemCount
@@ -125,11 +129,16 @@ export async function countPagesInTab(source: Queryable, tabId: string): Promise
   return row?.pageCount ?? 0;
 }
 
-export async function getPageContent(source: Queryable, id: string): Promise<PageContent> {
+export async function findPageContent(source: Queryable, id: string): Promise<PageContent | null> {
   const [content] = await source.query<PageContent>(
     'SELECT title, bodyJson, plainText FROM pages WHERE id = ?',
     [id],
   );
+  return content ?? null;
+}
+
+export async function getPageContent(source: Queryable, id: string): Promise<PageContent> {
+  const content = await findPageContent(source, id);
   if (!content) throw new Error(`page ${id} does not exist`);
   return content;
 }
@@ -158,12 +167,24 @@ export function createPage(database: Database, newPage: NewPage): Promise<string
   return database.runTransaction((transaction) => appendPage(transaction, newPage));
 }
 
+/** `baseBodyJson` is the body that the edit started from. It defaults to the stored body. */
 export function savePageContent(
   database: Database,
   id: string,
   changes: Partial<PageContent>,
+  baseBodyJson?: string,
 ): Promise<void> {
-  return database.runTransaction((transaction) => updateRow(transaction, 'page', id, changes));
+  return database.runTransaction(async (transaction) => {
+    const [page] = await transaction.query('SELECT 1 FROM pages WHERE id = ?', [id]);
+    const { bodyJson, plainText = '' } = changes;
+    if (page) {
+      await updateRow(transaction, 'page', id, changes, baseBodyJson);
+    } else if (bodyJson !== undefined && (await hasAccount(transaction))) {
+      // Another device purged the page. The server keeps this text in the Recovered Tab.
+      const update = { bodyJson, plainText, updatedAt: transaction.startedAt };
+      await enqueueBodyUpdate(transaction, id, { ...update, baseBodyJson: baseBodyJson ?? '' });
+    }
+  });
 }
 
 export function movePage(

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState';
 import { FallbackScreen } from '../../navigation/FallbackScreen';
 import { PageEditor, type PageEditorProps } from '../editor/PageEditor';
+import { useCloseWhenErased } from '../editor/useCloseWhenErased';
 import { useEditorSession } from '../editor/useEditorSession';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
 import { useListTabsQuery } from '../tabs/tabsApi';
@@ -18,6 +19,7 @@ export function EditorPane({ pageId, ...editorProps }: EditorPaneProps): ReactEl
   const pageQuery = useFindPageSummaryQuery(pageId);
   const { data: tabs } = useListTabsQuery();
   const { session, isError, retry } = useEditorSession(pageId);
+  useCloseWhenErased(session, editorProps.onClose);
   const page = pageQuery.currentData;
   const tab = tabs?.find(({ id }) => id === page?.tabId);
 

@@ -50,6 +50,7 @@ async function eraseRejectedCreates(transaction: Transaction, ids: string[]): Pr
         JSON.stringify(group.ids),
       ]);
       for (const erasedId of group.ids) erasedIds.add(erasedId);
+      transaction.markChanged('syncState');
     }
   }
   return erasedIds;

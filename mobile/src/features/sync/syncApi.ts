@@ -1,0 +1,14 @@
+import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
+import { getSyncSummary, listRejectedChanges, retryRejectedChange } from './syncRepository';
+
+export const {
+  useGetSyncSummaryQuery,
+  useListRejectedChangesQuery,
+  useRetryRejectedChangeMutation,
+} = notebookApi.injectEndpoints({
+  endpoints: (build) => ({
+    getSyncSummary: build.query(defineQuery(getSyncSummary, ['outbox', 'syncState'])),
+    listRejectedChanges: build.query(defineQuery(listRejectedChanges, ['outbox', 'syncState'])),
+    retryRejectedChange: build.mutation(defineMutation(retryRejectedChange)),
+  }),
+});
