@@ -10,6 +10,7 @@ import { getTabColour } from '@daybinder/mobile/src/theme/palette';
 import { subDays } from 'date-fns/subDays';
 import { buildParagraph } from './blocks';
 import { EXTREME_TABS, SAMPLE_TABS, type SampleTab } from './sampleTabs';
+import { seedSampleTasks } from './sampleTasks';
 
 async function applyDeletion(
   transaction: Transaction,
@@ -59,6 +60,7 @@ export async function seedSampleNotebook(
     await database.runTransaction(async (transaction) => {
       for (const [index, tab] of tabs.entries()) await insertTab(transaction, tab, index);
     });
+    await seedSampleTasks(database, toLocalDate(services.clock.getNow()));
     await updateSettings(database, { hasSeenWelcome: true });
   }
   await database.close();

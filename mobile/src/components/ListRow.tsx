@@ -11,6 +11,7 @@ interface ListRowProps extends TouchableProps {
   label: string;
   icon?: LucideIcon | undefined;
   value?: string | undefined;
+  valueLeading?: ReactNode;
   color?: 'text' | 'accent' | 'danger';
   /** Replaces the chevron. Pass null for none. */
   trailing?: ReactNode;
@@ -22,6 +23,7 @@ export function ListRow({
   label,
   icon,
   value,
+  valueLeading,
   color = 'text',
   trailing = CHEVRON,
   style,
@@ -33,6 +35,7 @@ export function ListRow({
       <Text variant="row" color={color} style={styles.label}>
         {label}
       </Text>
+      {valueLeading}
       {value !== undefined && (
         <Text color="secondary" numberOfLines={1} style={styles.value}>
           {value}

@@ -19,6 +19,8 @@ interface SheetProps extends PropsWithChildren {
   isTitleHidden?: boolean;
   /** Centres the sheet on phones too. In wide windows every sheet is centred. */
   isDialog?: boolean;
+  /** Keeps the height constant while the content changes, as search results do. */
+  isFullHeight?: boolean;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
   /** Focus inputs here: Android opens no keyboard for `autoFocus` inside a modal. */
@@ -30,6 +32,7 @@ export function Sheet({
   title,
   isTitleHidden = false,
   isDialog = false,
+  isFullHeight = false,
   footer,
   onShow,
   children,
@@ -69,7 +72,13 @@ export function Sheet({
             />
           </Animated.View>
           <Animated.View
-            style={[styles.panel, isCentered && styles.centeredPanel, insetStyle, panelStyle]}
+            style={[
+              styles.panel,
+              isCentered && styles.centeredPanel,
+              isFullHeight && styles.fullHeightPanel,
+              insetStyle,
+              panelStyle,
+            ]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
@@ -113,6 +122,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: spacing.lg,
     borderRadius: radius.sheet,
   },
+  fullHeightPanel: { flexGrow: 1 },
   header: { minHeight: spacing.xl, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
   handle: {
     alignSelf: 'center',

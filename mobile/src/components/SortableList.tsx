@@ -14,6 +14,8 @@ interface SortableListProps<Item> {
   header: ReactElement;
   footer?: ReactElement | null;
   emptyState: ReactElement;
+  /** The rendered range, in viewport heights. */
+  windowSize?: number;
 }
 
 /** A screen's virtualized list, whose rows reorder by long press and drag. */
@@ -24,6 +26,7 @@ export function SortableList<Item extends { id: string }>({
   header,
   footer = null,
   emptyState,
+  windowSize,
 }: SortableListProps<Item>): ReactElement {
   const contentStyle = useListContentStyle();
   // Activating just after the long press leaves scrolling and swiping to their own gestures.
@@ -52,6 +55,7 @@ export function SortableList<Item extends { id: string }>({
       )}
       onReorder={({ from, to }) => void moveItem(from, to)}
       panGesture={panGesture}
+      windowSize={windowSize}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}

@@ -1,6 +1,7 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { findFocusedRoute } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +13,7 @@ import { SectionLabel } from '../components/SectionLabel';
 import { Wordmark } from '../components/Wordmark';
 import { useCalendar } from '../features/calendar/CalendarContext';
 import { useListTabsQuery } from '../features/tabs/tabsApi';
+import { useCountOpenTasksQuery } from '../features/tasks/tasksApi';
 import { TabAccent } from '../theme/TabAccent';
 import { spacing } from '../theme/tokens';
 import { DrawerRow } from './DrawerRow';
@@ -24,6 +26,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
   const isPermanent = useIsDrawerPermanent();
   const isClosed = useDrawerStatus() === 'closed' && !isPermanent;
   const { data: tabs = [] } = useListTabsQuery();
+  const { data: taskCounts } = useCountOpenTasksQuery();
 
   const focusedRoute = findFocusedRoute(state);
   // The stack has no state of its own until the first navigation.
@@ -57,6 +60,13 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
           onPress={() => openScreen({ screen: 'TabsHome' })}
         />
         <DrawerRow
+          icon={ListTodo}
+          label={t('tasks.title')}
+          openTaskCount={taskCounts?.total}
+          isActive={activeName === 'Tasks' || activeName === 'CompletedTasks'}
+          onPress={() => openScreen({ screen: 'Tasks' })}
+        />
+        <DrawerRow
           icon={Search}
           label={t('search.title')}
           isActive={activeName === 'Search'}
@@ -70,6 +80,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
             <TabAccent key={id} colour={colour}>
               <DrawerRow
                 label={name}
+                openTaskCount={taskCounts?.byTabId[id]}
                 isActive={id === activeDay?.tabId}
                 onPress={() =>
                   openScreen({

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -11,11 +12,19 @@ interface DrawerRowProps {
   label: string;
   /** Without an icon, the row shows an index tab in the accent colour. */
   icon?: LucideIcon;
+  openTaskCount?: number | undefined;
   isActive: boolean;
   onPress: () => void;
 }
 
-export function DrawerRow({ label, icon, isActive, onPress }: DrawerRowProps): ReactElement {
+export function DrawerRow({
+  label,
+  icon,
+  openTaskCount = 0,
+  isActive,
+  onPress,
+}: DrawerRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
@@ -37,6 +46,15 @@ export function DrawerRow({ label, icon, isActive, onPress }: DrawerRowProps): R
       >
         {label}
       </Text>
+      {openTaskCount > 0 && (
+        <Text
+          variant="caption"
+          color="secondary"
+          aria-label={t('tasks.openCount', { count: openTaskCount })}
+        >
+          {openTaskCount}
+        </Text>
+      )}
     </Touchable>
   );
 }

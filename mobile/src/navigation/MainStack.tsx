@@ -6,6 +6,10 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { useSettings } from '../features/settings/SettingsContext';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
+import { CompletedTasksScreen } from '../features/tasks/CompletedTasksScreen';
+import { NewTaskScreen } from '../features/tasks/form/NewTaskScreen';
+import { TaskScreen } from '../features/tasks/form/TaskScreen';
+import { TasksScreen } from '../features/tasks/TasksScreen';
 import { TrashScreen } from '../features/trash/TrashScreen';
 import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
 import type { StackRoutes } from './routes';
@@ -25,6 +29,10 @@ export function MainStack(): ReactElement {
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="Page" component={PageScreen} getId={({ params }) => params.pageId} />
           <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Tasks" component={TasksScreen} />
+          <Stack.Screen name="CompletedTasks" component={CompletedTasksScreen} />
+          <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
+          <Stack.Screen name="NewTask" component={NewTaskScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </>

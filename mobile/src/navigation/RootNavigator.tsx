@@ -18,7 +18,11 @@ import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 const Drawer = createDrawerNavigator<DrawerRoutes>();
 
 /** On other screens, a swipe from the edge goes back. */
-const DRAWER_SWIPE_ROUTES: string[] = ['TabsHome', 'Settings'] satisfies (keyof StackRoutes)[];
+const DRAWER_SWIPE_ROUTES: string[] = [
+  'TabsHome',
+  'Tasks',
+  'Settings',
+] satisfies (keyof StackRoutes)[];
 
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { scheme, colors } = useTheme();

@@ -12,6 +12,10 @@ export type StackRoutes = {
   Day: { tabId: string; date: LocalDate; openPageId?: string | undefined };
   Search: { tabId: string } | undefined;
   Page: { pageId: string; searchQuery?: string };
+  Tasks: undefined;
+  CompletedTasks: undefined;
+  Task: { taskId: string };
+  NewTask: { tabId: string; pageId?: string };
   Trash: undefined;
   Settings: undefined;
 };

@@ -2,6 +2,7 @@ import type { Toasts } from '../components/toasts';
 import type { Database } from '../db/database';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
+import type { Reminders } from '../features/reminders/startReminders';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { ScreenRequests } from '../navigation/screenRequests';
 import type { AppStore } from '../store/store';
@@ -11,6 +12,7 @@ export interface Runtime {
   account: Account;
   database: Database;
   editorSessions: EditorSessions;
+  reminders: Reminders;
   screenRequests: ScreenRequests;
   store: AppStore;
   toasts: Toasts;

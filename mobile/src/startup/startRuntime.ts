@@ -4,6 +4,7 @@ import type { DeviceServices } from '../device/DeviceServices';
 import { openAccount } from '../features/auth/account';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
+import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
@@ -18,6 +19,7 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const store = createStore(database, () => toasts.show({ message: i18n.t('common.writeFailed') }));
   const editorSessions = createEditorSessions(database);
   const screenRequests = createScreenRequests();
+  const reminders = startReminders(database, services, screenRequests);
 
   const stopFunctions = [
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
@@ -30,12 +32,14 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
     account,
     database,
     editorSessions,
+    reminders,
     screenRequests,
     store,
     toasts,
     async stop() {
       for (const stop of stopFunctions) stop();
       await editorSessions.saveAll();
+      await reminders.stop();
       await database.close();
     },
   };

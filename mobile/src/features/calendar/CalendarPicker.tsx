@@ -24,7 +24,7 @@ interface CalendarPickerProps {
   /** Any date of the visible month. */
   month: LocalDate;
   onMonthChange: (month: LocalDate) => void;
-  selectedDate: LocalDate;
+  selectedDate: LocalDate | null;
   onSelect: (date: LocalDate) => void;
   pageCounts?: PageCountsByDate | undefined;
 }

@@ -18,7 +18,7 @@ const DAY_DIAMETER = 40;
 interface DayGridProps {
   /** Any date of the month to show. */
   month: LocalDate;
-  selectedDate: LocalDate;
+  selectedDate: LocalDate | null;
   pageCounts: PageCountsByDate;
   onSelect: (date: LocalDate) => void;
 }

@@ -5,6 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import { countDaysBetween, DAYS_PER_WEEK, getYear, type LocalDate } from './localDate';
 
 const DATE_STYLES = {
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   medium: { weekday: 'long', day: 'numeric', month: 'short' },
   short: { weekday: 'short', day: 'numeric', month: 'short' },

@@ -1,11 +1,13 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useObservable } from '../../lib/observable';
+import { useStackNavigation } from '../../navigation/routes';
 import { MovePageSheet } from '../pages/MovePageSheet';
 import type { PageSummary } from '../pages/pagesRepository';
 import { listHeadings } from './body';
@@ -33,6 +35,7 @@ export function EditorSheets({
   onDeletePage,
 }: EditorSheetsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
   const menuActions: SheetAction[] = [
     {
@@ -40,6 +43,11 @@ export function EditorSheets({
       label: t('editor.outline.title'),
       isHidden: !isEditable,
       onPress: () => onOpenSheet('outline'),
+    },
+    {
+      icon: ListTodo,
+      label: t('tasks.add'),
+      onPress: () => navigation.navigate('NewTask', { tabId: page.tabId, pageId: page.id }),
     },
     { icon: FolderInput, label: t('pages.move.action'), onPress: () => onOpenSheet('move') },
     { icon: Keyboard, label: t('editor.shortcuts.title'), onPress: () => onOpenSheet('shortcuts') },

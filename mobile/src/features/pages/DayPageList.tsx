@@ -9,6 +9,7 @@ import { SortableList } from '../../components/SortableList';
 import { SwipeArea } from '../../components/SwipeArea';
 import { useCalendar } from '../calendar/CalendarContext';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
+import { DueThisDay } from '../tasks/DueThisDay';
 import { EmptyDay } from './EmptyDay';
 import { OnThisDay } from './OnThisDay';
 import { PageCard } from './PageCard';
@@ -58,7 +59,12 @@ export function DayPageList({
           key={`${location.tabId}/${location.date}`}
           items={pages ?? []}
           header={headline}
-          footer={<OnThisDay location={location} onOpenPage={onOpenPage} />}
+          footer={
+            <>
+              <DueThisDay location={location} />
+              <OnThisDay location={location} onOpenPage={onOpenPage} />
+            </>
+          }
           emptyState={pages ? emptyDay : <QueryFallback query={pagesQuery} />}
           renderItem={(page, dragProps) => (
             <PageCard

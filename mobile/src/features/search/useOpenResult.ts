@@ -11,7 +11,7 @@ export function useOpenResult(): (result: SearchResult, searchQuery: string) => 
         navigation.navigate('Page', { pageId: result.id, searchQuery });
         break;
       case 'task':
-        navigation.navigate('Day', { tabId: result.tabId, date: result.date });
+        navigation.navigate('Task', { taskId: result.id });
         break;
       case 'attachment':
         navigation.navigate('Page', { pageId: result.pageId });

@@ -1,5 +1,6 @@
 import type { Database, Queryable, Transaction } from '../../db/database';
 import type { Appearance } from '../../device/systemUi';
+import type { TaskSort } from '../tasks/taskOrder';
 
 /** Preferences of this device. They are not synced. */
 export interface Settings {
@@ -8,6 +9,9 @@ export interface Settings {
   /** A backup was restored while the database had no account. */
   hasUnsyncedRestore: boolean;
   lastTabId: string | null;
+  /** Null means every Tab. */
+  taskFilterTabId: string | null;
+  taskSort: TaskSort;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -15,6 +19,8 @@ const DEFAULT_SETTINGS: Settings = {
   hasSeenWelcome: false,
   hasUnsyncedRestore: false,
   lastTabId: null,
+  taskFilterTabId: null,
+  taskSort: 'due',
 };
 
 export async function getSettings(source: Queryable): Promise<Settings> {

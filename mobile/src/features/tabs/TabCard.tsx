@@ -12,6 +12,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { getPagePreview } from '../pages/pagePreview';
 import { useFindLatestPageQuery } from '../pages/pagesApi';
+import { OpenTaskBadge } from '../tasks/OpenTaskBadge';
 import { getTabInitial } from './tabName';
 import type { Tab } from './tabsRepository';
 
@@ -51,6 +52,7 @@ export function TabCard({ tab, dragProps, onOpen, onOpenMenu }: TabCardProps): R
             {subtitle}
           </Text>
         </View>
+        <OpenTaskBadge tabId={tab.id} />
       </Touchable>
       <IconButton
         icon={EllipsisVertical}

@@ -9,11 +9,12 @@ import { TextField } from '../../components/TextField';
 import { useSheet } from '../../components/useSheet';
 import { MAX_TAB_NAME_LENGTH } from '../../db/limits';
 import { countCodePoints } from '../../lib/codePoints';
+import { normalizeLine } from '../../lib/normalizeLine';
 import { ACCENT_NAMES, APP_ACCENT, getTabColour } from '../../theme/palette';
 import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import { ColourPicker } from './ColourPicker';
-import { normalizeTabName, validateTabName } from './tabName';
+import { validateTabName } from './tabName';
 import { useCreateTabMutation, useListTabsQuery, useUpdateTabMutation } from './tabsApi';
 import type { Tab } from './tabsRepository';
 
@@ -42,7 +43,7 @@ export function TabFormSheet({ tab, onClosed }: TabFormSheetProps): ReactElement
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const mutation = tab ? update : creation;
-  const name = normalizeTabName(nameInput);
+  const name = normalizeLine(nameInput);
   const nameError = validateTabName(name);
   const errorMessage =
     nameError && (hasSubmitted || nameError === 'nameTooLong')

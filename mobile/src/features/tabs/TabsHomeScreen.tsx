@@ -18,6 +18,7 @@ import { TopLevelHeader } from '../../navigation/TopLevelHeader';
 import { TabAccent } from '../../theme/TabAccent';
 import { useCalendar } from '../calendar/CalendarContext';
 import { SearchPill } from '../search/SearchPill';
+import { PendingTasksCard } from '../tasks/PendingTasksCard';
 import { DeleteTabDialog } from './DeleteTabDialog';
 import { TabCard } from './TabCard';
 import { TabFormSheet } from './TabFormSheet';
@@ -75,6 +76,7 @@ export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactEl
       <SortableList
         items={tabs}
         header={<Headline caption={formatDate(today, 'long')} title={t('tabs.title')} />}
+        footer={tabs.length > 0 ? <PendingTasksCard /> : null}
         emptyState={tabsQuery.data ? emptyState : <QueryFallback query={tabsQuery} />}
         onReorder={reorderTab}
         renderItem={(tab, dragProps) => (

@@ -3,10 +3,6 @@ import { countCodePoints } from '../../lib/codePoints';
 
 export type TabNameError = 'nameEmpty' | 'nameTooLong';
 
-export function normalizeTabName(input: string): string {
-  return input.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
 export function validateTabName(name: string): TabNameError | null {
   if (name === '') return 'nameEmpty';
   return countCodePoints(name) > MAX_TAB_NAME_LENGTH ? 'nameTooLong' : null;

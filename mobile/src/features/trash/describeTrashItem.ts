@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { i18n } from '../../i18n/i18n';
 import type { DateFormatter } from '../calendar/dateFormatter';
 import { getPagePreview } from '../pages/pagePreview';
+import { listTabContents } from '../tabs/tabContents';
 import type { TrashItem } from './trashRepository';
 
 interface TrashItemDescription {
@@ -21,7 +23,13 @@ export function describeTrashItem(
       return {
         icon: Folder,
         name: item.tabName,
-        detail: i18n.t('trash.tabDetail', { count: item.pageCount }),
+        detail: [i18n.t('tabs.tab'), ...listTabContents(item)].join(' · '),
+      };
+    case 'task':
+      return {
+        icon: CircleCheck,
+        name: item.title,
+        detail: `${item.tabName} · ${i18n.t('tasks.task')}`,
       };
     case 'page':
       return {

@@ -18,6 +18,7 @@ interface TrashedRow {
 interface TrashedTab extends TrashedRow {
   entity: 'tab';
   pageCount: number;
+  taskCount: number;
 }
 
 interface TrashedPage extends TrashedRow {
@@ -27,15 +28,23 @@ interface TrashedPage extends TrashedRow {
   date: LocalDate;
 }
 
-export type TrashItem = TrashedTab | TrashedPage;
+interface TrashedTask extends TrashedRow {
+  entity: 'task';
+  title: string;
+}
+
+export type TrashItem = TrashedTab | TrashedPage | TrashedTask;
 
 const TRASH_QUERIES = [
   `SELECT 'tab' AS entity, id, deletedAt, name AS tabName, colour,
-     (SELECT count(*) FROM pages WHERE tabId = tabs.id AND pages.deletedAt IS NULL) AS pageCount
+     (SELECT count(*) FROM pages WHERE tabId = tabs.id AND pages.deletedAt IS NULL) AS pageCount,
+     (SELECT count(*) FROM tasks WHERE tabId = tabs.id AND tasks.deletedAt IS NULL) AS taskCount
    FROM tabs WHERE deletedAt IS NOT NULL`,
   `SELECT 'page' AS entity, pages.id, pages.deletedAt, tabs.name AS tabName, colour,
      title, ${PAGE_EXCERPT_SQL} AS excerpt, date
    FROM pages JOIN tabs ON tabs.id = pages.tabId WHERE pages.deletedAt IS NOT NULL`,
+  `SELECT 'task' AS entity, tasks.id, tasks.deletedAt, tabs.name AS tabName, colour, title
+   FROM tasks JOIN tabs ON tabs.id = tasks.tabId WHERE tasks.deletedAt IS NOT NULL`,
 ];
 
 /** Returns the rows that the user deleted, newest first. Their descendants are not listed. */

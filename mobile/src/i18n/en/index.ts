@@ -8,6 +8,7 @@ export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as startup } from './startup.json';
 export { default as tabs } from './tabs.json';
+export { default as tasks } from './tasks.json';
 export { default as timeline } from './timeline.json';
 export { default as trash } from './trash.json';
 export { default as welcome } from './welcome.json';

@@ -1,0 +1,97 @@
+import type { Database } from '../../db/database';
+import type { DeviceServices } from '../../device/DeviceServices';
+import type { LocalNotification, NotificationPermission } from '../../device/notifications';
+import { i18n } from '../../i18n/i18n';
+import { createObservable, type Observable } from '../../lib/observable';
+import type { ScreenRequests } from '../../navigation/screenRequests';
+import { createTimeFormatter } from '../calendar/timeFormatter';
+import { listUpcomingReminders } from './remindersRepository';
+
+export interface Reminders {
+  /** Null until the system has reported it. */
+  permission: Observable<NotificationPermission | null>;
+  requestPermission: () => Promise<void>;
+  /** Resolves once the reconciliations that are already queued have finished. */
+  stop: () => Promise<void>;
+}
+
+type ReminderServices = Pick<
+  DeviceServices,
+  'clock' | 'lifecycle' | 'localization' | 'notifications'
+>;
+
+/**
+ * Keeps the scheduled notifications equal to the nearest open tasks. It reconciles at startup, on
+ * resume and after each commit, whether an edit, a pull or a restore made it.
+ * A notification has the id of its task.
+ */
+export function startReminders(
+  database: Database,
+  { clock, lifecycle, localization, notifications }: ReminderServices,
+  screenRequests: ScreenRequests,
+): Reminders {
+  const permission = createObservable<NotificationPermission | null>(null);
+  // Empty at startup, so that everything is scheduled again: a force stop on Android cancels
+  // the alarms but leaves them listed.
+  const scheduledJsonById = new Map<string, string>();
+  let queueTail = Promise.resolve();
+
+  async function listExpectedNotifications(): Promise<LocalNotification[]> {
+    const formatTime = createTimeFormatter(localization.getRegionalFormat());
+    const reminders = await listUpcomingReminders(database, clock.getNow());
+    return reminders.map(({ id, title, allDay, triggerAtMs }) => ({
+      id,
+      title,
+      body: allDay
+        ? i18n.t('reminders.dueToday')
+        : i18n.t('reminders.dueAt', { time: formatTime(new Date(triggerAtMs)) }),
+      triggerAtMs,
+    }));
+  }
+
+  async function reconcileNotifications(): Promise<void> {
+    permission.set(await notifications.getPermission());
+    const expected = permission.get() === 'granted' ? await listExpectedNotifications() : [];
+    for (const id of await notifications.listScheduledIds()) {
+      if (expected.some((notification) => notification.id === id)) continue;
+      await notifications.cancelNotification(id);
+      scheduledJsonById.delete(id);
+    }
+    for (const notification of expected) {
+      const json = JSON.stringify(notification);
+      if (scheduledJsonById.get(notification.id) === json) continue;
+      await notifications.scheduleNotification(notification);
+      scheduledJsonById.set(notification.id, json);
+    }
+  }
+
+  function enqueueReconciliation(): void {
+    // The next commit or resume repeats a reconciliation that failed.
+    queueTail = queueTail.then(reconcileNotifications).catch(() => undefined);
+  }
+
+  enqueueReconciliation();
+  const unsubscribeFunctions = [
+    database.subscribeToCommits((tags) => {
+      if (tags.includes('task') || tags.includes('tab')) enqueueReconciliation();
+    }),
+    lifecycle.subscribe((state) => {
+      if (state === 'active') enqueueReconciliation();
+    }),
+    notifications.subscribeToTaps((taskId) =>
+      screenRequests.enqueue(() => ({ screen: 'Task', params: { taskId } })),
+    ),
+  ];
+
+  return {
+    permission,
+    async requestPermission() {
+      await notifications.requestPermission();
+      enqueueReconciliation();
+    },
+    stop() {
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      return queueTail;
+    },
+  };
+}

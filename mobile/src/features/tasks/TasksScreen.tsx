@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton } from '../../components/FloatingButton';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReminderPermissionBanner } from '../reminders/ReminderPermissionBanner';
+import { useSettings } from '../settings/SettingsContext';
+import { hasDue } from './dueDate';
+import { ManualTaskList } from './ManualTaskList';
+import { NoPendingTasks } from './NoPendingTasks';
+import { TaskListHeader } from './TaskListHeader';
+import { useListOpenTasksQuery } from './tasksApi';
+import { TaskSectionList, type TaskListProps } from './TaskSectionList';
+import { TasksToolbar } from './TasksToolbar';
+import { useTaskFilter } from './useTaskFilter';
+
+export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement {
+  const { t } = useTranslation();
+  const { taskSort, lastTabId } = useSettings();
+  const { tabs, selectedTab } = useTaskFilter();
+  const tabId = selectedTab?.id ?? null;
+  const tasksQuery = useListOpenTasksQuery({ tabId, sort: taskSort });
+  const tasks = tasksQuery.currentData;
+
+  function addTask(): void {
+    const tab = selectedTab ?? tabs.find(({ id }) => id === lastTabId) ?? tabs[0];
+    if (tab) navigation.navigate('NewTask', { tabId: tab.id });
+  }
+
+  const caption = tasks ? t('tasks.pendingCount', { count: tasks.length }) : ' ';
+  const listProps: TaskListProps = {
+    tasks,
+    tabs,
+    header: (
+      <>
+        <TaskListHeader caption={caption} title={t('tasks.title')} />
+        {tasks?.some(hasDue) && <ReminderPermissionBanner isHiddenWhenDenied />}
+      </>
+    ),
+    emptyState: tasks ? (
+      <NoPendingTasks onAddTask={addTask} />
+    ) : (
+      <QueryFallback query={tasksQuery} />
+    ),
+  };
+  return (
+    <Screen>
+      <TasksToolbar visibleTasks={tasks ?? []} />
+      {taskSort === 'manual' ? (
+        <ManualTaskList {...listProps} tabId={tabId} />
+      ) : (
+        <TaskSectionList {...listProps} grouping={taskSort === 'due' ? 'date' : 'priority'} />
+      )}
+      {Boolean(tasksQuery.data?.length) && (
+        <FloatingButton
+          label={t('tasks.task')}
+          accessibilityLabel={t('tasks.add')}
+          onPress={addTask}
+        />
+      )}
+    </Screen>
+  );
+}

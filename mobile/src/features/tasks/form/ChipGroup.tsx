@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { spacing } from '../../../theme/tokens';
+
+interface ChipGroupProps<Value> {
+  /** The accessibility label. */
+  label: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+/** A single choice, as chips that fill the width. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === selectedValue}
+          label={option.label}
+          variant={option.value === selectedValue ? 'selected' : 'outlined'}
+          onPress={() => onSelect(option.value)}
+          style={styles.chip}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  chip: { flexGrow: 1 },
+});

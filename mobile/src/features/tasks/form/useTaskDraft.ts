@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TaskRow } from '../../../db/entities';
+import { MAX_TASK_TITLE_LENGTH } from '../../../db/limits';
+import { countCodePoints } from '../../../lib/codePoints';
+import { normalizeLine } from '../../../lib/normalizeLine';
+import { useListTabsQuery } from '../../tabs/tabsApi';
+import type { Tab } from '../../tabs/tabsRepository';
+import { validateTaskTitle, type TaskFields } from '../taskFields';
+import { useCreateTaskMutation, useUpdateTaskMutation } from '../tasksApi';
+
+/** The props of a part of the Task editor. */
+export interface TaskFieldsProps {
+  fields: TaskFields;
+  onChange: (changes: Partial<TaskFields>) => void;
+}
+
+interface TaskDraft extends TaskFieldsProps {
+  tab: Tab | undefined;
+  /** `fields.title` as it will be saved. */
+  title: string;
+  titleError: string | undefined;
+  isDirty: boolean;
+  /** Shows the validation errors, and returns whether there are none. */
+  validateDraft: () => boolean;
+  /** The draft must be valid. Resolves to whether it is now stored. */
+  saveDraft: () => Promise<boolean>;
+}
+
+/**
+ * Holds the user's edits over `storedTask`, and saves only those, so that a field that changes on
+ * another device meanwhile is kept. With no `storedTask`, saving creates one from `initialFields`.
+ */
+export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | null): TaskDraft {
+  const { t } = useTranslation();
+  const { data: tabs = [] } = useListTabsQuery();
+  const [createTask, creation] = useCreateTaskMutation();
+  const [updateTask] = useUpdateTaskMutation();
+  const [edits, setEdits] = useState<Partial<TaskFields>>({});
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const baseFields = storedTask ?? initialFields;
+  const editedFields = { ...baseFields, ...edits };
+  // Another device can delete the chosen Tab.
+  const tab = tabs.find(({ id }) => id === editedFields.tabId) ?? tabs[0];
+  const fields = { ...editedFields, tabId: tab?.id ?? editedFields.tabId };
+  const changedNames = (Object.keys(edits) as (keyof TaskFields)[]).filter(
+    (name) => fields[name] !== baseFields[name],
+  );
+
+  const title = normalizeLine(fields.title);
+  const errorName = validateTaskTitle(title);
+  const titleError =
+    errorName && (hasSubmitted || errorName === 'titleTooLong')
+      ? t(`tasks.form.${errorName}`, {
+          limit: MAX_TASK_TITLE_LENGTH,
+          length: countCodePoints(title),
+        })
+      : undefined;
+
+  function validateDraft(): boolean {
+    setHasSubmitted(true);
+    return errorName === null;
+  }
+
+  async function saveDraft(): Promise<boolean> {
+    if (creation.isLoading || creation.isSuccess) return false;
+    const values = { ...fields, title };
+    const changes = Object.fromEntries(changedNames.map((name) => [name, values[name]]));
+    const { error } = await (storedTask
+      ? updateTask({ ...changes, id: storedTask.id })
+      : createTask(values));
+    return !error;
+  }
+
+  return {
+    fields,
+    onChange: (changes) => setEdits((previousEdits) => ({ ...previousEdits, ...changes })),
+    tab,
+    title,
+    titleError,
+    isDirty: changedNames.length > 0,
+    validateDraft,
+    saveDraft,
+  };
+}

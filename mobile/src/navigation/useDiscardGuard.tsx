@@ -1,0 +1,42 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { useStackNavigation } from './routes';
+
+interface DiscardGuard {
+  /** Render it in the screen. */
+  discardDialog: ReactElement | null;
+  /** Goes back without asking, for use after a save. */
+  leaveScreen: () => void;
+}
+
+/** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  usePreventRemove(hasUnsavedChanges && !isLeaving, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  // The effect runs after the render that turns the guard off.
+  useEffect(() => {
+    if (isLeaving) navigation.goBack();
+  }, [isLeaving, navigation]);
+
+  const discardDialog = blockedAction && (
+    <ConfirmDialog
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClosed={() => setBlockedAction(null)}
+    />
+  );
+  return { discardDialog, leaveScreen: () => setIsLeaving(true) };
+}
