@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { seedSampleNotebook } from './sample/seedSampleNotebook';
 import { createPreviewServices } from './standIns/createPreviewServices';
+import { registerStoredFiles } from './standIns/files';
 
 const services = createPreviewServices();
 
@@ -14,6 +15,7 @@ function Preview(): ReactElement {
 async function startPreview(): Promise<void> {
   const sampleName = new URLSearchParams(window.location.search).get('sample');
   try {
+    await registerStoredFiles();
     if (sampleName !== null) await seedSampleNotebook(services, sampleName);
   } finally {
     registerRootComponent(Preview);

@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   'immer',
   'lucide-react-native',
+  'mime/',
   'react-redux',
   'standard-navigation',
   'uuid',

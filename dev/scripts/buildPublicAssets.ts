@@ -1,12 +1,16 @@
 // Builds the files that the preview loads at run time, outside Metro's bundle.
 import { buildSync } from 'esbuild';
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { buildPdf } from '../sample/buildPdf';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../public/generated');
 
 buildSync({
-  entryPoints: [path.join(__dirname, '../standIns/sqliteWorker.ts')],
+  entryPoints: [
+    path.join(__dirname, '../standIns/sqliteWorker.ts'),
+    path.join(__dirname, '../standIns/pdfFrame.ts'),
+  ],
   bundle: true,
   format: 'esm',
   outdir: OUTPUT_DIRECTORY,
@@ -14,4 +18,11 @@ buildSync({
 copyFileSync(
   require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
   path.join(OUTPUT_DIRECTORY, 'sqlite3.wasm'),
+);
+copyFileSync(
+  require.resolve('pdfjs-dist/build/pdf.worker.min.mjs'),
+  path.join(OUTPUT_DIRECTORY, 'pdf.worker.min.mjs'),
+);
+void buildPdf({ title: 'Sales forecast', pageCount: 3 }).then((pdf) =>
+  writeFileSync(path.join(OUTPUT_DIRECTORY, 'forecast.pdf'), pdf),
 );

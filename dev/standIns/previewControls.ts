@@ -2,8 +2,14 @@ import type { NotificationPermission } from '@daybinder/mobile/src/device/notifi
 
 /** Faults and device events that tests, or a developer in the console, trigger through `window.preview`. */
 export interface PreviewControls {
-  /** Every database commit fails. */
+  /** Every database commit and file copy fails. */
   isDiskFull?: boolean;
+  /** File copies never finish. */
+  isFileCopyBlocked?: boolean;
+  /** The permission for this source of photos is refused. */
+  deniedPhotoSource?: 'camera' | 'library';
+  /** No installed app can show a file. */
+  isSystemViewerMissing?: boolean;
   /** The database does not open. */
   isDatabaseUnavailable?: boolean;
   /** Queries whose SQL contains this text fail. */

@@ -6,7 +6,14 @@ void test('Android requests only the permissions that the app uses', () => {
   const permissions = androidManifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
-  assert.deepEqual(permissions.sort(), ['INTERNET', 'SCHEDULE_EXACT_ALARM', 'VIBRATE']);
+  assert.deepEqual(permissions.sort(), [
+    'INTERNET',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    // expo-image-picker needs it for the camera before Android 10.
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
 });
 
 void test('iOS declares no background mode', () => {

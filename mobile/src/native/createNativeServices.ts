@@ -2,16 +2,22 @@ import { randomUUID } from 'expo-crypto';
 import { systemClock } from '../device/clock';
 import type { DeviceServices } from '../device/DeviceServices';
 import { EditorHost } from './EditorHost';
+import { files } from './files';
+import { createFileSharing } from './fileSharing';
 import { haptics } from './haptics';
 import { hashing } from './hashing';
+import { imageProcessor } from './imageProcessor';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { mail } from './mail';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { pickers } from './pickers';
 import { createQuickActions } from './quickActions';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
+import { createShareIntents } from './shareIntents';
 import { sqlite } from './sqlite';
 import { systemSettings } from './systemSettings';
 import { createSystemUi } from './systemUi';
@@ -21,17 +27,23 @@ export function createNativeServices(): DeviceServices {
   return {
     clock: systemClock,
     EditorHost,
+    files,
+    fileSharing: createFileSharing(),
     haptics,
     hashing,
     idGenerator: { generateId: randomUUID },
+    imageProcessor,
     lifecycle,
     localization,
     mail,
     network: createNetwork(),
     notifications: createNotifications(),
+    PdfView,
+    pickers,
     quickActions: createQuickActions(),
     secureStorage,
     server: createServer(),
+    shareIntents: createShareIntents(),
     sqlite,
     systemSettings,
     systemUi: createSystemUi(),

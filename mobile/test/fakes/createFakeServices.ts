@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { LifecycleState } from '../../src/device/lifecycle';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeClock } from './clock';
+import { createFakeFileServices } from './fileServices';
 import { nodeHashing } from './hashing';
 import { createFakeMail } from './mail';
 import { createFakeNetwork } from './network';
@@ -13,6 +14,7 @@ import { createFakeSqlite } from './sqlite';
 
 export function createFakeServices() {
   return {
+    ...createFakeFileServices(),
     clock: createFakeClock(),
     EditorHost: () => null,
     haptics: { playImpact: jest.fn() },

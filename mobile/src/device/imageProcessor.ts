@@ -1,0 +1,24 @@
+export interface JpegOptions {
+  /** A larger image is scaled down. A smaller one keeps its size. */
+  maxEdgePx: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
+export interface ImageProcessor {
+  /** Writes an upright JPEG without metadata to a temporary file, and returns its URI. */
+  encodeJpeg: (sourceUri: string, options: JpegOptions) => Promise<string>;
+}
+
+interface ImageSize {
+  width: number;
+  height: number;
+}
+
+export function limitImageSize({ width, height }: ImageSize, maxEdgePx: number): ImageSize {
+  const scale = Math.min(1, maxEdgePx / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}

@@ -1,0 +1,34 @@
+import type { SourceFile } from '../../src/device/files';
+import type { PickerResult } from '../../src/device/pickers';
+import type { SharedContent } from '../../src/device/shareIntents';
+import { createEmitter } from '../../src/lib/emitter';
+import { createFakeFiles } from './files';
+
+export const ENCODED_JPEG_BYTES = 512;
+
+/** Fakes of the services that exchange files. The pickers start out cancelled. */
+export function createFakeFileServices() {
+  const files = createFakeFiles();
+  return {
+    files,
+    fileSharing: {
+      shareFile: jest.fn(() => Promise.resolve()),
+      openInSystemViewer: jest.fn(() => Promise.resolve(true)),
+    },
+    imageProcessor: {
+      encodeJpeg: jest.fn((sourceUri: string) => {
+        const jpegUri = `${sourceUri}.encoded.jpg`;
+        files.sizesByUri.set(jpegUri, ENCODED_JPEG_BYTES);
+        return Promise.resolve(jpegUri);
+      }),
+    },
+    PdfView: () => null,
+    pickers: {
+      takePhoto: jest.fn(() => Promise.resolve<PickerResult>([])),
+      pickPhotos: jest.fn(() => Promise.resolve<PickerResult>([])),
+      pickFiles: jest.fn(() => Promise.resolve<SourceFile[]>([])),
+      recoverPendingPhotos: jest.fn(() => Promise.resolve<SourceFile[]>([])),
+    },
+    shareIntents: createEmitter<SharedContent>(),
+  };
+}
