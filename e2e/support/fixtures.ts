@@ -1,10 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { EditorDriver } from './EditorDriver';
+import { TasksDriver } from './TasksDriver';
 
 interface Fixtures {
   app: AppDriver;
   editor: EditorDriver;
+  tasks: TasksDriver;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -15,6 +17,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   editor: ({ page }, use) => use(new EditorDriver(page)),
+  tasks: ({ app }, use) => use(new TasksDriver(app)),
 });
 
 export { expect };
