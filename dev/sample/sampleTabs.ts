@@ -168,4 +168,14 @@ export const EXTREME_TABS: SampleTab[] = [
       { daysAgo: 0, title: '', body: [buildParagraph()] },
     ],
   },
+  {
+    name: 'Pool',
+    accentName: 'teal',
+    // More than one batch of search results.
+    pages: Array.from({ length: 60 }, (_, index) => ({
+      daysAgo: 90 - index,
+      title: `Swim ${index + 1}`,
+      body: [`${20 + index} lengths before breakfast.`],
+    })),
+  },
 ];

@@ -1,0 +1,19 @@
+import { buildSnippet } from './snippet';
+
+test('starts at a whole word shortly before the match', () => {
+  const text = 'Agreed to move the launch to the second week of March. The budget stays flat.';
+  expect(buildSnippet(text, ['budget'])).toBe('…week of March. The budget stays flat.');
+});
+
+test('starts at the line of the match', () => {
+  expect(buildSnippet('Decisions\nThe budget', ['budget'])).toBe('The budget');
+});
+
+test('shows the start of a text that has no match', () => {
+  expect(buildSnippet('\nMilk\n\nEggs\n', ['budget'])).toBe('Milk · Eggs');
+});
+
+test('never splits a surrogate pair', () => {
+  const emoji = '🎉'.repeat(300);
+  expect(buildSnippet(`${emoji}-budget-${emoji}`, ['budget'])).toMatch(/^…🎉+-budget-🎉+$/u);
+});
