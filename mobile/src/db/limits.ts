@@ -1,6 +1,7 @@
 /** Lengths are in code points. */
 export const MAX_TAB_NAME_LENGTH = 40;
 export const MAX_PAGE_TITLE_LENGTH = 120;
+export const MAX_ATTACHMENT_NAME_LENGTH = 255;
 export const MAX_TASK_TITLE_LENGTH = 200;
 
 export const MAX_RECUR_INTERVAL = 99;
@@ -8,3 +9,6 @@ export const MAX_RECUR_INTERVAL = 99;
 /** The UTF-8 size of `bodyJson`. */
 export const MAX_BODY_MEGABYTES = 5;
 export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;
+
+export const MAX_ATTACHMENT_MEGABYTES = 100;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;

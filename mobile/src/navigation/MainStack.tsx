@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AttachmentScreen } from '../features/attachments/viewer/AttachmentScreen';
 import { DayScreen } from '../features/panes/DayScreen';
 import { PageScreen } from '../features/panes/PageScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { useSettings } from '../features/settings/SettingsContext';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { ShareInScreen } from '../features/shareIn/ShareInScreen';
 import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
 import { CompletedTasksScreen } from '../features/tasks/CompletedTasksScreen';
 import { NewTaskScreen } from '../features/tasks/form/NewTaskScreen';
@@ -33,6 +35,17 @@ export function MainStack(): ReactElement {
           <Stack.Screen name="CompletedTasks" component={CompletedTasksScreen} />
           <Stack.Screen name="Task" component={TaskScreen} getId={({ params }) => params.taskId} />
           <Stack.Screen name="NewTask" component={NewTaskScreen} />
+          <Stack.Screen
+            name="Attachment"
+            component={AttachmentScreen}
+            getId={({ params }) => params.attachmentId}
+          />
+          <Stack.Screen
+            name="ShareIn"
+            component={ShareInScreen}
+            getId={({ params }) => params.shareId}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </>

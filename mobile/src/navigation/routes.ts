@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { SharedContent } from '../device/shareIntents';
 import type { LocalDate } from '../features/calendar/localDate';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs the implicit index signature of a type alias. */
@@ -16,6 +17,8 @@ export type StackRoutes = {
   CompletedTasks: undefined;
   Task: { taskId: string };
   NewTask: { tabId: string; pageId?: string };
+  Attachment: { attachmentId: string };
+  ShareIn: { shareId: string; content: SharedContent };
   Trash: undefined;
   Settings: undefined;
 };

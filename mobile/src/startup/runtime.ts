@@ -1,5 +1,7 @@
 import type { Toasts } from '../components/toasts';
 import type { Database } from '../db/database';
+import type { AttachmentStorage } from '../features/attachments/attachmentStorage';
+import type { FileImporter } from '../features/attachments/fileImporter';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import type { Reminders } from '../features/reminders/startReminders';
@@ -10,8 +12,10 @@ import type { AppStore } from '../store/store';
 /** The long-lived objects that exist once the database is open, above navigation. */
 export interface Runtime {
   account: Account;
+  attachmentStorage: AttachmentStorage;
   database: Database;
   editorSessions: EditorSessions;
+  fileImporter: FileImporter;
   reminders: Reminders;
   screenRequests: ScreenRequests;
   store: AppStore;

@@ -1,11 +1,16 @@
 import { createToasts } from '../components/toasts';
 import { openDatabase } from '../db/database';
 import type { DeviceServices } from '../device/DeviceServices';
+import { createAttachmentStorage } from '../features/attachments/attachmentStorage';
+import { createFileImporter } from '../features/attachments/fileImporter';
+import { importPendingPhotos } from '../features/attachments/importPendingPhotos';
+import { startFileCleanup } from '../features/attachments/startFileCleanup';
 import { openAccount } from '../features/auth/account';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
+import { startShareIn } from '../features/shareIn/startShareIn';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
 import { createScreenRequests } from '../navigation/screenRequests';
@@ -20,18 +25,28 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const editorSessions = createEditorSessions(database);
   const screenRequests = createScreenRequests();
   const reminders = startReminders(database, services, screenRequests);
+  const attachmentStorage = createAttachmentStorage(database, services);
+  const fileImporter = createFileImporter(attachmentStorage, services);
+
+  importPendingPhotos(database, services.pickers, fileImporter, screenRequests).catch(() =>
+    toasts.show({ message: i18n.t('attachments.import.failed', { count: 1 }) }),
+  );
 
   const stopFunctions = [
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
+    startFileCleanup(database, attachmentStorage),
     startNewPageAction(database, services, screenRequests),
     startSearchIndexer(database),
+    startShareIn(services, screenRequests),
     startTrashExpiry(database, services.lifecycle),
   ];
 
   return {
+    attachmentStorage,
     account,
     database,
     editorSessions,
+    fileImporter,
     reminders,
     screenRequests,
     store,

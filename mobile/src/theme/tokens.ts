@@ -8,6 +8,7 @@ export const size = {
   button: 52,
   floatingButton: 56,
   header: 56,
+  thumbnail: 60,
   drawer: 280,
   permanentDrawer: 248,
   listPane: 376,

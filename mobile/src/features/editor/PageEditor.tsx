@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { useObservable } from '../../lib/observable';
 import { TabAccent } from '../../theme/TabAccent';
+import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
 import type { PageSummary } from '../pages/pagesRepository';
 import type { Tab } from '../tabs/tabsRepository';
 import { useMoveToTrash } from '../trash/useMoveToTrash';
@@ -15,6 +16,7 @@ import { EditorHeader } from './EditorHeader';
 import type { EditorSession } from './EditorSession';
 import { EditorSheets, type EditorSheetName } from './EditorSheets';
 import { FormatToolbar } from './FormatToolbar';
+import { useIsTyping } from './useIsTyping';
 
 export interface PageEditorProps {
   page: PageSummary;
@@ -40,6 +42,7 @@ export function PageEditor({
   const [bridge] = useState(() => new EditorBridge(session));
   const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
   const isReadOnly = useObservable(bridge.documentStatus) === 'readOnly';
+  const isTyping = useIsTyping(bridge);
 
   function showSheet(name: EditorSheetName): void {
     bridge.sendRequest({ type: 'blur' });
@@ -66,6 +69,7 @@ export function PageEditor({
           />
           <EditorBanners bridge={bridge} />
           <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
+          <AttachmentStrip pageId={page.id} isCollapsed={isTyping} />
           {!isReadOnly && <FormatToolbar bridge={bridge} />}
         </KeyboardAvoidingView>
         {openSheet && (

@@ -8,6 +8,8 @@ export interface Settings {
   hasSeenWelcome: boolean;
   /** A backup was restored while the database had no account. */
   hasUnsyncedRestore: boolean;
+  /** The page that last opened the camera or the photo library. */
+  lastPickerPageId: string | null;
   lastTabId: string | null;
   /** Null means every Tab. */
   taskFilterTabId: string | null;
@@ -18,6 +20,7 @@ const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   hasSeenWelcome: false,
   hasUnsyncedRestore: false,
+  lastPickerPageId: null,
   lastTabId: null,
   taskFilterTabId: null,
   taskSort: 'due',

@@ -21,6 +21,7 @@ import type { Tab } from './tabsRepository';
 interface TabFormSheetProps {
   /** The Tab to edit. Without it the form creates one. */
   tab?: Tab;
+  onCreated?: (tabId: string) => void;
   onClosed: () => void;
 }
 
@@ -31,7 +32,7 @@ function findUnusedColour(tabs: Tab[]): string {
   return unusedColour ?? getTabColour(APP_ACCENT);
 }
 
-export function TabFormSheet({ tab, onClosed }: TabFormSheetProps): ReactElement {
+export function TabFormSheet({ tab, onCreated, onClosed }: TabFormSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const inputRef = useRef<TextInput>(null);
@@ -53,9 +54,10 @@ export function TabFormSheet({ tab, onClosed }: TabFormSheetProps): ReactElement
   async function submitForm(): Promise<void> {
     setHasSubmitted(true);
     if (nameError || mutation.isLoading || mutation.isSuccess) return;
-    const { error } = await (tab
+    const { data: createdId, error } = await (tab
       ? updateTab({ id: tab.id, name, colour })
       : createTab({ name, colour }));
+    if (typeof createdId === 'string') onCreated?.(createdId);
     if (!error) sheet.close();
   }
 

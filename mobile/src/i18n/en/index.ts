@@ -1,3 +1,4 @@
+export { default as attachments } from './attachments.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
@@ -6,6 +7,7 @@ export { default as pages } from './pages.json';
 export { default as reminders } from './reminders.json';
 export { default as search } from './search.json';
 export { default as settings } from './settings.json';
+export { default as shareIn } from './shareIn.json';
 export { default as startup } from './startup.json';
 export { default as tabs } from './tabs.json';
 export { default as tasks } from './tasks.json';

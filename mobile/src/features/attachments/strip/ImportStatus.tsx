@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { MAX_ATTACHMENT_MEGABYTES } from '../../../db/limits';
+import { useObservable } from '../../../lib/observable';
+import { useRuntime } from '../../../startup/runtime';
+import { spacing } from '../../../theme/tokens';
+import type { ImportJob } from '../fileImporter';
+
+const MAX_FAILURES_HEIGHT = 200;
+
+function ImportProgress({ job }: { job: ImportJob }): ReactElement {
+  const { t } = useTranslation();
+  const finishedCount = useObservable(job.finishedCount);
+  const label = t('attachments.import.progress', {
+    number: Math.min(finishedCount + 1, job.fileCount),
+    count: job.fileCount,
+  });
+  return (
+    <View style={styles.job}>
+      <View style={styles.progress}>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+        <ProgressBar label={label} fraction={finishedCount / job.fileCount} />
+      </View>
+      {job.fileCount > 1 && (
+        <Button variant="link" label={t('common.cancel')} onPress={job.cancel} />
+      )}
+    </View>
+  );
+}
+
+/** Shows the page's imports in progress, and the files that could not be attached. */
+export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { fileImporter } = useRuntime();
+  const jobs = useObservable(fileImporter.activeJobs).filter((job) => job.pageId === pageId);
+  const failureMessages = useObservable(fileImporter.failures)
+    .filter((failure) => failure.pageId === pageId)
+    .map(({ name, reason }) =>
+      t(`attachments.failure.${reason}`, { name, limit: MAX_ATTACHMENT_MEGABYTES }),
+    );
+  return (
+    <>
+      {failureMessages.length > 0 && (
+        <ScrollView alwaysBounceVertical={false} style={styles.failures}>
+          <Banner
+            message={failureMessages.join('\n')}
+            action={{ label: t('common.ok'), onPress: () => fileImporter.dismissFailures(pageId) }}
+          />
+        </ScrollView>
+      )}
+      {jobs.map((job) => (
+        <ImportProgress key={job.id} job={job} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failures: { maxHeight: MAX_FAILURES_HEIGHT, marginHorizontal: spacing.lg },
+  job: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+  },
+  progress: { flex: 1, gap: spacing.xs },
+});

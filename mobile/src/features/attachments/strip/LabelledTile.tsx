@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable, type TouchableProps } from '../../../components/Touchable';
+import { createStylesHook } from '../../../theme/theme';
+import { radius, size, spacing } from '../../../theme/tokens';
+
+const MAX_TILE_WIDTH = 220;
+
+interface LabelledTileProps extends TouchableProps {
+  leading: ReactNode;
+  title: string;
+  detail: string;
+}
+
+/** The layout of a tile that has no picture. */
+export function LabelledTile({
+  leading,
+  title,
+  detail,
+  ...props
+}: LabelledTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.tile} {...props}>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    minHeight: size.thumbnail,
+    maxWidth: MAX_TILE_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.fill,
+    borderRadius: radius.thumbnail,
+  },
+  text: { flexShrink: 1 },
+}));

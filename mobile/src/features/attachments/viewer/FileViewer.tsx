@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { getTabColour } from '../../../theme/palette';
+import { TabAccent } from '../../../theme/TabAccent';
+import type { Attachment } from '../attachmentsRepository';
+import { formatTypeAndSize, getFileType } from '../fileType';
+import { toOutgoingFile } from '../toOutgoingFile';
+import { useFileUri } from '../useFileUri';
+import { MissingFileState } from './MissingFileState';
+import { PdfContent } from './PdfContent';
+import { SystemViewerButton } from './SystemViewerButton';
+import { ViewerFrame } from './ViewerFrame';
+
+function FileContent({ attachment }: { attachment: Attachment }): ReactElement {
+  const { t } = useTranslation();
+  const uri = useFileUri(attachment.localUri);
+  const fileType = getFileType(attachment.mime);
+
+  if (uri === null) {
+    return (
+      <ScreenScrollView>
+        <MissingFileState />
+      </ScreenScrollView>
+    );
+  }
+  const file = toOutgoingFile(attachment, uri);
+  if (fileType.name === 'pdf') return <PdfContent file={file} />;
+  return (
+    <ScreenScrollView>
+      <TabAccent colour={getTabColour(fileType.accentName)}>
+        <EmptyState
+          icon={fileType.icon}
+          title={t(`attachments.type.${fileType.name}`)}
+          message={t('attachments.systemViewer.hint')}
+        >
+          <SystemViewerButton file={file} label={t('attachments.systemViewer.open')} />
+        </EmptyState>
+      </TabAccent>
+    </ScreenScrollView>
+  );
+}
+
+export function FileViewer({ attachment }: { attachment: Attachment }): ReactElement {
+  return (
+    <ViewerFrame attachment={attachment} subtitle={formatTypeAndSize(attachment)}>
+      <FileContent attachment={attachment} />
+    </ViewerFrame>
+  );
+}

@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { RowGroup } from '../../components/RowGroup';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createStylesHook } from '../../theme/theme';
+import { radius, size, spacing } from '../../theme/tokens';
+import { getPagePreview } from '../pages/pagePreview';
+import type { PageSummary } from '../pages/pagesRepository';
+
+interface PageChoiceProps {
+  pages: PageSummary[];
+  /** Null is "New page". */
+  selectedPageId: string | null;
+  onSelect: (pageId: string | null) => void;
+}
+
+export function PageChoice({ pages, selectedPageId, onSelect }: PageChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const options = [
+    { id: null, label: t('shareIn.newPage') },
+    ...pages.map((page) => ({ id: page.id, label: getPagePreview(page).title })),
+  ];
+  return (
+    <View role="radiogroup" aria-label={t('shareIn.page')}>
+      <SectionLabel>{t('shareIn.page')}</SectionLabel>
+      <RowGroup>
+        {options.map(({ id, label }) => (
+          <Touchable
+            key={id ?? 'new'}
+            role="radio"
+            aria-checked={id === selectedPageId}
+            onPress={() => onSelect(id)}
+            style={styles.row}
+          >
+            <View style={[styles.mark, id === selectedPageId && styles.selectedMark]}>
+              {id === selectedPageId && <Icon icon={Check} size="small" color="onAccent" />}
+            </View>
+            <Text variant="row" numberOfLines={2} style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  mark: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
+    borderRadius: radius.round,
+  },
+  selectedMark: { borderColor: colors.accent, backgroundColor: colors.accent },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../device/ServicesContext';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../startup/runtime';
+import { BodyTooLargeError, saveSharedContent, type ShareDestination } from './saveSharedContent';
+
+/** The routes that can have an editor mounted. */
+const EDITOR_ROUTE_NAMES = ['Day', 'Page'];
+
+interface ShareSubmission {
+  submitShare: (destination: ShareDestination) => Promise<void>;
+  errorKey: 'shareIn.textTooLong' | 'common.writeFailed' | null;
+}
+
+/** Saves the share and opens its page. Leaving the screen without that discards the shared files. */
+export function useSubmitShare({ navigation, route }: ScreenProps<'ShareIn'>): ShareSubmission {
+  const { content } = route.params;
+  const runtime = useRuntime();
+  const { files } = useServices();
+  const isSubmitted = useRef(false);
+  const [errorKey, setErrorKey] = useState<ShareSubmission['errorKey']>(null);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (isSubmitted.current) return;
+        for (const { uri } of content.files) files.discardTemporaryFile(uri);
+      }),
+    [content, files, navigation],
+  );
+
+  /** Also closes other editors, whose copy of the page would lack the shared text. */
+  function openPage(pageId: string, { tabId, date }: ShareDestination): void {
+    const routes = [
+      ...navigation
+        .getState()
+        .routes.filter(({ key, name }) => key !== route.key && !EDITOR_ROUTE_NAMES.includes(name))
+        .map(({ key, name, params }) => ({ key, name, params })),
+      { name: 'Day' as const, params: { tabId, date } },
+      { name: 'Page' as const, params: { pageId } },
+    ];
+    navigation.reset({ index: routes.length - 1, routes });
+  }
+
+  async function submitShare(destination: ShareDestination): Promise<void> {
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    try {
+      openPage(await saveSharedContent(runtime, content, destination), destination);
+    } catch (error) {
+      isSubmitted.current = false;
+      setErrorKey(
+        error instanceof BodyTooLargeError ? 'shareIn.textTooLong' : 'common.writeFailed',
+      );
+    }
+  }
+
+  return { submitShare, errorKey };
+}
