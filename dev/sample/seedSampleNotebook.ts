@@ -11,6 +11,7 @@ import { subDays } from 'date-fns/subDays';
 import { buildParagraph } from './blocks';
 import { EXTREME_TABS, SAMPLE_TABS, type SampleTab } from './sampleTabs';
 import { seedSampleTasks } from './sampleTasks';
+import { seedSampleAttachments } from './seedSampleAttachments';
 
 async function applyDeletion(
   transaction: Transaction,
@@ -61,6 +62,7 @@ export async function seedSampleNotebook(
       for (const [index, tab] of tabs.entries()) await insertTab(transaction, tab, index);
     });
     await seedSampleTasks(database, toLocalDate(services.clock.getNow()));
+    await seedSampleAttachments(database, services, sampleName);
     await updateSettings(database, { hasSeenWelcome: true });
   }
   await database.close();

@@ -5,8 +5,8 @@ import type { PreviewControls } from '../../dev/standIns/previewControls';
 export const START_TIME = '2027-01-08T09:41:00Z';
 
 interface LaunchOptions {
-  /** `default` and `extreme` load a sample notebook. Without it the app starts as a fresh install. */
-  sample?: 'default' | 'extreme';
+  /** The sample notebook to load. Without it the app starts as a fresh install. */
+  sample?: 'default' | 'extreme' | 'attachments';
   time?: string;
   controls?: PreviewControls;
 }

@@ -1,10 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
+import { AttachmentDriver } from './AttachmentDriver';
 import { EditorDriver } from './EditorDriver';
 import { TasksDriver } from './TasksDriver';
 
 interface Fixtures {
   app: AppDriver;
+  attachments: AttachmentDriver;
   editor: EditorDriver;
   tasks: TasksDriver;
 }
@@ -16,6 +18,7 @@ export const test = baseTest.extend<Fixtures>({
     await use(new AppDriver(page));
     expect(uncaughtErrors).toEqual([]);
   },
+  attachments: ({ app }, use) => use(new AttachmentDriver(app)),
   editor: ({ page }, use) => use(new EditorDriver(page)),
   tasks: ({ app }, use) => use(new TasksDriver(app)),
 });

@@ -27,7 +27,7 @@ export async function createAttachmentNotebook() {
     storage,
     fileImporter: createFileImporter(storage, services),
     addSourceFile,
-    addAttachment: (fields: Partial<AttachmentFields> = {}) =>
+    attachPdf: (fields: Partial<AttachmentFields> = {}) =>
       storage.attachFile(addSourceFile('Plan.pdf').uri, {
         pageId,
         kind: 'file',

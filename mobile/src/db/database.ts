@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../device/DeviceServices';
 import type { SqliteConnection, SqlValue } from '../device/sqlite';
 import { createEmitter, type Emitter } from '../lib/emitter';
+import { createSerialQueue } from '../lib/serialQueue';
 import { ENTITIES, type Timestamp } from './entities';
 import { migrateSchema } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -53,14 +54,8 @@ function createDatabase(
   { clock, hashing, idGenerator }: DatabaseServices,
 ): Database {
   const commits = createEmitter<ChangeTag[]>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  /** Serializes access to the connection, so that no query joins another caller's transaction. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  // Serializes access to the connection, so that no query joins another caller's transaction.
+  const enqueueOperation = createSerialQueue();
 
   return {
     query: (sql, parameters = []) => enqueueOperation(() => connection.query(sql, parameters)),

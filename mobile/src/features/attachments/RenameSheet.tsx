@@ -8,10 +8,10 @@ import { useSheet } from '../../components/useSheet';
 import { MAX_ATTACHMENT_NAME_LENGTH } from '../../db/limits';
 import { countCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
+import { normalizeLine } from '../../lib/normalizeLine';
 import { spacing } from '../../theme/tokens';
 import { useRenameAttachmentMutation } from './attachmentsApi';
 import type { Attachment } from './attachmentsRepository';
-import { normalizeAttachmentName } from './describeSourceFile';
 
 interface RenameSheetProps {
   attachment: Attachment;
@@ -28,7 +28,7 @@ export function RenameSheet({ attachment, onClosed }: RenameSheetProps): ReactEl
   const [stemInput, setStemInput] = useState(savedStem);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const stem = normalizeAttachmentName(stemInput);
+  const stem = normalizeLine(stemInput);
   const limit = MAX_ATTACHMENT_NAME_LENGTH - extension.length;
   const isTooLong = countCodePoints(stem) > limit;
 

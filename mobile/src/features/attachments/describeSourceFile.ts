@@ -5,6 +5,7 @@ import type { SourceFile } from '../../device/files';
 import { i18n } from '../../i18n/i18n';
 import { takeCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
+import { normalizeLine } from '../../lib/normalizeLine';
 
 const UNKNOWN_MIME = 'application/octet-stream';
 /** Matches a concrete type without its parameters. Android also reports wildcards. */
@@ -16,13 +17,6 @@ export interface SourceDescription {
   kind: 'photo' | 'file';
   name: string;
   mime: string;
-}
-
-export function normalizeAttachmentName(name: string): string {
-  return name
-    .normalize()
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
 }
 
 function resolveMime({ mime, name }: SourceFile): string {
@@ -43,7 +37,7 @@ export function describeSourceFile(source: SourceFile, now: Date): SourceDescrip
   const kind = PHOTO_MIME_PATTERN.test(sourceMime) ? 'photo' : 'file';
   const mime = kind === 'photo' ? 'image/jpeg' : sourceMime;
 
-  const sourceName = splitFileName(normalizeAttachmentName(source.name ?? ''));
+  const sourceName = splitFileName(normalizeLine(source.name ?? ''));
   const stem =
     sourceName.stem ||
     i18n.t(`attachments.defaultName.${kind}`, { time: format(now, 'yyyy-MM-dd HH.mm') });

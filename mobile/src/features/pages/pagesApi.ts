@@ -15,7 +15,7 @@ import {
 } from './pagesRepository';
 
 /** What a PageSummary is read from. */
-export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page'];
+export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page', 'attachment'];
 
 export const {
   useListPagesOfEarlierYearsQuery,

@@ -7,6 +7,10 @@ import {
   type SortedRow,
 } from '../../db/sortOrder';
 import { insertRow, updateRow } from '../../db/writeRow';
+import {
+  ATTACHMENT_SUMMARY_SQL,
+  type AttachmentSummary,
+} from '../attachments/attachmentsRepository';
 import type { DateRange, LocalDate } from '../calendar/localDate';
 import { EMPTY_BODY } from '../editor/body';
 import { enqueueBodyUpdate } from '../sync/outbox';
@@ -15,7 +19,8 @@ import { hasAccount } from '../sync/syncState';
 export type PageLocation = Pick<PageRow, 'tabId' | 'date'>;
 export type PageContent = Pick<PageRow, 'title' | 'bodyJson' | 'plainText'>;
 
-export interface PageSummary extends Pick<PageRow, 'id' | 'tabId' | 'date' | 'title'> {
+export interface PageSummary
+  extends AttachmentSummary, Pick<PageRow, 'id' | 'tabId' | 'date' | 'title'> {
   /** The start of `plainText`. */
   excerpt: string;
   /** Set on a Conflict copy. The original may no longer exist. */
@@ -35,7 +40,8 @@ export const SELECT_SUMMARIES = `
   SELECT id, tabId, date, title, conflictOfPageId,
     ${PAGE_EXCERPT_SQL} AS excerpt,
     ${buildOccurrenceCountSql('"type":"taskItem"')} AS checklistItemCount,
-    ${buildOccurrenceCountSql('"checked":true')} AS checkedItemCount
+    ${buildOccurrenceCountSql('"checked":true')} AS checkedItemCount,
+    ${ATTACHMENT_SUMMARY_SQL}
   FROM livePages`;
 
 /** A condition on parameter 1, which holds `tabId`. Null means all Tabs. */

@@ -14,7 +14,7 @@ export function useOpenResult(): (result: SearchResult, searchQuery: string) => 
         navigation.navigate('Task', { taskId: result.id });
         break;
       case 'attachment':
-        navigation.navigate('Page', { pageId: result.pageId });
+        navigation.navigate('Attachment', { attachmentId: result.id });
     }
   };
 }

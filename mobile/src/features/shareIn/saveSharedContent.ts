@@ -3,7 +3,7 @@ import { MAX_BODY_BYTES, MAX_PAGE_TITLE_LENGTH } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
 import { takeCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
-import { normalizeAttachmentName } from '../attachments/describeSourceFile';
+import { normalizeLine } from '../../lib/normalizeLine';
 import type { FileImporter } from '../attachments/fileImporter';
 import { serializeBody, type BodyNode } from '../editor/body';
 import type { EditorSessions } from '../editor/editorSessions';
@@ -45,7 +45,7 @@ function assertBodyFits(blocks: BodyNode[]): void {
 function getPageTitle({ title, files }: SharedContent): string {
   const onlyFileName = files.length === 1 ? files[0]?.name : null;
   return takeCodePoints(
-    normalizeAttachmentName(title || splitFileName(onlyFileName ?? '').stem),
+    normalizeLine(title || splitFileName(onlyFileName ?? '').stem),
     MAX_PAGE_TITLE_LENGTH,
   );
 }

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { i18n } from '../../i18n/i18n';
+import { getFileType } from '../attachments/fileType';
 import type { DateFormatter } from '../calendar/dateFormatter';
 import { getPagePreview } from '../pages/pagePreview';
 import { listTabContents } from '../tabs/tabContents';
@@ -30,6 +31,12 @@ export function describeTrashItem(
         icon: CircleCheck,
         name: item.title,
         detail: `${item.tabName} · ${i18n.t('tasks.task')}`,
+      };
+    case 'attachment':
+      return {
+        icon: getFileType(item.mime).icon,
+        name: item.name,
+        detail: `${item.tabName} · ${formatDate(item.date, 'dayMonth')}`,
       };
     case 'page':
       return {

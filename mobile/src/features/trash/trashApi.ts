@@ -8,7 +8,7 @@ export const {
   usePurgeTrashItemsMutation,
 } = notebookApi.injectEndpoints({
   endpoints: (build) => ({
-    listTrashItems: build.query(defineQuery(listTrashItems, ['tab', 'page', 'task'])),
+    listTrashItems: build.query(defineQuery(listTrashItems, ['tab', 'page', 'task', 'attachment'])),
     moveToTrash: build.mutation(defineMutation(moveToTrash)),
     restoreFromTrash: build.mutation(defineMutation(restoreFromTrash)),
     purgeTrashItems: build.mutation(defineMutation(purgeTrashItems)),

@@ -33,7 +33,14 @@ interface TrashedTask extends TrashedRow {
   title: string;
 }
 
-export type TrashItem = TrashedTab | TrashedPage | TrashedTask;
+interface TrashedAttachment extends TrashedRow {
+  entity: 'attachment';
+  name: string;
+  mime: string;
+  date: LocalDate;
+}
+
+export type TrashItem = TrashedTab | TrashedPage | TrashedTask | TrashedAttachment;
 
 const TRASH_QUERIES = [
   `SELECT 'tab' AS entity, id, deletedAt, name AS tabName, colour,
@@ -45,6 +52,10 @@ const TRASH_QUERIES = [
    FROM pages JOIN tabs ON tabs.id = pages.tabId WHERE pages.deletedAt IS NOT NULL`,
   `SELECT 'task' AS entity, tasks.id, tasks.deletedAt, tabs.name AS tabName, colour, title
    FROM tasks JOIN tabs ON tabs.id = tasks.tabId WHERE tasks.deletedAt IS NOT NULL`,
+  `SELECT 'attachment' AS entity, attachments.id, attachments.deletedAt, tabs.name AS tabName,
+     colour, attachments.name, mime, date
+   FROM attachments JOIN pages ON pages.id = attachments.pageId JOIN tabs ON tabs.id = pages.tabId
+   WHERE attachments.deletedAt IS NOT NULL AND ownerAttachmentId IS NULL`,
 ];
 
 /** Returns the rows that the user deleted, newest first. Their descendants are not listed. */
