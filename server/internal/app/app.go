@@ -41,7 +41,7 @@ func Run(ctx context.Context, settings config.Config, listener net.Listener, log
 	if err != nil {
 		return err
 	}
-	defer closeResource(func() error { return database.Close(db) })
+	defer database.Close(db)
 	bucket, err := media.OpenBucket(ctx, settings.MediaBucketURL)
 	if err != nil {
 		return fmt.Errorf("open MEDIA_BUCKET_URL: %w", err)

@@ -104,7 +104,7 @@ func (s *Service) VerifyCode(ctx context.Context, email, code string, clientIP n
 			// The transaction must commit, or the failed attempt would not count.
 			return failureLimit.recordEvent(tx, email, now)
 		}
-		response, err = s.createSession(tx, email, now)
+		response, err = s.CreateSession(tx, email, now)
 		return err
 	})
 	if err == nil && !isValid {

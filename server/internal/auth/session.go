@@ -60,8 +60,8 @@ func (s *Service) RevokeSession(ctx context.Context, session Session) error {
 	return s.options.DB.WithContext(ctx).Delete(&session).Error
 }
 
-// createSession requires the lock of email.
-func (s *Service) createSession(tx *gorm.DB, email string, now time.Time) (api.VerifyResponse, error) {
+// CreateSession issues a token for a verified address. Concurrent calls require the lock of email.
+func (s *Service) CreateSession(tx *gorm.DB, email string, now time.Time) (api.VerifyResponse, error) {
 	var user account.User
 	err := tx.Where(account.User{Email: email}).
 		Attrs(account.User{ID: uuid.NewString(), CreatedAt: now}).

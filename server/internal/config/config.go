@@ -9,6 +9,7 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"slices"
 	"strings"
 	"time"
@@ -49,9 +50,14 @@ func (n *Network) UnmarshalText(text []byte) (err error) {
 	return err
 }
 
-// Load parses the environment variables and reports every invalid one.
+// Load parses and validates the environment variables.
 func Load(environment map[string]string) (Config, error) {
 	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	// env names the struct field, but the operator knows the variable.
+	if failure, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Config]().FieldByName(failure.Name)
+		return Config{}, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), failure.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}

@@ -48,12 +48,10 @@ func Open(databaseURL string) (*gorm.DB, error) {
 }
 
 // Close closes the pool that Open returned.
-func Close(db *gorm.DB) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
+func Close(db *gorm.DB) {
+	if pool, err := db.DB(); err == nil {
+		_ = pool.Close() // Fails only for a connection that is already broken.
 	}
-	return pool.Close()
 }
 
 // applyMigrations is safe on several instances at once: golang-migrate holds an advisory lock.

@@ -53,12 +53,12 @@ func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body 
 	if err := s.writeObject(ctx, cleanup.KeyPrefix, body, attachment.SizeBytes); err != nil {
 		return "", errors.Join(err, s.runDeletion(ctx, cleanup))
 	}
-	// After an error the commit may have succeeded, so only the scheduled deletion is safe.
 	remoteKey, err := s.commitUpload(ctx, userID, attachmentID, candidateKey)
-	if err != nil || remoteKey == candidateKey {
-		return remoteKey, err
+	// After any other error the commit may have succeeded, so only the scheduled deletion is safe.
+	if _, isRefused := errors.AsType[*apierr.Error](err); isRefused || remoteKey != candidateKey {
+		err = errors.Join(err, s.runDeletion(ctx, cleanup))
 	}
-	return remoteKey, s.runDeletion(ctx, cleanup)
+	return remoteKey, err
 }
 
 func (s *Service) checkLimits(db *gorm.DB, attachment *model.Attachment) error {
