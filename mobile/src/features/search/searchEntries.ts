@@ -1,21 +1,22 @@
 import type { Transaction } from '../../db/database';
-import type { Entity } from '../../db/entities';
-import { normalizeText } from './normalizeText';
+import { ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
 
 export type SearchableEntity = Extract<Entity, 'page' | 'task' | 'attachment'>;
 
 /** An entry's key is `dayNumber * KEYS_PER_DAY + sequence`, so key order is date order. */
 const KEYS_PER_DAY = 65_536;
-const ROWS_PER_STATEMENT = 500;
 
-interface SourceRow {
-  entity: SearchableEntity;
-  id: string;
-  tabId: string;
-  dayNumber: number;
-  text: string;
-  storedKey: number | null;
-}
+const TEXT_EXPRESSIONS: [SearchableEntity, string][] = [
+  ['page', 'title || char(10) || plainText'],
+  ['task', 'title'],
+  ['attachment', 'name'],
+];
+const SOURCE_TEXT_CASES = TEXT_EXPRESSIONS.map(
+  ([entity, expression]) =>
+    `WHEN '${entity}' THEN (SELECT ${expression} FROM ${ENTITY_DEFINITIONS[entity].table} WHERE id = searchEntries.id)`,
+);
+/** The text of the current row of `searchEntries`, before normalization. */
+export const SOURCE_TEXT_SQL = `CASE entity ${SOURCE_TEXT_CASES.join(' ')} END`;
 
 /** A task's date is its due date, or else the day of its last change. */
 export const TASK_DATE_SQL = `
@@ -23,23 +24,31 @@ export const TASK_DATE_SQL = `
   ELSE date(coalesce(dueAt, updatedAt), 'localtime') END`;
 
 const IDS_SQL = '(SELECT value FROM json_each(?1))';
-const SELECT_PAGES = `
-  SELECT 'page', id, tabId, date, title || char(10) || plainText FROM pages WHERE id IN ${IDS_SQL}`;
 const SELECT_ATTACHMENTS = `
-  SELECT 'attachment', attachments.id, tabId, date, name
+  SELECT 'attachment', attachments.id, tabId, date
   FROM attachments CROSS JOIN pages ON pages.id = pageId`;
 
 /** An attachment takes its Tab and date from its page, so it follows each change of the page. */
 const SOURCE_QUERIES: Partial<Record<Entity, string>> = {
-  page: `${SELECT_PAGES} UNION ALL ${SELECT_ATTACHMENTS} WHERE pageId IN ${IDS_SQL}`,
-  task: `SELECT 'task', id, tabId, ${TASK_DATE_SQL}, title FROM tasks WHERE id IN ${IDS_SQL}`,
+  page: `SELECT 'page', id, tabId, date FROM pages WHERE id IN ${IDS_SQL}
+         UNION ALL ${SELECT_ATTACHMENTS} WHERE pageId IN ${IDS_SQL}`,
+  task: `SELECT 'task', id, tabId, ${TASK_DATE_SQL} FROM tasks WHERE id IN ${IDS_SQL}`,
   attachment: `${SELECT_ATTACHMENTS} WHERE attachments.id IN ${IDS_SQL}`,
 };
+
+const IS_KEY_IN_DAY = `key BETWEEN dayKey AND dayKey + ${KEYS_PER_DAY - 1}`;
+/** An entry keeps its key while its day is the same. Otherwise it follows the day's last key. */
+const KEY_SQL = `coalesce(
+  (SELECT key FROM searchEntries WHERE id = source.id AND entity = source.entity AND ${IS_KEY_IN_DAY}),
+  coalesce((SELECT max(key) FROM searchEntries WHERE ${IS_KEY_IN_DAY}), dayKey)
+    + row_number() OVER (PARTITION BY dayKey))`;
 
 /**
  * Makes the stored rows `ids` searchable. The write path calls it; so must code that inserts or
  * updates rows directly, in the same transaction. Rows may arrive in any order, and an `entity`
  * without search text is ignored. A deleted row needs no call: a trigger deletes its entry.
+ *
+ * It reads no text. The entries are unindexed, with an empty `text`, until the indexer runs.
  */
 export async function updateSearchEntries(
   transaction: Transaction,
@@ -48,48 +57,13 @@ export async function updateSearchEntries(
 ): Promise<void> {
   const sourceQuery = SOURCE_QUERIES[entity];
   if (!sourceQuery) return;
-  for (let offset = 0; offset < ids.length; offset += ROWS_PER_STATEMENT) {
-    const rows = await transaction.query<SourceRow>(
-      `WITH source (entity, id, tabId, date, text) AS (${sourceQuery})
-       SELECT entity, id, tabId, CAST(julianday(date) AS INTEGER) AS dayNumber, text,
-         (SELECT key FROM searchEntries WHERE id = source.id AND entity = source.entity) AS storedKey
-       FROM source`,
-      [JSON.stringify(ids.slice(offset, offset + ROWS_PER_STATEMENT))],
-    );
-    if (rows.length > 0) await storeEntries(transaction, rows);
-  }
-}
-
-async function storeEntries(transaction: Transaction, rows: SourceRow[]): Promise<void> {
-  const lastKeys = await getLastKeysByDay(transaction, rows);
-
-  function assignKey({ dayNumber, storedKey }: SourceRow): number {
-    if (storedKey !== null && Math.floor(storedKey / KEYS_PER_DAY) === dayNumber) return storedKey;
-    const key = (lastKeys.get(dayNumber) ?? dayNumber * KEYS_PER_DAY) + 1;
-    lastKeys.set(dayNumber, key);
-    return key;
-  }
-
+  // SQLite needs the WHERE clause to parse an upsert from a SELECT.
   await transaction.query(
-    `INSERT INTO searchEntries (key, entity, id, tabId, text)
-     VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join(', ')}
-     ON CONFLICT (id, entity) DO UPDATE
-     SET key = excluded.key, tabId = excluded.tabId, text = excluded.text
-     WHERE (key, tabId, text) != (excluded.key, excluded.tabId, excluded.text)`,
-    rows.flatMap((row) => [assignKey(row), row.entity, row.id, row.tabId, normalizeText(row.text)]),
+    `WITH changedRows (entity, id, tabId, date) AS (${sourceQuery}),
+       source AS (SELECT *, CAST(julianday(date) AS INTEGER) * ${KEYS_PER_DAY} AS dayKey FROM changedRows)
+     INSERT INTO searchEntries (key, entity, id, tabId, text)
+     SELECT ${KEY_SQL}, entity, id, tabId, '' FROM source WHERE true
+     ON CONFLICT (id, entity) DO UPDATE SET key = excluded.key, tabId = excluded.tabId, text = ''`,
+    [JSON.stringify(ids)],
   );
-}
-
-async function getLastKeysByDay(
-  transaction: Transaction,
-  rows: SourceRow[],
-): Promise<Map<number, number | null>> {
-  const days = await transaction.query<{ dayNumber: number; lastKey: number | null }>(
-    `SELECT days.value AS dayNumber,
-       (SELECT max(key) FROM searchEntries
-        WHERE key >= days.value * ${KEYS_PER_DAY} AND key < (days.value + 1) * ${KEYS_PER_DAY}) AS lastKey
-     FROM json_each(?) AS days`,
-    [JSON.stringify([...new Set(rows.map(({ dayNumber }) => dayNumber))])],
-  );
-  return new Map(days.map(({ dayNumber, lastKey }) => [dayNumber, lastKey]));
 }

@@ -1,5 +1,7 @@
-// Adds entries to the trigram index in the background. Until then, a search scans them.
+// Normalizes and indexes entries in the background. Until then, a search scans them.
 import type { Database } from '../../db/database';
+import { normalizeText } from './normalizeText';
+import { SOURCE_TEXT_SQL } from './searchEntries';
 
 /** Longer than the autosave interval, so that a page is indexed once after the typing ends. */
 export const INDEXING_DELAY_MS = 3000;
@@ -11,15 +13,23 @@ const SELECT_BATCH = `SELECT key FROM unindexedSearchKeys ORDER BY key LIMIT ${B
 /** Returns false if no entry was left to index. */
 export function indexNextBatch(database: Database): Promise<boolean> {
   return database.runTransaction(async (transaction) => {
+    const entries = await transaction.query<{ key: number; sourceText: string }>(
+      `SELECT key, ${SOURCE_TEXT_SQL} AS sourceText FROM searchEntries WHERE key IN (${SELECT_BATCH})`,
+    );
+    if (entries.length === 0) return false;
+    await transaction.query(
+      `WITH normalized (key, text) AS (VALUES ${entries.map(() => '(?, ?)').join(', ')})
+       UPDATE searchEntries SET text = normalized.text
+       FROM normalized WHERE searchEntries.key = normalized.key`,
+      entries.flatMap(({ key, sourceText }) => [key, normalizeText(sourceText)]),
+    );
     // FTS5 writes a new segment whenever a rowid is lower than the previous one.
     await transaction.query(
       `INSERT INTO searchIndex (rowid, text)
        SELECT key, text FROM searchEntries WHERE key IN (${SELECT_BATCH}) ORDER BY key`,
     );
-    const indexedKeys = await transaction.query(
-      `DELETE FROM unindexedSearchKeys WHERE key IN (${SELECT_BATCH}) RETURNING key`,
-    );
-    return indexedKeys.length > 0;
+    await transaction.query(`DELETE FROM unindexedSearchKeys WHERE key IN (${SELECT_BATCH})`);
+    return true;
   });
 }
 

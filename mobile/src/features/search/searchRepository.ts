@@ -2,7 +2,7 @@ import type { Queryable } from '../../db/database';
 import type { AttachmentRow, TaskRow, Timestamp } from '../../db/entities';
 import type { LocalDate } from '../calendar/localDate';
 import { PAGE_EXCERPT_SQL, SELECT_SUMMARIES, type PageSummary } from '../pages/pagesRepository';
-import { buildMatchQuery, SEARCH_BATCH_SIZE, type SearchRequest } from './matchQuery';
+import { prepareMatchQuery, SEARCH_BATCH_SIZE, type SearchRequest } from './matchQuery';
 import { TASK_DATE_SQL } from './searchEntries';
 
 interface BaseResult {
@@ -46,7 +46,11 @@ export async function searchNotebook(
   source: Queryable,
   request: SearchRequest,
 ): Promise<SearchBatch> {
-  const { sql, parameters } = buildMatchQuery(request, ['page', 'task', 'attachment']);
+  const { sql, parameters } = await prepareMatchQuery(source, request, [
+    'page',
+    'task',
+    'attachment',
+  ]);
   const results = await source.query<SearchResult>(
     `SELECT key, entity, matches.id, matches.tabId,
        coalesce(pages.date, (SELECT ${TASK_DATE_SQL} FROM tasks WHERE id = matches.id)) AS date,
@@ -66,8 +70,11 @@ export async function searchNotebook(
 }
 
 /** Returns one batch of the newest live pages that match. A blank query matches every page. */
-export function searchPages(source: Queryable, request: SearchRequest): Promise<PageSummary[]> {
-  const { sql, parameters } = buildMatchQuery(request, ['page']);
+export async function searchPages(
+  source: Queryable,
+  request: SearchRequest,
+): Promise<PageSummary[]> {
+  const { sql, parameters } = await prepareMatchQuery(source, request, ['page']);
   return source.query(
     `SELECT summaries.* FROM (${sql}) AS matches
      CROSS JOIN (${SELECT_SUMMARIES}) AS summaries USING (id) ORDER BY key DESC`,

@@ -5,12 +5,12 @@ test('starts at a whole word shortly before the match', () => {
   expect(buildSnippet(text, ['budget'])).toBe('…week of March. The budget stays flat.');
 });
 
-test('starts at the line of the match', () => {
-  expect(buildSnippet('Decisions\nThe budget', ['budget'])).toBe('The budget');
+test('shows only the line of the match', () => {
+  expect(buildSnippet('Decisions\nThe budget\nNext steps', ['budget'])).toBe('The budget');
 });
 
-test('shows the start of a text that has no match', () => {
-  expect(buildSnippet('\nMilk\n\nEggs\n', ['budget'])).toBe('Milk · Eggs');
+test('shows the first line of a text that has no match', () => {
+  expect(buildSnippet('\nMilk\n\nEggs\n', ['budget'])).toBe('Milk');
 });
 
 test('never splits a surrogate pair', () => {

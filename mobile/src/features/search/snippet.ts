@@ -13,12 +13,12 @@ function shortenLeadIn(leadIn: string): string {
   return shortLeadIn === leadIn ? leadIn : `…${shortLeadIn.replace(/^\S*\s+/, '')}`;
 }
 
-/** Returns `text` as one line that starts shortly before its first match, or else at its start. */
+/** Returns the line of the first match, from shortly before the match, or else the first line. */
 export function buildSnippet(text: string, terms: string[]): string {
   const matchStart = findMatchRanges(text, terms).next().value?.start ?? 0;
   const lineStart = text.lastIndexOf('\n', matchStart) + 1;
   const leadIn = shortenLeadIn(text.slice(lineStart, matchStart));
   return (leadIn + takeCodePoints(text.slice(matchStart), MAX_SNIPPET_LENGTH))
     .trim()
-    .replace(/\s*\n\s*/g, ' · ');
+    .replace(/\n.*/s, '');
 }
