@@ -1,6 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { Reordering } from '../db/sortOrder';
 import { DRAG_DELAY_MS, SortableRow, type DragProps } from './SortableRow';
 import { useListContentStyle } from './useListContentStyle';
@@ -14,6 +16,7 @@ interface SortableListProps<Item> {
   header: ReactElement;
   footer?: ReactElement | null;
   emptyState: ReactElement;
+  pullToRefresh?: RefreshControlProps | undefined;
   /** The rendered range, in viewport heights. */
   windowSize?: number;
 }
@@ -26,6 +29,7 @@ export function SortableList<Item extends { id: string }>({
   header,
   footer = null,
   emptyState,
+  pullToRefresh,
   windowSize,
 }: SortableListProps<Item>): ReactElement {
   const contentStyle = useListContentStyle();
@@ -34,6 +38,18 @@ export function SortableList<Item extends { id: string }>({
   // The dropped order is shown at once, until the saved order arrives as new `items`.
   const [optimistic, setOptimistic] = useState<{ base: Item[]; reordered: Item[] } | null>(null);
   const visibleItems = optimistic?.base === items ? optimistic.reordered : items;
+  // On Android, dragging a row down would also pull the refresh control.
+  const [isDragging, setIsDragging] = useState(false);
+
+  const handleDragStart = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsDragging, true);
+  }, []);
+
+  const handleDragEnd = useCallback(() => {
+    'worklet';
+    scheduleOnRN(setIsDragging, false);
+  }, []);
 
   async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
     const item = visibleItems[fromIndex];
@@ -54,6 +70,9 @@ export function SortableList<Item extends { id: string }>({
         </SortableRow>
       )}
       onReorder={({ from, to }) => void moveItem(from, to)}
+      onDragStart={handleDragStart}
+      onDragEnd={handleDragEnd}
+      refreshControl={pullToRefresh && <RefreshControl enabled={!isDragging} {...pullToRefresh} />}
       panGesture={panGesture}
       windowSize={windowSize}
       ListHeaderComponent={header}

@@ -12,6 +12,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SectionLabel } from '../components/SectionLabel';
 import { Wordmark } from '../components/Wordmark';
 import { useCalendar } from '../features/calendar/CalendarContext';
+import { SyncStatusLine } from '../features/sync/SyncStatusLine';
 import { useListTabsQuery } from '../features/tabs/tabsApi';
 import { useCountOpenTasksQuery } from '../features/tasks/tasksApi';
 import { TabAccent } from '../theme/TabAccent';
@@ -104,6 +105,9 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
           isActive={activeName === 'Settings'}
           onPress={() => openScreen({ screen: 'Settings' })}
         />
+        <View style={styles.syncStatus}>
+          <SyncStatusLine />
+        </View>
       </ScrollView>
     </SafeAreaView>
   );
@@ -114,5 +118,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.md },
   wordmark: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   tabs: { flexGrow: 1, paddingBottom: spacing.xl },
+  syncStatus: { paddingHorizontal: spacing.md + spacing.xxs, paddingTop: spacing.md },
   sectionLabel: { paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AttachmentScreen } from '../features/attachments/viewer/AttachmentScreen';
+import { AccountScreen } from '../features/auth/AccountScreen';
+import { CodeScreen } from '../features/auth/CodeScreen';
+import { EmailScreen } from '../features/auth/EmailScreen';
+import { useSignInPrompt } from '../features/auth/useSignInPrompt';
 import { DayScreen } from '../features/panes/DayScreen';
 import { PageScreen } from '../features/panes/PageScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -22,6 +26,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function MainStack(): ReactElement {
   const { hasSeenWelcome } = useSettings();
   useScreenRequests(hasSeenWelcome);
+  useSignInPrompt();
   return (
     // A full-screen back gesture would take the Day view's swipe to the previous day.
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
@@ -48,10 +53,16 @@ export function MainStack(): ReactElement {
           />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
+      {/* The key removes these screens when a sign-in ends Welcome. */}
+      <Stack.Group navigationKey={hasSeenWelcome ? 'notebook' : 'welcome'}>
+        <Stack.Screen name="SignIn" component={EmailScreen} />
+        <Stack.Screen name="SignInCode" component={CodeScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,8 @@ import type { LocalDate } from '../features/calendar/localDate';
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs the implicit index signature of a type alias. */
 export type StackRoutes = {
   Welcome: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
   TabsHome: undefined;
   Day: { tabId: string; date: LocalDate; openPageId?: string | undefined };
   Search: { tabId: string } | undefined;
@@ -21,6 +23,7 @@ export type StackRoutes = {
   ShareIn: { shareId: string; content: SharedContent };
   Trash: undefined;
   Settings: undefined;
+  Account: undefined;
 };
 
 export type DrawerRoutes = { Main: NavigatorScreenParams<StackRoutes> };

@@ -5,6 +5,7 @@ import type { FileImporter } from '../features/attachments/fileImporter';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import type { Reminders } from '../features/reminders/startReminders';
+import type { Sync } from '../features/sync/startSync';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { ScreenRequests } from '../navigation/screenRequests';
 import type { AppStore } from '../store/store';
@@ -19,6 +20,7 @@ export interface Runtime {
   reminders: Reminders;
   screenRequests: ScreenRequests;
   store: AppStore;
+  sync: Sync;
   toasts: Toasts;
   /** Ends background work and closes the database. */
   stop: () => Promise<void>;

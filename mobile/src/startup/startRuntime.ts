@@ -11,6 +11,7 @@ import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
 import { startShareIn } from '../features/shareIn/startShareIn';
+import { startSync } from '../features/sync/startSync';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
 import { createScreenRequests } from '../navigation/screenRequests';
@@ -31,8 +32,10 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   importPendingPhotos(database, services.pickers, fileImporter, screenRequests).catch(() =>
     toasts.show({ message: i18n.t('attachments.import.failed', { count: 1 }) }),
   );
+  const sync = startSync(database, services, account);
 
   const stopFunctions = [
+    sync.stop,
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
     startFileCleanup(database, attachmentStorage),
     startNewPageAction(database, services, screenRequests),
@@ -50,6 +53,7 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
     reminders,
     screenRequests,
     store,
+    sync,
     toasts,
     async stop() {
       for (const stop of stopFunctions) stop();

@@ -7,6 +7,7 @@ import { useObservable } from '../../lib/observable';
 import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
 import type { PageSummary } from '../pages/pagesRepository';
+import { ConflictNotice } from '../sync/ConflictNotice';
 import type { Tab } from '../tabs/tabsRepository';
 import { useMoveToTrash } from '../trash/useMoveToTrash';
 import { EditorBanners } from './EditorBanners';
@@ -67,6 +68,13 @@ export function PageEditor({
             date={page.date}
             onOpenSheet={showSheet}
           />
+          {page.conflictOfPageId !== null && (
+            <ConflictNotice
+              bridge={bridge}
+              originalPageId={page.conflictOfPageId}
+              onOpenPage={onOpenPage}
+            />
+          )}
           <EditorBanners bridge={bridge} />
           <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
           <AttachmentStrip pageId={page.id} isCollapsed={isTyping} />

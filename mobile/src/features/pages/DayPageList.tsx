@@ -9,6 +9,7 @@ import { SortableList } from '../../components/SortableList';
 import { SwipeArea } from '../../components/SwipeArea';
 import { useCalendar } from '../calendar/CalendarContext';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
+import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { DueThisDay } from '../tasks/DueThisDay';
 import { EmptyDay } from './EmptyDay';
 import { OnThisDay } from './OnThisDay';
@@ -31,6 +32,7 @@ export function DayPageList({
   onOpenPage,
 }: DayPageListProps): ReactElement {
   const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh();
   const { today, formatDate, formatDistance } = useCalendar();
   const pagesQuery = useListPagesByDateQuery(location);
   const addPage = useAddPage(location, onOpenPage);
@@ -74,6 +76,7 @@ export function DayPageList({
               onOpen={onOpenPage}
             />
           )}
+          pullToRefresh={pullToRefresh}
           onReorder={(reordering) => reorderPage({ ...reordering, ...location })}
         />
       </SwipeArea>

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { ConflictBadge } from '../sync/ConflictBadge';
 import { getPagePreview } from './pagePreview';
 import type { PageSummary } from './pagesRepository';
 
@@ -42,6 +43,7 @@ export function PageCard({
             {tabName}
           </Text>
         )}
+        {page.conflictOfPageId !== null && <ConflictBadge />}
         <Text variant="cardTitle" numberOfLines={2}>
           {title}
         </Text>

@@ -5,15 +5,19 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TopLevelHeader } from '../../navigation/TopLevelHeader';
+import { AccountCard } from '../auth/AccountCard';
+import { useOpenAccount } from '../auth/useOpenAccount';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const openAccount = useOpenAccount();
   return (
     <Screen>
       <TopLevelHeader title={t('settings.title')} />
       <ScreenScrollView>
+        <AccountCard onPress={openAccount} />
         <SectionLabel>{t('settings.general')}</SectionLabel>
         <RowGroup>
           <AppearanceRow />

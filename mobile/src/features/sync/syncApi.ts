@@ -7,7 +7,7 @@ export const {
   useRetryRejectedChangeMutation,
 } = notebookApi.injectEndpoints({
   endpoints: (build) => ({
-    getSyncSummary: build.query(defineQuery(getSyncSummary, ['outbox', 'syncState'])),
+    getSyncSummary: build.query(defineQuery(getSyncSummary, ['attachment', 'outbox', 'syncState'])),
     listRejectedChanges: build.query(defineQuery(listRejectedChanges, ['outbox', 'syncState'])),
     retryRejectedChange: build.mutation(defineMutation(retryRejectedChange)),
   }),

@@ -8,6 +8,8 @@ export interface SyncSummary {
   lastPulledAt: Timestamp | null;
   /** The rows that have an outbox entry. Several edits of one row count once. */
   pendingCount: number;
+  /** Those rows and the files that are not uploaded: what a sign-out would lose. */
+  unsyncedCount: number;
   rejectedCount: number;
   /** Counted during the first download only. */
   storedPageCount: number;
@@ -25,6 +27,9 @@ export async function getSyncSummary(source: Queryable): Promise<SyncSummary> {
   const [summary] = await source.query<SyncSummary>(
     `SELECT lastPulledAt,
        (SELECT count(DISTINCT id) FROM outbox) AS pendingCount,
+       (SELECT count(*) FROM (
+          SELECT id FROM outbox UNION
+          SELECT id FROM attachments WHERE remoteKey IS NULL AND localUri IS NOT NULL)) AS unsyncedCount,
        (SELECT count(*) FROM outbox WHERE rejectionCode IS NOT NULL) AS rejectedCount,
        iif(lastPulledAt IS NULL, (SELECT count(*) FROM syncState CROSS JOIN pages), 0) AS storedPageCount
      FROM (SELECT max(lastPulledAt) AS lastPulledAt FROM syncState)`,

@@ -18,6 +18,10 @@ import { TopLevelHeader } from '../../navigation/TopLevelHeader';
 import { TabAccent } from '../../theme/TabAccent';
 import { useCalendar } from '../calendar/CalendarContext';
 import { SearchPill } from '../search/SearchPill';
+import { FirstSyncCard } from '../sync/FirstSyncCard';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
+import { useIsFirstSync } from '../sync/useIsFirstSync';
+import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { PendingTasksCard } from '../tasks/PendingTasksCard';
 import { DeleteTabDialog } from './DeleteTabDialog';
 import { TabCard } from './TabCard';
@@ -29,6 +33,8 @@ type OpenSheet = { name: 'create' } | { name: 'menu' | 'edit' | 'delete'; tab: T
 
 export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactElement {
   const { t } = useTranslation();
+  const isFirstSync = useIsFirstSync();
+  const pullToRefresh = usePullToRefresh();
   const { today, formatDate } = useCalendar();
   const tabsQuery = useListTabsQuery();
   const [reorderTab] = useReorderTabMutation();
@@ -72,12 +78,21 @@ export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactEl
     <Screen>
       <TopLevelHeader>
         <SearchPill />
+        <SyncStatusButton />
       </TopLevelHeader>
       <SortableList
         items={tabs}
-        header={<Headline caption={formatDate(today, 'long')} title={t('tabs.title')} />}
+        header={
+          <>
+            <Headline caption={formatDate(today, 'long')} title={t('tabs.title')} />
+            {isFirstSync && <FirstSyncCard />}
+          </>
+        }
         footer={tabs.length > 0 ? <PendingTasksCard /> : null}
-        emptyState={tabsQuery.data ? emptyState : <QueryFallback query={tabsQuery} />}
+        emptyState={
+          tabsQuery.data && !isFirstSync ? emptyState : <QueryFallback query={tabsQuery} />
+        }
+        pullToRefresh={pullToRefresh}
         onReorder={reorderTab}
         renderItem={(tab, dragProps) => (
           <TabAccent colour={tab.colour}>
@@ -90,7 +105,7 @@ export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactEl
           </TabAccent>
         )}
       />
-      {tabs.length > 0 && (
+      {(tabs.length > 0 || isFirstSync) && (
         <FloatingButton
           label={t('tabs.tab')}
           accessibilityLabel={t('tabs.add')}

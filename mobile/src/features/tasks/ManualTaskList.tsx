@@ -8,6 +8,7 @@ import type { DragProps } from '../../components/SortableRow';
 import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import { useCurrentMinute } from '../calendar/useCurrentMinute';
+import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { TaskListItem } from './TaskListItem';
 import type { TaskFilter, TaskSummary } from './taskListRepository';
 import { useReorderTaskMutation } from './tasksApi';
@@ -21,6 +22,7 @@ export function ManualTaskList({
   emptyState,
 }: TaskListProps & TaskFilter): ReactElement {
   const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh();
   const now = useCurrentMinute();
   const [reorderTask] = useReorderTaskMutation();
 
@@ -39,6 +41,7 @@ export function ManualTaskList({
     <SortableList
       items={tasks}
       renderItem={renderTask}
+      pullToRefresh={pullToRefresh}
       onReorder={(reordering) => reorderTask({ ...reordering, tabId })}
       windowSize={TASK_LIST_WINDOW_SIZE}
       header={

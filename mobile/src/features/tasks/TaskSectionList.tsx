@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View, type SectionListRenderItemInfo } from 'react-native';
+import { RefreshControl, SectionList, View, type SectionListRenderItemInfo } from 'react-native';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useListContentStyle } from '../../components/useListContentStyle';
@@ -9,6 +9,7 @@ import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { toLocalDate } from '../calendar/localDate';
 import { useCurrentMinute } from '../calendar/useCurrentMinute';
+import { usePullToRefresh } from '../sync/usePullToRefresh';
 import type { Tab } from '../tabs/tabsRepository';
 import { TaskListItem } from './TaskListItem';
 import type { TaskSummary } from './taskListRepository';
@@ -34,6 +35,7 @@ export function TaskSectionList({
   emptyState,
 }: TaskListProps & { grouping: TaskGrouping }): ReactElement {
   const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh();
   const styles = useStyles();
   const contentStyle = useListContentStyle();
   const now = useCurrentMinute();
@@ -80,6 +82,7 @@ export function TaskSectionList({
       windowSize={TASK_LIST_WINDOW_SIZE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
+      refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
       contentContainerStyle={contentStyle}
     />
   );

@@ -1,7 +1,14 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo, type ViewToken } from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -12,6 +19,7 @@ import type { LocalDate } from '../calendar/localDate';
 import { PageCard } from '../pages/PageCard';
 import type { PageListProps } from '../pages/pageListProps';
 import type { PageSummary } from '../pages/pagesRepository';
+import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { useFindLaterStartDateQuery, useGetTimelineInfiniteQuery } from './timelineApi';
 import type { TimelineStart } from './timelineRepository';
 import { TimelineRow } from './TimelineRow';
@@ -32,6 +40,7 @@ export function TimelineList({
   onVisibleDateChange,
 }: TimelineListProps): ReactElement {
   const { t } = useTranslation();
+  const pullToRefresh = usePullToRefresh();
   const contentStyle = useListContentStyle();
   const timelineQuery = useGetTimelineInfiniteQuery(start);
   const { currentData: laterDate } = useFindLaterStartDateQuery(start);
@@ -84,6 +93,7 @@ export function TimelineList({
     <FlatList
       data={pages}
       renderItem={renderPage}
+      refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
       contentContainerStyle={contentStyle}
       windowSize={7}
       ListHeaderComponent={laterButton}

@@ -11,6 +11,7 @@ import { createStylesHook } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { IndexTab } from '../tabs/IndexTab';
+import { WelcomeAttachments } from './WelcomeAttachments';
 
 const TABS = [
   { name: 'work', accentName: 'blue' },
@@ -45,6 +46,7 @@ export function WelcomeIllustration(): ReactElement {
           </View>
           <Text allowFontScaling={false}>{t('welcome.illustration.doneItem')}</Text>
         </View>
+        <WelcomeAttachments />
       </Card>
     </View>
   );

@@ -1,3 +1,4 @@
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
+import type { ScreenProps } from '../../navigation/routes';
 import { size, spacing } from '../../theme/tokens';
 import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { useUpdateSettingsMutation } from '../settings/settingsApi';
@@ -13,7 +15,7 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 
 const MAX_COLUMN_HEIGHT = 840;
 
-export function WelcomeScreen(): ReactElement {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const isCompact = useIsCompactWindow();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -35,6 +37,12 @@ export function WelcomeScreen(): ReactElement {
         </ScrollView>
         <View style={styles.actions}>
           <Button
+            icon={Mail}
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            variant="secondary"
             label={t('welcome.useOffline')}
             onPress={() => void updateSettings({ hasSeenWelcome: true })}
           />

@@ -1,4 +1,5 @@
 export { default as attachments } from './attachments.json';
+export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
@@ -9,6 +10,7 @@ export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as shareIn } from './shareIn.json';
 export { default as startup } from './startup.json';
+export { default as sync } from './sync.json';
 export { default as tabs } from './tabs.json';
 export { default as tasks } from './tasks.json';
 export { default as timeline } from './timeline.json';

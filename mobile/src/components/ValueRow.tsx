@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, spacing } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface ValueRowProps {
+  icon: LucideIcon;
+  label: string;
+  value: string;
+}
+
+/** A read-only row of a RowGroup. A `value` that does not fit moves under the label. */
+export function ValueRow({ icon, label, value }: ValueRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Icon icon={icon} color="secondary" />
+      <View style={styles.text}>
+        <Text variant="row">{label}</Text>
+        <Text color="secondary">{value}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useSheet } from '../../components/useSheet';
+import { useRuntime } from '../../startup/runtime';
+import { spacing } from '../../theme/tokens';
+import { SyncStatusLine } from '../sync/SyncStatusLine';
+import { useSyncNow } from '../sync/useSyncNow';
+import { describeFailure } from './describeFailure';
+
+interface SignOutDialogProps {
+  unsyncedCount: number;
+  onClosed: () => void;
+}
+
+export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { account, toasts } = useRuntime();
+  const { canSync, isSyncing, syncNow } = useSyncNow();
+  const sheet = useSheet(onClosed);
+  const hasUnsyncedChanges = unsyncedCount > 0;
+
+  function signOut(): void {
+    account
+      .signOutAndWipe()
+      .catch((error: unknown) => toasts.show({ message: describeFailure(error) }));
+  }
+
+  const buttons = (
+    <>
+      {hasUnsyncedChanges && canSync && (
+        <Button
+          label={t(isSyncing ? 'sync.syncing' : 'auth.signOut.syncFirst')}
+          disabled={isSyncing}
+          onPress={syncNow}
+        />
+      )}
+      <Button
+        variant="danger"
+        label={t(hasUnsyncedChanges ? 'auth.signOut.discard' : 'auth.signOut.action')}
+        onPress={() => sheet.close(signOut)}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => sheet.close()} />
+    </>
+  );
+  return (
+    <Sheet isDialog sheet={sheet} title={t('auth.signOut.title')} footer={buttons}>
+      <View style={styles.content}>
+        <Text color="secondary">
+          {hasUnsyncedChanges
+            ? t('auth.signOut.unsynced', { count: unsyncedCount })
+            : t('auth.signOut.message')}
+        </Text>
+        <SyncStatusLine />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, marginHorizontal: spacing.xs } });
