@@ -15,7 +15,7 @@ import { useSyncNow } from './useSyncNow';
 
 export function SyncDetails({ summary }: { summary: SyncSummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatRecentDate, languageTag } = useCalendar();
+  const { formatRecentDate, formatTime } = useCalendar();
   const { canSync, isSyncing, syncNow } = useSyncNow();
   const syncedAt = summary.lastPulledAt === null ? null : new Date(summary.lastPulledAt);
   return (
@@ -27,7 +27,7 @@ export function SyncDetails({ summary }: { summary: SyncSummary }): ReactElement
           label={t('sync.lastSynced')}
           value={
             syncedAt
-              ? `${formatRecentDate(toLocalDate(syncedAt))} ${syncedAt.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' })}`
+              ? `${formatRecentDate(toLocalDate(syncedAt))} ${formatTime(syncedAt)}`
               : t('sync.never')
           }
         />
