@@ -4,11 +4,13 @@ import (
 	"bytes"
 	"fmt"
 	"net/http"
+	"os"
 	"strconv"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daybinder/server/internal/api"
 	"daybinder/server/internal/jobs"
@@ -35,6 +37,16 @@ func TestRepeatedUploadKeepsTheKeyAndTheFile(t *testing.T) {
 	secondPath := getDownloadPath(t, uploadContent(device, attachment, "changed"))
 
 	assert.Equal(t, path, secondPath)
+	assert.Equal(t, "content", string(device.Get(path).Body))
+}
+
+func TestRepeatedUploadReplacesAMissingFile(t *testing.T) {
+	device, _, page := startDeviceWithPage(t)
+	attachment, path := attachFile(t, device, page, "content")
+	require.NoError(t, os.Remove(listMediaFiles(t, device.Server)[0]))
+
+	uploadContent(device, attachment, "content")
+
 	assert.Equal(t, "content", string(device.Get(path).Body))
 }
 

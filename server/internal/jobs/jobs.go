@@ -24,6 +24,7 @@ const (
 	// With a delay that doubles from 1 s, 8 retries end within a code's lifetime.
 	maxDeliveryRetries = 8
 	deliveryTimeout    = time.Minute
+	enqueueTimeout     = 5 * time.Second
 	// pollInterval bounds the time that a sign-in message waits in an idle queue.
 	pollInterval = 200 * time.Millisecond
 	workerCount  = 8
@@ -77,6 +78,8 @@ func NewQueue(redisOptions *redis.Options, name string, logger *slog.Logger) *Qu
 
 // EnqueueCodeDelivery queues a call of Handlers.DeliverCode.
 func (q *Queue) EnqueueCodeDelivery(ctx context.Context, requestID string) error {
+	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
+	defer cancel()
 	_, err := q.client.EnqueueContext(ctx, asynq.NewTask(TypeDeliverCode, []byte(requestID)),
 		asynq.Queue(q.name), asynq.MaxRetry(maxDeliveryRetries), asynq.Timeout(deliveryTimeout))
 	return err

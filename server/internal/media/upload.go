@@ -35,9 +35,7 @@ func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body 
 		return "", err
 	}
 	if attachment.RemoteKey != nil {
-		// Phones read the response only after they have sent the whole body.
-		_, err := io.Copy(io.Discard, body)
-		return *attachment.RemoteKey, err
+		return *attachment.RemoteKey, s.repeatUpload(ctx, attachment, body)
 	}
 	if err := s.checkLimits(db, attachment); err != nil {
 		return "", err
@@ -59,6 +57,21 @@ func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body 
 		err = errors.Join(err, s.runDeletion(ctx, cleanup))
 	}
 	return remoteKey, err
+}
+
+// repeatUpload stores body only if the attachment's object is missing, as it can be after a restore.
+func (s *Service) repeatUpload(ctx context.Context, attachment *model.Attachment, body io.Reader) error {
+	key := buildObjectKey(attachment.UserID, *attachment.RemoteKey)
+	exists, err := s.bucket.Exists(ctx, key)
+	if err != nil {
+		return fmt.Errorf("check object %s: %w", key, err)
+	}
+	if !exists {
+		return s.writeObject(ctx, key, body, attachment.SizeBytes)
+	}
+	// Phones read the response only after they have sent the whole body.
+	_, err = io.Copy(io.Discard, body)
+	return err
 }
 
 func (s *Service) checkLimits(db *gorm.DB, attachment *model.Attachment) error {

@@ -1,5 +1,5 @@
 // Package merge holds the rules that apply mutations to a notebook. It works on rows in memory and
-// does no I/O. docs/sync.md states the rules.
+// does no I/O. docs/protocol.md states the rules.
 package merge
 
 import (
