@@ -2,6 +2,7 @@
 import { App } from '@daybinder/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { installBrowserStyles } from './installBrowserStyles';
 import { seedSampleNotebook } from './sample/seedSampleNotebook';
 import { createPreviewServices } from './standIns/createPreviewServices';
 import { registerStoredFiles } from './standIns/files';
@@ -13,6 +14,7 @@ function Preview(): ReactElement {
 }
 
 async function startPreview(): Promise<void> {
+  installBrowserStyles();
   const sampleName = new URLSearchParams(window.location.search).get('sample');
   try {
     await registerStoredFiles();

@@ -2,6 +2,7 @@ import { createNotebookTables } from './001-notebook';
 import { createTimelineIndex } from './002-timeline';
 import { createSearchTables } from './003-search';
 import { createSyncTables } from './004-sync';
+import { createOpenTasksIndex } from './005-tasks';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   createTimelineIndex,
   createSearchTables,
   createSyncTables,
+  createOpenTasksIndex,
 ];
