@@ -29,17 +29,39 @@ const SAMPLE_ATTACHMENTS: SampleAttachment[] = [
   { pageTitle: 'Tile samples', name: 'Costs.csv', content: COSTS_URL },
 ];
 
-/** Added by `/?sample=attachments`. */
-const EXTREME_ATTACHMENTS: SampleAttachment[] = [
+const MISSING_ATTACHMENTS: SampleAttachment[] = [
   { pageTitle: 'Vendor call', name: 'Warehouse.jpg', content: TILES, isMissing: true },
   { pageTitle: 'Vendor call', name: 'Contract.pdf', content: FORECAST_URL, isMissing: true },
-  ...Array.from({ length: 197 }, (_, index) => ({
-    pageTitle: 'Ridge walk',
-    name: `Photo ${index + 4}.jpg`,
-    content: index % 2 === 0 ? RIDGE : PINES,
-  })),
 ];
 
+const ALBUM_PHOTO_COUNT = 200;
+
+async function getPageId(database: Database, title: string): Promise<string> {
+  const [page] = await database.query<{ id: string }>('SELECT id FROM pages WHERE title = ?', [
+    title,
+  ]);
+  if (!page) throw new Error(`no sample page has the title "${title}"`);
+  return page.id;
+}
+
+/** The added rows share the file of the page's first photo, which keeps seeding fast. */
+async function fillAlbum(database: Database, pageId: string): Promise<void> {
+  const photos = await listAttachments(database, pageId);
+  const [firstPhoto] = photos;
+  if (!firstPhoto) throw new Error(`page ${pageId} has no photo`);
+  await database.runTransaction(async (transaction) => {
+    for (let index = photos.length; index < ALBUM_PHOTO_COUNT; index += 1) {
+      await insertRow(transaction, 'attachment', {
+        ...firstPhoto,
+        id: transaction.generateId(),
+        name: `Photo ${index + 1}.jpg`,
+        createdAt: new Date(Date.parse(transaction.startedAt) + index).toISOString(),
+      });
+    }
+  });
+}
+
+/** `sampleName` "attachments" adds files that are not on the device and a page of 200 photos. */
 export async function seedSampleAttachments(
   database: Database,
   services: DeviceServices,
@@ -49,26 +71,18 @@ export async function seedSampleAttachments(
   const now = services.clock.getNow();
   const samples = [
     ...SAMPLE_ATTACHMENTS,
-    ...(sampleName === 'attachments' ? EXTREME_ATTACHMENTS : []),
+    ...(sampleName === 'attachments' ? MISSING_ATTACHMENTS : []),
   ];
-  const urisByPicture = new Map<Picture, string>();
-
-  async function getContentUri(content: SampleAttachment['content']): Promise<string> {
-    if (typeof content === 'string') return content;
-    const uri = urisByPicture.get(content) ?? URL.createObjectURL(await drawPicture(content));
-    urisByPicture.set(content, uri);
-    return uri;
-  }
 
   for (const [index, { pageTitle, name, content, isMissing }] of samples.entries()) {
-    const [page] = await database.query<{ id: string }>('SELECT id FROM pages WHERE title = ?', [
-      pageTitle,
-    ]);
-    if (!page) throw new Error(`no sample page has the title "${pageTitle}"`);
-    const uri = await getContentUri(content);
+    const pageId = await getPageId(database, pageTitle);
+    const uri =
+      typeof content === 'string' ? content : URL.createObjectURL(await drawPicture(content));
     const fields = describeSourceFile({ uri, name, mime: null }, now);
     const createdAt = subSeconds(now, samples.length - index).toISOString();
-    const id = await storage.attachFile(uri, { ...fields, pageId: page.id, createdAt });
+    const id = await storage.attachFile(uri, { ...fields, pageId, createdAt });
     if (isMissing) await services.files.deleteFile(getAttachmentPath({ id, mime: fields.mime }));
   }
+  if (sampleName === 'attachments')
+    await fillAlbum(database, await getPageId(database, 'Ridge walk'));
 }

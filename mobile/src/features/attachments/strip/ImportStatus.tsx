@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import { MAX_ATTACHMENT_MEGABYTES } from '../../../db/limits';
 import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
-import { spacing } from '../../../theme/tokens';
+import { size, spacing } from '../../../theme/tokens';
 import type { ImportJob } from '../fileImporter';
 
 const MAX_FAILURES_HEIGHT = 200;
@@ -16,6 +16,7 @@ const MAX_FAILURES_HEIGHT = 200;
 function ImportProgress({ job }: { job: ImportJob }): ReactElement {
   const { t } = useTranslation();
   const finishedCount = useObservable(job.finishedCount);
+  const hasQueuedFiles = finishedCount + 1 < job.fileCount;
   const label = t('attachments.import.progress', {
     number: Math.min(finishedCount + 1, job.fileCount),
     count: job.fileCount,
@@ -28,9 +29,7 @@ function ImportProgress({ job }: { job: ImportJob }): ReactElement {
         </Text>
         <ProgressBar label={label} fraction={finishedCount / job.fileCount} />
       </View>
-      {job.fileCount > 1 && (
-        <Button variant="link" label={t('common.cancel')} onPress={job.cancel} />
-      )}
+      {hasQueuedFiles && <Button variant="link" label={t('common.cancel')} onPress={job.cancel} />}
     </View>
   );
 }
@@ -65,6 +64,7 @@ export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
 const styles = StyleSheet.create({
   failures: { maxHeight: MAX_FAILURES_HEIGHT, marginHorizontal: spacing.lg },
   job: {
+    minHeight: size.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { androidManifest, infoPlist } from './nativeConfig';
+
+function listFilterData(actionName: string) {
+  return androidManifest.application
+    .flatMap(({ activity }) => activity)
+    .flatMap((activity) => activity['intent-filter'] ?? [])
+    .filter(({ action }) => action[0]?.$['android:name'] === `android.intent.action.${actionName}`)
+    .flatMap(({ data = [] }) => data.map(({ $ }) => $))
+    .filter((attributes) => 'android:mimeType' in attributes);
+}
+
+for (const actionName of ['SEND', 'SEND_MULTIPLE']) {
+  void test(`Android accepts ${actionName} of any type`, () => {
+    assert.deepEqual(listFilterData(actionName), [{ 'android:mimeType': '*/*' }]);
+  });
+}
+
+void test('Android offers "Open with" for content URIs', () => {
+  assert.deepEqual(listFilterData('VIEW'), [
+    { 'android:scheme': 'content', 'android:mimeType': '*/*' },
+  ]);
+});
+
+void test('iOS offers "Open with" for any file', () => {
+  assert.match(JSON.stringify(infoPlist.CFBundleDocumentTypes), /"public\.data"/);
+});
+
+void test('iOS hands over a copy, because the import deletes its source', () => {
+  assert.equal(infoPlist.LSSupportsOpeningDocumentsInPlace, false);
+});

@@ -1,0 +1,85 @@
+import { test } from '../support/screenshotFixtures';
+import { buildPdfFile, buildTextFile } from '../support/testFiles';
+
+const LONG_PRESS_MS = 800;
+
+test('Attachments strip', async ({ app, attachments, capture, editor, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await capture('attachments-strip', editor.body);
+  await app.press('Add attachment');
+  await capture('attachments-add', app.getButton('Take photo'));
+  await app.setControls({ deniedPhotoSource: 'camera' });
+  await app.pressInSheet('Take photo');
+  await capture('attachments-camera-denied', app.getHeading('Camera access is off'));
+  await app.setControls({ deniedPhotoSource: 'library' });
+  await app.pressInSheet('Choose photos');
+  await capture('attachments-library-denied', app.getHeading('Photo access is off'));
+  await app.pressInSheet('Cancel');
+  await app.setControls({ isFileCopyBlocked: true });
+  await attachments.pickFiles([
+    buildTextFile('Agenda.pdf', ''),
+    buildTextFile('Scan.jpg', 'x'),
+    buildTextFile('Notes.txt', 'x'),
+  ]);
+  await capture('attachments-importing', page.getByText('Adding 3 of 3…'));
+});
+
+test('Attachment actions', async ({ app, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.getButton('Forecast.pdf').click({ delay: LONG_PRESS_MS });
+  await capture('attachments-menu', app.getButton('Rename'));
+  await app.pressInSheet('Rename');
+  await page.getByRole('textbox', { name: 'Name' }).clear();
+  await app.press('Save');
+  await capture('attachments-rename-error', page.getByRole('alert'));
+  await page.getByRole('textbox', { name: 'Name' }).fill('Old forecast');
+  await app.pressInSheet('Save');
+  await app.press('Old forecast.pdf');
+  await app.press('Delete');
+  await capture('attachments-deleted', app.getButton('Undo'));
+  await page.reload();
+  await app.openFromDrawer('Trash');
+  await capture('attachments-trash', app.getCard('Old forecast.pdf'));
+});
+
+test('Photo viewer', async ({ app, attachments, capture, editor }) => {
+  await app.launchSample('Journal');
+  await app.press('Previous day');
+  await capture('attachments-card', app.getCard('Ridge walk'));
+  await app.openCard('Ridge walk');
+  await capture('attachments-photos', editor.body);
+  await app.press('Pines.jpg');
+  await capture('viewer-photo', attachments.getPhoto('Pines.jpg'));
+});
+
+test('File viewer', async ({ app, attachments, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.press('Forecast.pdf');
+  await capture('viewer-pdf', attachments.getPdfPage(1));
+  await app.press('Back');
+  await attachments.openNewFile(buildTextFile('Quote.pdf', 'x'));
+  await capture('viewer-pdf-damaged', app.getButton('Try another app'));
+  await app.press('Back');
+  await attachments.openNewFile(await buildPdfFile('Payslip.pdf', { password: 'oak' }));
+  await capture('viewer-pdf-password', app.getButton('Open PDF'));
+  await app.press('Back');
+  await attachments.openNewFile(
+    buildTextFile('Budget for the second half of the financial year.xlsx', 'x'),
+  );
+  await capture('viewer-file', app.getButton('Open'));
+  await app.setControls({ isSystemViewerMissing: true });
+  await app.press('Open');
+  await capture('viewer-file-no-app', page.getByText('No app on this device'));
+});
+
+test('Files that are not on the device', async ({ app, capture, editor }) => {
+  await app.launch({ sample: 'attachments' });
+  await app.openCard('Work');
+  await app.openCard('Vendor call');
+  await capture('attachments-missing', editor.body);
+  await app.press('Contract.pdf, not on this device');
+  await capture('viewer-file-missing', app.getHeading('Not on this device'));
+  await app.press('Back');
+  await app.press('Warehouse.jpg, not on this device');
+  await capture('viewer-photo-missing', app.getHeading('Not on this device'));
+});

@@ -1,0 +1,22 @@
+import { test } from '../support/screenshotFixtures';
+import { buildPdfFile, buildTextFile } from '../support/testFiles';
+
+test('Share-in', async ({ app, attachments, capture, page }) => {
+  await app.launchSample();
+  await attachments.shareIn({ files: [await buildPdfFile('Worktop quote.pdf')] });
+  await capture('share-in', page.getByRole('radio', { name: 'Vendor call' }));
+  const files = ['Costs.xlsx', 'Kick-off.pptx', 'Drawings.zip', 'Brief.docx'].map((name) =>
+    buildTextFile(name, 'x'),
+  );
+  await attachments.shareIn({ files: [...files, buildTextFile('Agenda.pdf', '')] });
+  await capture('share-in-several', app.getButton('Show 1 more file'));
+  await attachments.shareIn({});
+  await capture('share-in-empty', app.getHeading('Nothing came through'));
+});
+
+test('Share-in without a Tab', async ({ app, attachments, capture }) => {
+  await app.launch();
+  await attachments.shareIn({ text: 'https://example.com/guides/oiling-an-oak-worktop' });
+  await app.press('Use offline only');
+  await capture('share-in-no-tab', app.getButton('Create a Tab first'));
+});

@@ -1,0 +1,40 @@
+import { File, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
+import { files } from './files';
+
+jest.mock('expo-file-system/legacy', () => ({
+  deleteAsync: jest.fn(() => Promise.resolve()),
+  readDirectoryAsync: () => Promise.resolve(['a.txt']),
+}));
+
+function createSourceUri() {
+  const source = new File(Paths.cache, 'source.txt');
+  source.write('12345');
+  return source.uri;
+}
+
+test('copies into a directory that does not exist yet', async () => {
+  await files.copyFile(createSourceUri(), 'created/a.txt');
+  expect(await files.getSizeBytes(files.getUri('created/a.txt'))).toBe(5);
+});
+
+test('a missing file has no size', async () => {
+  expect(await files.getSizeBytes(files.getUri('missing.txt'))).toBeNull();
+});
+
+test('lists paths relative to the document directory', async () => {
+  await files.copyFile(createSourceUri(), 'listed/a.txt');
+  expect(await files.listFiles('listed')).toEqual(['listed/a.txt']);
+});
+
+test('a missing directory has no files', async () => {
+  expect(await files.listFiles('missing')).toEqual([]);
+});
+
+test("discards a temporary copy but not another app's original", () => {
+  files.discardTemporaryFile('content://documents/1');
+  files.discardTemporaryFile('file:///cache/copy.pdf');
+  expect(jest.mocked(deleteAsync).mock.calls).toEqual([
+    ['file:///cache/copy.pdf', { idempotent: true }],
+  ]);
+});

@@ -1,0 +1,29 @@
+import { imageProcessor } from './imageProcessor';
+
+const mockContext = {
+  renderAsync: jest.fn(),
+  resize: jest.fn().mockReturnThis(),
+  release: jest.fn(),
+};
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: () => mockContext },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const saveAsync = jest.fn(() => Promise.resolve({ uri: 'file:///cache/out.jpg' }));
+
+function encodeImage(width: number, height: number) {
+  mockContext.renderAsync.mockResolvedValue({ width, height, saveAsync, release: jest.fn() });
+  return imageProcessor.encodeJpeg('file:///in.heic', { maxEdgePx: 2048, quality: 0.8 });
+}
+
+test('limits the long edge of a portrait image', async () => {
+  await encodeImage(3000, 4000);
+  expect(mockContext.resize).toHaveBeenLastCalledWith({ width: 1536, height: 2048 });
+});
+
+test('re-encodes a small image at its own size', async () => {
+  expect(await encodeImage(640, 480)).toBe('file:///cache/out.jpg');
+  expect(mockContext.resize).toHaveBeenLastCalledWith({ width: 640, height: 480 });
+  expect(saveAsync).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.8 });
+});
