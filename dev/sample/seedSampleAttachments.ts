@@ -1,5 +1,7 @@
 import type { Database } from '@daybinder/mobile/src/db/database';
+import { insertRow } from '@daybinder/mobile/src/db/writeRow';
 import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices';
+import { listAttachments } from '@daybinder/mobile/src/features/attachments/attachmentsRepository';
 import {
   createAttachmentStorage,
   getAttachmentPath,

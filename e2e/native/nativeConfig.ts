@@ -4,11 +4,20 @@ export interface ManifestElement {
   $: Record<string, string>;
 }
 
+interface Activity {
+  'intent-filter'?: { action: ManifestElement[]; data?: ManifestElement[] }[];
+}
+
+interface AndroidManifest {
+  'uses-permission': ManifestElement[];
+  application: (ManifestElement & { activity: Activity[] })[];
+}
+
 interface IntrospectedConfig {
   _internal: {
     modResults: {
       ios: { infoPlist: Record<string, unknown> };
-      android: { manifest: { manifest: { 'uses-permission': ManifestElement[] } } };
+      android: { manifest: { manifest: AndroidManifest } };
     };
   };
 }

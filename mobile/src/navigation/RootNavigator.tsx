@@ -24,6 +24,9 @@ const DRAWER_SWIPE_ROUTES: string[] = [
   'Settings',
 ] satisfies (keyof StackRoutes)[];
 
+/** These screens hide the permanent drawer. */
+const FULL_SCREEN_ROUTES: string[] = ['Attachment', 'ShareIn'] satisfies (keyof StackRoutes)[];
+
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { scheme, colors } = useTheme();
   const { hasSeenWelcome } = useSettings();
@@ -47,7 +50,11 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
         drawerContent={(props) => hasSeenWelcome && <DrawerMenu {...props} />}
         screenOptions={({ route }) => ({
           headerShown: false,
-          drawerType: isPermanent ? 'permanent' : 'front',
+          drawerType:
+            isPermanent &&
+            !FULL_SCREEN_ROUTES.includes(getFocusedRouteNameFromRoute(route) ?? 'TabsHome')
+              ? 'permanent'
+              : 'front',
           drawerStyle: { width: drawerWidth + insets.left },
           overlayStyle: { backgroundColor: colors.scrim },
           swipeEnabled:

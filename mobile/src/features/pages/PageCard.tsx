@@ -1,15 +1,15 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import type { DragProps } from '../../components/SortableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { PageThumbnail } from '../attachments/PageThumbnail';
 import { ConflictBadge } from '../sync/ConflictBadge';
+import { PageCardDetails } from './PageCardDetails';
 import { getPagePreview } from './pagePreview';
 import type { PageSummary } from './pagesRepository';
 
@@ -34,36 +34,27 @@ export function PageCard({
   const styles = useStyles();
   const { title, firstLine } = getPagePreview(page);
   const subtitle = page.excerpt === '' ? t('pages.noText') : firstLine;
-  const progress = { checked: page.checkedItemCount, total: page.checklistItemCount };
   return (
     <Card style={[styles.card, isOpen && styles.open]}>
       <Touchable onPress={() => onOpen(page.id)} style={styles.content} {...dragProps}>
-        {tabName !== undefined && (
-          <Text variant="captionStrong" color="accent" numberOfLines={1}>
-            {tabName}
-          </Text>
-        )}
-        {page.conflictOfPageId !== null && <ConflictBadge />}
-        <Text variant="cardTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text color="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-        {progress.total > 0 && (
-          <View style={styles.detail}>
-            <Icon icon={ListChecks} size="small" color="secondary" />
-            <Text
-              variant="caption"
-              color="secondary"
-              aria-label={t('pages.checklistProgress', progress)}
-            >
-              {progress.checked}/{progress.total}
+        <View style={styles.text}>
+          {tabName !== undefined && (
+            <Text variant="captionStrong" color="accent" numberOfLines={1}>
+              {tabName}
             </Text>
-          </View>
-        )}
+          )}
+          {page.conflictOfPageId !== null && <ConflictBadge />}
+          <Text variant="cardTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text color="secondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          <PageCardDetails page={page} />
+        </View>
+        {page.thumbnailPath !== null && <PageThumbnail path={page.thumbnailPath} />}
       </Touchable>
     </Card>
   );
@@ -72,6 +63,6 @@ export function PageCard({
 const useStyles = createStylesHook(({ colors }) => ({
   card: { marginBottom: spacing.md },
   open: { backgroundColor: colors.tint, borderColor: colors.accent },
-  content: { gap: spacing.xs, padding: spacing.lg },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  text: { flex: 1, gap: spacing.xs },
 }));

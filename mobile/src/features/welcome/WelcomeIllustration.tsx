@@ -12,6 +12,7 @@ import { radius, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { IndexTab } from '../tabs/IndexTab';
 import { WelcomeAttachments } from './WelcomeAttachments';
+import { WelcomeTiles } from './WelcomeTiles';
 
 const TABS = [
   { name: 'work', accentName: 'blue' },
@@ -47,6 +48,7 @@ export function WelcomeIllustration(): ReactElement {
           <Text allowFontScaling={false}>{t('welcome.illustration.doneItem')}</Text>
         </View>
         <WelcomeAttachments />
+        <WelcomeTiles />
       </Card>
     </View>
   );
