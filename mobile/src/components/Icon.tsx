@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from '../theme/theme';
 import { iconSize } from '../theme/tokens';
@@ -11,11 +11,15 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({ icon: Glyph, size = 'medium', color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 'medium',
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={iconSize[size]} color={colors[color]} />
     </View>
   );
-}
+});

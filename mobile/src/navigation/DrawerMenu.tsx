@@ -1,11 +1,11 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import { findFocusedRoute } from '@react-navigation/native';
+import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -21,18 +21,40 @@ import { DrawerRow } from './DrawerRow';
 import type { DrawerRoutes, StackRoutes } from './routes';
 import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 
+interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
+  activeName: string | undefined;
+  activeTabId: string | undefined;
+}
+
+function findActiveDay(state: NavigationState): StackRoutes['Day'] | undefined {
+  const route = findFocusedRoute(state);
+  return route?.name === 'Day' ? (route.params as StackRoutes['Day']) : undefined;
+}
+
 export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): ReactElement {
+  const routeName = findFocusedRoute(state)?.name;
+  return (
+    <DrawerContent
+      navigation={navigation}
+      // The stack has no state of its own until the first navigation.
+      activeName={routeName === 'Main' ? 'TabsHome' : routeName}
+      activeTabId={findActiveDay(state)?.tabId}
+    />
+  );
+}
+
+/** Memoized, because each change of day changes the navigation state. */
+const DrawerContent = memo(function DrawerContent({
+  navigation,
+  activeName,
+  activeTabId,
+}: DrawerContentProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useCalendar();
   const isPermanent = useIsDrawerPermanent();
   const isClosed = useDrawerStatus() === 'closed' && !isPermanent;
   const { data: tabs = [] } = useListTabsQuery();
   const { data: taskCounts } = useCountOpenTasksQuery();
-
-  const focusedRoute = findFocusedRoute(state);
-  // The stack has no state of its own until the first navigation.
-  const activeName = focusedRoute?.name === 'Main' ? 'TabsHome' : focusedRoute?.name;
-  const activeDay = activeName === 'Day' ? (focusedRoute?.params as StackRoutes['Day']) : undefined;
 
   function openScreen(target: DrawerRoutes['Main']): void {
     navigation.navigate('Main', { ...target, pop: true });
@@ -82,11 +104,14 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
               <DrawerRow
                 label={name}
                 openTaskCount={taskCounts?.byTabId[id]}
-                isActive={id === activeDay?.tabId}
+                isActive={id === activeTabId}
                 onPress={() =>
                   openScreen({
                     screen: 'Day',
-                    params: { tabId: id, date: activeDay?.date ?? today },
+                    params: {
+                      tabId: id,
+                      date: findActiveDay(navigation.getState())?.date ?? today,
+                    },
                   })
                 }
               />
@@ -111,7 +136,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
       </ScrollView>
     </SafeAreaView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flex: 1 },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dot } from '../../components/Dot';
 import { Text } from '../../components/Text';
-import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import type { ResultGroup } from './groupResults';
@@ -12,7 +11,7 @@ export function ResultGroupHeader({ group }: { group: ResultGroup }): ReactEleme
   const { t } = useTranslation();
   const { formatDate } = useCalendar();
   return (
-    <TabAccent colour={group.tab.colour}>
+    <>
       {group.batchDate !== null && (
         <Text role="heading" variant="heading" style={styles.batchDate}>
           {t('search.olderResults', { date: formatDate(group.batchDate, 'dayMonth') })}
@@ -24,7 +23,7 @@ export function ResultGroupHeader({ group }: { group: ResultGroup }): ReactEleme
           {group.tab.name}
         </Text>
       </View>
-    </TabAccent>
+    </>
   );
 }
 

@@ -1,20 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
-import { useListContentStyle } from '../../components/useListContentStyle';
-import { TabAccent } from '../../theme/TabAccent';
-import { spacing } from '../../theme/tokens';
 import type { Tab } from '../tabs/tabsRepository';
-import { groupResults } from './groupResults';
 import type { SearchRequest } from './matchQuery';
-import { ResultGroupHeader } from './ResultGroupHeader';
 import { useSearchNotebookInfiniteQuery } from './searchApi';
 import { SearchMessage } from './SearchMessage';
-import { SearchResultRow } from './SearchResultRow';
+import { SearchResultList } from './SearchResultList';
 
 interface SearchResultsProps {
   request: SearchRequest;
@@ -28,10 +22,16 @@ export function SearchResults({
   onSearchAllTabs,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useListContentStyle();
   const searchQuery = useSearchNotebookInfiniteQuery(request);
   // `data` holds the previous request's results until the new ones arrive.
   const batches = (searchQuery.isError ? searchQuery.currentData : searchQuery.data)?.pages;
+
+  // `fetchNextPage` changes with each keystroke, and the memoized list needs a stable function.
+  const fetchNextPageRef = useRef(searchQuery.fetchNextPage);
+  useEffect(() => {
+    fetchNextPageRef.current = searchQuery.fetchNextPage;
+  });
+  const loadMore = useCallback(() => void fetchNextPageRef.current(), []);
 
   if (!batches?.[0]) {
     return (
@@ -63,41 +63,13 @@ export function SearchResults({
     );
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      <QueryFallback query={searchQuery} />
-    </View>
-  );
   return (
-    <SectionList
-      // The results of each request start at the top, with one screen of rows rendered.
-      key={JSON.stringify([query, tabId])}
-      aria-label={t('search.resultsFor', { query })}
-      sections={groupResults(
-        batches.map(({ results }) => results),
-        tabs,
-      )}
-      keyExtractor={({ id }) => id}
-      renderSectionHeader={({ section }) => <ResultGroupHeader group={section} />}
-      renderItem={({ item, index, section }) => (
-        <TabAccent colour={section.tab.colour}>
-          <SearchResultRow
-            result={item}
-            query={query}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
-          />
-        </TabAccent>
-      )}
-      ListFooterComponent={searchQuery.hasNextPage ? footer : null}
-      onEndReached={() => void searchQuery.fetchNextPage()}
-      stickySectionHeadersEnabled={false}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
+    <SearchResultList
+      request={batches[0].request}
+      batches={batches}
+      tabs={tabs}
+      isError={searchQuery.isError}
+      onLoadMore={loadMore}
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { marginTop: spacing.lg } });

@@ -13,19 +13,19 @@ const olderWork = buildResult('work', '2026-05-01');
 
 test('the Tab with the newest result comes first', () => {
   expect(groupResults([[home, work, home]], TABS)).toMatchObject([
-    { data: [home, home] },
-    { data: [work] },
+    { results: [home, home] },
+    { results: [work] },
   ]);
 });
 
 test('a later batch follows the earlier one, under its date', () => {
   expect(groupResults([[work, home], [olderWork]], TABS)).toMatchObject([
-    { batchDate: null, data: [work] },
-    { batchDate: null, data: [home] },
-    { batchDate: '2026-05-01', data: [olderWork] },
+    { batchDate: null, results: [work] },
+    { batchDate: null, results: [home] },
+    { batchDate: '2026-05-01', results: [olderWork] },
   ]);
 });
 
 test('batches of one Tab form one group', () => {
-  expect(groupResults([[work], [olderWork]], TABS)).toMatchObject([{ data: [work, olderWork] }]);
+  expect(groupResults([[work], [olderWork]], TABS)).toMatchObject([{ results: [work, olderWork] }]);
 });

@@ -3,11 +3,10 @@ import type { Tab } from '../tabs/tabsRepository';
 import type { SearchResult } from './searchRepository';
 
 export interface ResultGroup {
-  key: string;
   tab: Tab;
   /** Set on the first group of each batch after the first: the newest date of that batch. */
   batchDate: LocalDate | null;
-  data: SearchResult[];
+  results: SearchResult[];
 }
 
 /**
@@ -19,15 +18,15 @@ export function groupResults(batches: SearchResult[][], tabs: Tab[]): ResultGrou
   for (const [batchIndex, results] of batches.entries()) {
     const lastGroup = groups.at(-1);
     if (lastGroup && results.every(({ tabId }) => tabId === lastGroup.tab.id)) {
-      lastGroup.data.push(...results);
+      lastGroup.results.push(...results);
       continue;
     }
     let batchDate = batchIndex > 0 ? (results[0]?.date ?? null) : null;
     for (const tabId of new Set(results.map((result) => result.tabId))) {
       const tab = tabs.find(({ id }) => id === tabId);
       if (!tab) continue;
-      const data = results.filter((result) => result.tabId === tabId);
-      groups.push({ key: `${batchIndex}-${tabId}`, tab, batchDate, data });
+      const tabResults = results.filter((result) => result.tabId === tabId);
+      groups.push({ tab, batchDate, results: tabResults });
       batchDate = null;
     }
   }

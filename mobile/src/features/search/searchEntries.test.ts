@@ -23,6 +23,13 @@ test('a batch of stored rows is searchable at once', async () => {
   expect(await listResults('pulled')).toHaveLength(501);
 });
 
+test('a scan reaches a match behind many newer unindexed entries', async () => {
+  const { database, tabId, addPage, listResultIds } = await createSearchNotebook();
+  const id = await addPage({ date: '2020-01-01', text: 'budget' });
+  await storePages(database, tabId, buildIds(1000));
+  expect(await listResultIds('budget')).toEqual([id]);
+});
+
 test('an attachment that arrives before its page is found once the page arrives', async () => {
   const { database, tabId, addAttachment, listResultIds } = await createSearchNotebook();
   const id = await addAttachment({ pageId: 'late-page', name: 'budget.xlsx' });

@@ -25,7 +25,7 @@ export interface TaskResult extends BaseResult, Pick<TaskRow, 'status'> {
   timedDueAt: Timestamp | null;
 }
 
-export interface AttachmentResult extends BaseResult, Pick<AttachmentRow, 'kind' | 'pageId'> {
+export interface AttachmentResult extends BaseResult, Pick<AttachmentRow, 'kind'> {
   entity: 'attachment';
   /** The page's title, or else the start of its text. */
   pageExcerpt: string;
@@ -57,7 +57,7 @@ export async function searchNotebook(
        coalesce(attachments.name, tasks.title, pages.title) AS title,
        iif(entity = 'page', plainText, NULL) AS plainText,
        status, iif(allDay, NULL, dueAt) AS timedDueAt,
-       kind, attachments.pageId,
+       kind,
        iif(entity = 'attachment', coalesce(nullif(pages.title, ''), ${PAGE_EXCERPT_SQL}), NULL) AS pageExcerpt
      FROM (${sql}) AS matches
      LEFT JOIN tasks ON entity = 'task' AND tasks.id = matches.id

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { createStylesHook } from '../../theme/theme';
@@ -7,7 +7,7 @@ import { COMPACT_MAX_FONT_SCALE, radius, size, spacing } from '../../theme/token
 const MAX_WIDTH = 200;
 
 /** A Tab drawn as the index tab of a binder, in the accent colour. */
-export function IndexTab({
+export const IndexTab = memo(function IndexTab({
   name,
   isSelected,
 }: {
@@ -27,7 +27,7 @@ export function IndexTab({
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   tab: {

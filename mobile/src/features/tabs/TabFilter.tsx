@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -15,7 +15,11 @@ interface TabFilterProps {
 }
 
 /** A scrolling row of chips that limits a list to one Tab. */
-export function TabFilter({ tabs, selectedTabId, onSelect }: TabFilterProps): ReactElement {
+export const TabFilter = memo(function TabFilter({
+  tabs,
+  selectedTabId,
+  onSelect,
+}: TabFilterProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -39,7 +43,7 @@ export function TabFilter({ tabs, selectedTabId, onSelect }: TabFilterProps): Re
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { ...CONTENT_COLUMN, paddingHorizontal: 0, flexGrow: 0, flexShrink: 0 },

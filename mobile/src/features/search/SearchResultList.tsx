@@ -1,0 +1,90 @@
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { QueryFallback } from '../../components/QueryFallback';
+import { useListContentStyle } from '../../components/useListContentStyle';
+import { TabAccent } from '../../theme/TabAccent';
+import { spacing } from '../../theme/tokens';
+import type { Tab } from '../tabs/tabsRepository';
+import { groupResults, type ResultGroup } from './groupResults';
+import type { SearchRequest } from './matchQuery';
+import { ResultGroupHeader } from './ResultGroupHeader';
+import type { SearchBatch, SearchResult } from './searchRepository';
+import { SearchResultRow } from './SearchResultRow';
+
+interface SearchResultListProps {
+  /** The request that `batches` answer. */
+  request: SearchRequest;
+  batches: SearchBatch[];
+  tabs: Tab[];
+  isError: boolean;
+  onLoadMore: () => void;
+}
+
+interface ListItem {
+  result: SearchResult;
+  group: ResultGroup;
+  query: string;
+}
+
+function renderResult({
+  item: { result, group, query },
+}: ListRenderItemInfo<ListItem>): ReactElement {
+  const isFirst = result === group.results[0];
+  return (
+    <TabAccent colour={group.tab.colour}>
+      {isFirst && <ResultGroupHeader group={group} />}
+      <SearchResultRow
+        result={result}
+        query={query}
+        isFirst={isFirst}
+        isLast={result === group.results.at(-1)}
+      />
+    </TabAccent>
+  );
+}
+
+/** Memoized, so that a keystroke does not render the previous results again. */
+export const SearchResultList = memo(function SearchResultList({
+  request: { query, tabId },
+  batches,
+  tabs,
+  isError,
+  onLoadMore,
+}: SearchResultListProps): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const resultsByBatch = batches.map(({ results }) => results);
+  const items = groupResults(resultsByBatch, tabs).flatMap((group) =>
+    group.results.map((result) => ({ result, group, query })),
+  );
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, tabId]);
+
+  const footer = (
+    <View style={styles.footer}>
+      <QueryFallback query={{ isError, refetch: onLoadMore }} />
+    </View>
+  );
+  return (
+    <FlatList
+      ref={listRef}
+      aria-label={t('search.resultsFor', { query })}
+      data={items}
+      // Rows have no state. With index keys, new results update their views and create none.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={renderResult}
+      ListFooterComponent={batches.at(-1)?.nextKey === null ? null : footer}
+      onEndReached={onLoadMore}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ footer: { marginTop: spacing.lg } });
