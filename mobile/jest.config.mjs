@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
+  '@sentry',
   '@?expo',
   'immer',
   'lucide-react-native',

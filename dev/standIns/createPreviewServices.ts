@@ -1,5 +1,7 @@
+import appConfig from '@daybinder/mobile/app.json';
 import { systemClock } from '@daybinder/mobile/src/device/clock';
 import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices';
+import { biometrics } from './biometrics';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { fileSharing } from './fileSharing';
@@ -23,7 +25,15 @@ import { TimePicker } from './TimePicker';
 export function createPreviewServices(): DeviceServices {
   installPreviewControls();
   return {
+    appVersion: { name: appConfig.expo.version, build: 'preview' },
+    biometrics,
     clock: systemClock,
+    crashReporting: {
+      isConfigured: false,
+      start: () => undefined,
+      stop: () => undefined,
+      reportRenderError: () => undefined,
+    },
     EditorHost,
     files,
     fileSharing,
@@ -34,11 +44,14 @@ export function createPreviewServices(): DeviceServices {
     lifecycle,
     localization,
     mail,
+    // It restarts with the page, so a reload acts as a reboot.
+    monotonicClock: { getElapsedMs: () => performance.now() },
     network,
     notifications: createNotifications(),
     PdfView,
     pickers,
     quickActions,
+    screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStorage,
     server: createServer(),
     shareIntents,

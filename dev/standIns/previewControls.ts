@@ -16,6 +16,8 @@ export interface PreviewControls {
   failingSql?: string;
   /** Queries whose SQL contains this text never finish. */
   blockedSql?: string;
+  /** No face or fingerprint is enrolled. */
+  hasNoBiometrics?: boolean;
   /** Email falls back to the share sheet. */
   hasNoMailAccount?: boolean;
   /** The default is `granted`. */

@@ -10,6 +10,8 @@ void test('Android requests only the permissions that the app uses', () => {
     'INTERNET',
     'RECORD_AUDIO',
     'SCHEDULE_EXACT_ALARM',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
     // expo-image-picker needs it for the camera before Android 10.
     'WRITE_EXTERNAL_STORAGE',
@@ -18,4 +20,15 @@ void test('Android requests only the permissions that the app uses', () => {
 
 void test('iOS declares no background mode', () => {
   assert.equal(infoPlist.UIBackgroundModes, undefined);
+});
+
+void test('Android removes the photo permission that expo-screen-capture adds', () => {
+  const permission = androidManifest['uses-permission'].find(
+    ({ $ }) => $['android:name'] === 'android.permission.READ_MEDIA_IMAGES',
+  );
+  assert.equal(permission?.$['tools:node'], 'remove');
+});
+
+void test('iOS explains why the app uses Face ID', () => {
+  assert.equal(infoPlist.NSFaceIDUsageDescription, 'Daybinder uses Face ID to unlock your notes.');
 });

@@ -27,7 +27,10 @@ export function App({ services }: { services: DeviceServices }): ReactElement | 
               <ThemeProvider appearance="system">
                 <RuntimeProvider>
                   {/* Inside the runtime, so that unsaved text survives a render error. */}
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <ErrorBoundary
+                    FallbackComponent={CrashScreen}
+                    onError={services.crashReporting.reportRenderError}
+                  >
                     <AppShell />
                   </ErrorBoundary>
                 </RuntimeProvider>

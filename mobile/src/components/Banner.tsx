@@ -4,12 +4,15 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, size, spacing } from '../theme/tokens';
+import { useContentVisibility } from './contentVisibility';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
   message: string;
+  /** What a screen reader announces, if `message` changes too often for that. */
+  announcement?: string;
   color?: 'danger' | 'accent';
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void } | undefined;
@@ -17,17 +20,19 @@ interface BannerProps {
 
 export function Banner({
   message,
+  announcement = message,
   color = 'danger',
   icon = CircleAlert,
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLocked = useContentVisibility() === 'locked';
   const backgroundColor = color === 'danger' ? colors.dangerTint : colors.tint;
 
   // iOS has no live regions, so `aria-live` would announce on Android only.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!isLocked) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement, isLocked]);
 
   return (
     <View style={[styles.banner, { backgroundColor }]}>

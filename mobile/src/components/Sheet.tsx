@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/theme';
 import { radius, size, spacing } from '../theme/tokens';
 import { useIsWideWindow } from '../theme/useIsWideWindow';
+import { useIsAwaitingUnlock } from './contentVisibility';
+import { PrivateContent } from './PrivateContent';
 import { Text } from './Text';
 import type { SheetController } from './useSheet';
 import { useSheetMotion } from './useSheetMotion';
@@ -40,6 +42,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal that opened now would be above the Lock screen.
+  const isAwaitingUnlock = useIsAwaitingUnlock();
   const isCentered = useIsWideWindow() || isDialog;
   const { scrimStyle, panelStyle, dragGesture } = useSheetMotion(sheet, isCentered);
   const insetStyle = isCentered
@@ -53,54 +57,56 @@ export function Sheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={sheet.phase === 'open' || sheet.phase === 'closing'}
+      visible={!isAwaitingUnlock && (sheet.phase === 'open' || sheet.phase === 'closing')}
       onShow={onShow}
       onRequestClose={() => sheet.close()}
       onDismiss={sheet.handleModalDismiss}
     >
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={isCentered ? styles.centeredLayout : styles.bottomLayout}
-        >
-          <Animated.View style={[styles.scrim, scrimStyle]}>
-            <Pressable
-              role="button"
-              aria-label={t('common.close')}
-              onPress={() => sheet.close()}
-              style={styles.scrimButton}
-            />
-          </Animated.View>
-          <Animated.View
-            style={[
-              styles.panel,
-              isCentered && styles.centeredPanel,
-              isFullHeight && styles.fullHeightPanel,
-              insetStyle,
-              panelStyle,
-            ]}
+      <PrivateContent>
+        <GestureHandlerRootView>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={isCentered ? styles.centeredLayout : styles.bottomLayout}
           >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                {!isCentered && <View style={styles.handle} />}
-                {!isTitleHidden && (
-                  <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-                    {title}
-                  </Text>
-                )}
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+            <Animated.View style={[styles.scrim, scrimStyle]}>
+              <Pressable
+                role="button"
+                aria-label={t('common.close')}
+                onPress={() => sheet.close()}
+                style={styles.scrimButton}
+              />
+            </Animated.View>
+            <Animated.View
+              style={[
+                styles.panel,
+                isCentered && styles.centeredPanel,
+                isFullHeight && styles.fullHeightPanel,
+                insetStyle,
+                panelStyle,
+              ]}
             >
-              {children}
-            </ScrollView>
-            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} style={styles.header}>
+                  {!isCentered && <View style={styles.handle} />}
+                  {!isTitleHidden && (
+                    <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                      {title}
+                    </Text>
+                  )}
+                </View>
+              </GestureDetector>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+      </PrivateContent>
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, useTheme } from '../theme/theme';
 import { radius, size, spacing, typography } from '../theme/tokens';
@@ -7,28 +7,50 @@ import { Text } from './Text';
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   label: string;
+  /** `label` is only the accessibility label. */
+  isLabelHidden?: boolean;
   error?: string | undefined;
+  /** An icon button inside the right edge. */
+  trailing?: ReactNode;
 }
 
-export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  error,
+  trailing,
+  style,
+  ...props
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="section" color="secondary" style={styles.caption}>
-        {label}
-      </Text>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, style]}
-        {...props}
-      />
+      {!isLabelHidden && (
+        <Text aria-hidden variant="section" color="secondary" style={styles.caption}>
+          {label}
+        </Text>
+      )}
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            isFocused && styles.focused,
+            hasError && styles.invalid,
+            trailing !== undefined && styles.besideTrailing,
+            style,
+          ]}
+          {...props}
+        />
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       {hasError && (
         <Text
           role="alert"
@@ -59,6 +81,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
+  },
+  besideTrailing: { paddingRight: size.button },
+  trailing: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.xs,
+    bottom: 0,
+    justifyContent: 'center',
   },
   focused: {
     borderColor: colors.accent,

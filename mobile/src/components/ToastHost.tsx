@@ -8,6 +8,7 @@ import { APP_ACCENT } from '../theme/palette';
 import { getTheme, ThemeContext, useTheme } from '../theme/theme';
 import { durationMs, radius, size, spacing } from '../theme/tokens';
 import { Button } from './Button';
+import { useContentVisibility } from './contentVisibility';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Text } from './Text';
 import type { Toasts } from './toasts';
@@ -15,7 +16,9 @@ import type { Toasts } from './toasts';
 const TOAST_TIMEOUT_MS = 6000;
 
 export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
-  const toast = useObservable(toasts.visibleToast);
+  const latestToast = useObservable(toasts.visibleToast);
+  // Behind the lock a toast is not announced, and its timeout waits.
+  const toast = useContentVisibility() === 'locked' ? null : latestToast;
   const { scheme, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);

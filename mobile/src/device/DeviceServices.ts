@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
+import type { AppVersion } from './appVersion';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
+import type { CrashReporting } from './crashReporting';
 import type { EditorHostProps } from './editorHost';
 import type { Files } from './files';
 import type { FileSharing } from './fileSharing';
@@ -10,11 +13,13 @@ import type { ImageProcessor } from './imageProcessor';
 import type { Lifecycle } from './lifecycle';
 import type { Localization } from './localization';
 import type { Mail } from './mail';
+import type { MonotonicClock } from './monotonicClock';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewProps } from './pdfView';
 import type { Pickers } from './pickers';
 import type { QuickActions } from './quickActions';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
 import type { Server } from './server';
 import type { ShareIntents } from './shareIntents';
@@ -25,7 +30,10 @@ import type { TimePickerProps } from './timePicker';
 
 /** Everything that needs a device. The entry point passes the implementations to `<App>`. */
 export interface DeviceServices {
+  appVersion: AppVersion;
+  biometrics: Biometrics;
   clock: Clock;
+  crashReporting: CrashReporting;
   EditorHost: ComponentType<EditorHostProps>;
   files: Files;
   fileSharing: FileSharing;
@@ -36,11 +44,13 @@ export interface DeviceServices {
   lifecycle: Lifecycle;
   localization: Localization;
   mail: Mail;
+  monotonicClock: MonotonicClock;
   network: Network;
   notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
   pickers: Pickers;
   quickActions: QuickActions;
+  screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;
   server: Server;
   shareIntents: ShareIntents;

@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { systemClock } from '../device/clock';
 import type { DeviceServices } from '../device/DeviceServices';
+import { appVersion } from './appVersion';
+import { biometrics } from './biometrics';
+import { createCrashReporting } from './crashReporting';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { createFileSharing } from './fileSharing';
@@ -10,11 +13,13 @@ import { imageProcessor } from './imageProcessor';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { mail } from './mail';
+import { createMonotonicClock } from './monotonicClock';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { createQuickActions } from './quickActions';
+import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
 import { createShareIntents } from './shareIntents';
@@ -25,7 +30,10 @@ import { TimePicker } from './TimePicker';
 
 export function createNativeServices(): DeviceServices {
   return {
+    appVersion,
+    biometrics,
     clock: systemClock,
+    crashReporting: createCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN),
     EditorHost,
     files,
     fileSharing: createFileSharing(),
@@ -36,11 +44,13 @@ export function createNativeServices(): DeviceServices {
     lifecycle,
     localization,
     mail,
+    monotonicClock: createMonotonicClock(),
     network: createNetwork(),
     notifications: createNotifications(),
     PdfView,
     pickers,
     quickActions: createQuickActions(),
+    screenPrivacy,
     secureStorage,
     server: createServer(),
     shareIntents: createShareIntents(),

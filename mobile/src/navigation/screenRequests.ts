@@ -7,7 +7,7 @@ export type ScreenRequest = () => ScreenTarget | Promise<ScreenTarget>;
 
 /** Lets an event from outside the app, such as a quick action, open a screen. */
 export interface ScreenRequests {
-  /** The request waits while there is no handler: at startup and behind Welcome. */
+  /** The request waits while there is no handler: at startup, behind Welcome and behind the lock. */
   enqueue: (request: ScreenRequest) => void;
   /** Returns the function that removes the handler. */
   setHandler: (handler: (request: ScreenRequest) => void) => () => void;

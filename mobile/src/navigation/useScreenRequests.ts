@@ -1,15 +1,17 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useContentVisibility } from '../components/contentVisibility';
 import { useRuntime } from '../startup/runtime';
 import type { DrawerRoutes } from './routes';
 import type { ScreenRequest } from './screenRequests';
 
-/** Opens the requested screens while `isEnabled`. Until then the requests wait. */
+/** Opens the requested screens while `isEnabled` and not behind the lock. Until then the requests wait. */
 export function useScreenRequests(isEnabled: boolean): void {
   const { t } = useTranslation();
   const { screenRequests, toasts } = useRuntime();
   const navigation = useNavigation<NavigationProp<DrawerRoutes>>();
+  const isReachable = useContentVisibility() === 'visible' && isEnabled;
 
   useEffect(() => {
     async function openScreen(request: ScreenRequest): Promise<void> {
@@ -19,6 +21,8 @@ export function useScreenRequests(isEnabled: boolean): void {
         toasts.show({ message: t('common.writeFailed') });
       }
     }
-    return isEnabled ? screenRequests.setHandler((request) => void openScreen(request)) : undefined;
-  }, [isEnabled, navigation, screenRequests, t, toasts]);
+    return isReachable
+      ? screenRequests.setHandler((request) => void openScreen(request))
+      : undefined;
+  }, [isReachable, navigation, screenRequests, t, toasts]);
 }

@@ -3,6 +3,7 @@ import { ToastHost } from '../components/ToastHost';
 import { useServices } from '../device/ServicesContext';
 import { CalendarProvider } from '../features/calendar/CalendarProvider';
 import { UnsavedPageBanner } from '../features/editor/UnsavedPageBanner';
+import { LockGate } from '../features/lock/LockGate';
 import { useGetSettingsQuery } from '../features/settings/settingsApi';
 import { SettingsContext } from '../features/settings/SettingsContext';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -26,9 +27,11 @@ export function AppShell(): ReactElement | null {
     <SettingsContext value={settings}>
       <ThemeProvider appearance={settings.appearance}>
         <CalendarProvider>
-          <RootNavigator onReady={systemUi.hideSplashScreen} />
-          <UnsavedPageBanner />
-          <ToastHost toasts={toasts} />
+          <LockGate>
+            <RootNavigator onReady={systemUi.hideSplashScreen} />
+            <UnsavedPageBanner />
+            <ToastHost toasts={toasts} />
+          </LockGate>
         </CalendarProvider>
       </ThemeProvider>
     </SettingsContext>

@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { useTranslation } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { NewerSchemaError } from '../db/migrate';
-import { useServices } from '../device/ServicesContext';
+import { ServicesContext, useServices } from '../device/ServicesContext';
 import { FatalErrorScreen } from './FatalErrorScreen';
 import { RuntimeContext, type Runtime } from './runtime';
 import { startRuntime } from './startRuntime';
@@ -48,7 +48,9 @@ export function RuntimeProvider({ children }: PropsWithChildren): ReactElement |
     case 'ready':
       return (
         <RuntimeContext value={state.runtime}>
-          <Provider store={state.runtime.store}>{children}</Provider>
+          <ServicesContext value={state.runtime.services}>
+            <Provider store={state.runtime.store}>{children}</Provider>
+          </ServicesContext>
         </RuntimeContext>
       );
   }

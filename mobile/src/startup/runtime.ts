@@ -1,9 +1,11 @@
 import type { Toasts } from '../components/toasts';
 import type { Database } from '../db/database';
+import type { DeviceServices } from '../device/DeviceServices';
 import type { AttachmentStorage } from '../features/attachments/attachmentStorage';
 import type { FileImporter } from '../features/attachments/fileImporter';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
+import type { Lock } from '../features/lock/Lock';
 import type { Reminders } from '../features/reminders/startReminders';
 import type { Sync } from '../features/sync/startSync';
 import { createRequiredContext } from '../lib/createRequiredContext';
@@ -17,8 +19,11 @@ export interface Runtime {
   database: Database;
   editorSessions: EditorSessions;
   fileImporter: FileImporter;
+  lock: Lock;
   reminders: Reminders;
   screenRequests: ScreenRequests;
+  /** The device services, with their system dialogs exempt from the lock's timeout. */
+  services: DeviceServices;
   store: AppStore;
   sync: Sync;
   toasts: Toasts;

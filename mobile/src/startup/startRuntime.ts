@@ -6,7 +6,10 @@ import { createFileImporter } from '../features/attachments/fileImporter';
 import { importPendingPhotos } from '../features/attachments/importPendingPhotos';
 import { startFileCleanup } from '../features/attachments/startFileCleanup';
 import { openAccount } from '../features/auth/account';
+import { startCrashReports } from '../features/crashReports/startCrashReports';
 import { createEditorSessions } from '../features/editor/editorSessions';
+import { exemptSystemDialogs } from '../features/lock/exemptSystemDialogs';
+import { startLock } from '../features/lock/startLock';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
@@ -18,14 +21,21 @@ import { createScreenRequests } from '../navigation/screenRequests';
 import { createStore } from '../store/store';
 import type { Runtime } from './runtime';
 
-export async function startRuntime(services: DeviceServices): Promise<Runtime> {
-  const database = await openDatabase(services);
-  const account = await openAccount(database, services);
+export async function startRuntime(deviceServices: DeviceServices): Promise<Runtime> {
+  const database = await openDatabase(deviceServices);
+  const account = await openAccount(database, deviceServices);
+  const { lock, stopLock } = await startLock(database, deviceServices, account);
+  const services = exemptSystemDialogs(deviceServices, lock.timeout);
   const toasts = createToasts();
   const store = createStore(database, () => toasts.show({ message: i18n.t('common.writeFailed') }));
   const editorSessions = createEditorSessions(database);
   const screenRequests = createScreenRequests();
-  const reminders = startReminders(database, services, screenRequests);
+  const reminders = startReminders(
+    database,
+    services,
+    screenRequests,
+    lock.passwordStore.hasPassword,
+  );
   const attachmentStorage = createAttachmentStorage(database, services);
   const fileImporter = createFileImporter(attachmentStorage, services);
 
@@ -35,6 +45,8 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
   const sync = startSync(database, services, account);
 
   const stopFunctions = [
+    stopLock,
+    startCrashReports(account.state, services.crashReporting),
     sync.stop,
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
     startFileCleanup(database, attachmentStorage),
@@ -50,8 +62,10 @@ export async function startRuntime(services: DeviceServices): Promise<Runtime> {
     database,
     editorSessions,
     fileImporter,
+    lock,
     reminders,
     screenRequests,
+    services,
     store,
     sync,
     toasts,

@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { LifecycleState } from '../../src/device/lifecycle';
 import { createEmitter } from '../../src/lib/emitter';
+import { createFakeBiometrics } from './biometrics';
 import { createFakeClock } from './clock';
+import { createFakeCrashReporting } from './crashReporting';
 import { createFakeFileServices } from './fileServices';
 import { nodeHashing } from './hashing';
 import { createFakeMail } from './mail';
+import { createFakeMonotonicClock } from './monotonicClock';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakeSecureStorage } from './secureStorage';
@@ -15,7 +18,10 @@ import { createFakeSqlite } from './sqlite';
 export function createFakeServices() {
   return {
     ...createFakeFileServices(),
+    appVersion: { name: '1.0.0', build: '1' },
+    biometrics: createFakeBiometrics(),
     clock: createFakeClock(),
+    crashReporting: createFakeCrashReporting(),
     EditorHost: () => null,
     haptics: { playImpact: jest.fn() },
     hashing: nodeHashing,
@@ -25,9 +31,11 @@ export function createFakeServices() {
       getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
     mail: createFakeMail(),
+    monotonicClock: createFakeMonotonicClock(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     quickActions: { ...createEmitter<undefined>(), registerNewPageAction: jest.fn() },
+    screenPrivacy: { setEnabled: jest.fn(() => Promise.resolve()) },
     secureStorage: createFakeSecureStorage(),
     server: createFakeServer(),
     sqlite: createFakeSqlite(),

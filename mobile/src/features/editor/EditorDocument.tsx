@@ -7,6 +7,7 @@ import { useObservable } from '../../lib/observable';
 import { createStylesHook, useTheme } from '../../theme/theme';
 import type { EditorBridge } from './EditorBridge';
 import { EDITOR_HTML } from './generated/editorHtml';
+import { useBlurWhileLocked } from './useBlurWhileLocked';
 import { useEditorCaption } from './useEditorCaption';
 import { usePulledContent } from './usePulledContent';
 import { useSearchMatches } from './useSearchMatches';
@@ -33,6 +34,7 @@ export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): Rea
     if (isRunning) bridge.sendRequest({ type: 'setTheme', cssVariables });
   }, [bridge, isRunning, colors, scheme, fontScale]);
 
+  useBlurWhileLocked(bridge);
   useEditorCaption(bridge, onOpenPage);
   usePulledContent(bridge);
   useSearchMatches(bridge);

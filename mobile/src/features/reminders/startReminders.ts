@@ -23,12 +23,13 @@ type ReminderServices = Pick<
 /**
  * Keeps the scheduled notifications equal to the nearest open tasks. It reconciles at startup, on
  * resume and after each commit, whether an edit, a pull or a restore made it.
- * A notification has the id of its task.
+ * A notification has the id of its task, and its title unless a password is set.
  */
 export function startReminders(
   database: Database,
   { clock, lifecycle, localization, notifications }: ReminderServices,
   screenRequests: ScreenRequests,
+  hasPassword: Observable<boolean>,
 ): Reminders {
   const permission = createObservable<NotificationPermission | null>(null);
   // Empty at startup, so that everything is scheduled again: a force stop on Android cancels
@@ -41,7 +42,7 @@ export function startReminders(
     const reminders = await listUpcomingReminders(database, clock.getNow());
     return reminders.map(({ id, title, allDay, triggerAtMs }) => ({
       id,
-      title,
+      title: hasPassword.get() ? i18n.t('lock.neutralReminder') : title,
       body: allDay
         ? i18n.t('reminders.dueToday')
         : i18n.t('reminders.dueAt', { time: formatTime(new Date(triggerAtMs)) }),
@@ -75,6 +76,7 @@ export function startReminders(
     database.subscribeToCommits((tags) => {
       if (tags.includes('task') || tags.includes('tab')) enqueueReconciliation();
     }),
+    hasPassword.subscribe(enqueueReconciliation),
     lifecycle.subscribe((state) => {
       if (state === 'active') enqueueReconciliation();
     }),

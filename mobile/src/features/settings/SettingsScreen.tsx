@@ -5,8 +5,10 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TopLevelHeader } from '../../navigation/TopLevelHeader';
+import { AboutSection } from '../about/AboutSection';
 import { AccountCard } from '../auth/AccountCard';
 import { useOpenAccount } from '../auth/useOpenAccount';
+import { LockSection } from '../lock/settings/LockSection';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
 
@@ -18,11 +20,13 @@ export function SettingsScreen(): ReactElement {
       <TopLevelHeader title={t('settings.title')} />
       <ScreenScrollView>
         <AccountCard onPress={openAccount} />
+        <LockSection />
         <SectionLabel>{t('settings.general')}</SectionLabel>
         <RowGroup>
           <AppearanceRow />
           <TrashSettingsRow />
         </RowGroup>
+        <AboutSection />
       </ScreenScrollView>
     </Screen>
   );

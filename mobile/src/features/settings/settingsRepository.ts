@@ -5,6 +5,8 @@ import type { TaskSort } from '../tasks/taskOrder';
 /** Preferences of this device. They are not synced. */
 export interface Settings {
   appearance: Appearance;
+  /** A password was set. It shows when a device restore has left the secure storage behind. */
+  expectsPassword: boolean;
   hasSeenWelcome: boolean;
   /** A backup was restored while the database had no account. */
   hasUnsyncedRestore: boolean;
@@ -18,6 +20,7 @@ export interface Settings {
 
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
+  expectsPassword: false,
   hasSeenWelcome: false,
   hasUnsyncedRestore: false,
   lastPickerPageId: null,

@@ -1,8 +1,10 @@
+export { default as about } from './about.json';
 export { default as attachments } from './attachments.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
+export { default as lock } from './lock.json';
 export { default as mail } from './mail.json';
 export { default as pages } from './pages.json';
 export { default as reminders } from './reminders.json';

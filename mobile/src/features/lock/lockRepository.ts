@@ -1,0 +1,41 @@
+import type { Queryable } from '../../db/database';
+import { getSyncSummary } from '../sync/syncRepository';
+import { findSyncState } from '../sync/syncState';
+
+/** What exists on this device only, and so is lost in a wipe. */
+export interface Loss {
+  kind: 'tabs' | 'pages' | 'tasks' | 'attachments' | 'unsyncedChanges' | 'pendingUploads';
+  count: number;
+}
+
+async function countRows(source: Queryable, fromClause: string): Promise<number> {
+  const [row] = await source.query<{ count: number }>(
+    `SELECT count(*) AS count FROM ${fromClause}`,
+  );
+  return row?.count ?? 0;
+}
+
+/** The counts include Trash. A count of zero is omitted. */
+export async function listLosses(source: Queryable): Promise<Loss[]> {
+  const losses: Loss[] = (await findSyncState(source))
+    ? [
+        { kind: 'unsyncedChanges', count: (await getSyncSummary(source)).pendingCount },
+        {
+          kind: 'pendingUploads',
+          count: await countRows(
+            source,
+            'attachments WHERE remoteKey IS NULL AND localUri IS NOT NULL',
+          ),
+        },
+      ]
+    : [
+        { kind: 'tabs', count: await countRows(source, 'tabs') },
+        { kind: 'pages', count: await countRows(source, 'pages') },
+        { kind: 'tasks', count: await countRows(source, 'tasks') },
+        {
+          kind: 'attachments',
+          count: await countRows(source, 'attachments WHERE ownerAttachmentId IS NULL'),
+        },
+      ];
+  return losses.filter(({ count }) => count > 0);
+}

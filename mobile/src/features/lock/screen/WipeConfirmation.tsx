@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useObservable } from '../../../lib/observable';
+import { useRuntime } from '../../../startup/runtime';
+import { useListLossesQuery } from '../lockApi';
+import { LockLayout } from './LockLayout';
+import { LossList } from './LossList';
+
+/** A full screen instead of a dialog, because on iOS a modal would open below the lock. */
+export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { account, toasts } = useRuntime();
+  const mode = useObservable(account.state).status === 'offlineOnly' ? 'offlineOnly' : 'account';
+  const { data: losses, isError, refetch } = useListLossesQuery();
+  const [status, setStatus] = useState<'idle' | 'wiping' | 'failed'>('idle');
+
+  async function wipeDevice(): Promise<void> {
+    setStatus('wiping');
+    // A toast that waits behind the lock can name a note.
+    toasts.visibleToast.set(null);
+    try {
+      await account.signOutAndWipe();
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  const buttons = (
+    <>
+      {status === 'failed' && <Banner message={t('lock.forgot.failed')} />}
+      <Button
+        variant="danger"
+        label={t(`lock.forgot.${mode}.confirm`)}
+        disabled={!losses || status === 'wiping'}
+        onPress={() => void wipeDevice()}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        disabled={status === 'wiping'}
+        onPress={onCancel}
+      />
+    </>
+  );
+  return (
+    <LockLayout
+      title={t(`lock.forgot.${mode}.title`)}
+      message={t(`lock.forgot.${mode}.message`)}
+      footer={buttons}
+    >
+      {losses && <LossList losses={losses} />}
+      {isError && (
+        <Banner
+          message={t('lock.forgot.countFailed')}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
+      )}
+    </LockLayout>
+  );
+}
