@@ -37,3 +37,9 @@ test('Search that fails, then loads', async ({ app, page, capture }) => {
   await app.press('Retry');
   await capture('search-loading', page.getByRole('progressbar'));
 });
+
+test('Search with an attachment result', async ({ app, capture }) => {
+  await app.launchSample();
+  await searchFor(app, 'rec');
+  await capture('search-attachments', app.getCard('Forecast.pdf'));
+});

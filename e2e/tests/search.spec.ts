@@ -1,7 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { scrollToResult, searchFor } from '../support/search';
 
-test('a page from last week is found with its Tab and date', async ({ app, editor }) => {
+test('acceptance 11: a page from last week is found with its Tab and date', async ({
+  app,
+  editor,
+}) => {
   await app.launchWithTab('Work');
   for (let dayCount = 0; dayCount < 7; dayCount++) await app.press('Previous day');
   await editor.startPage();
