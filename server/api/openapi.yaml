@@ -122,9 +122,9 @@ paths:
       operationId: streamEvents
       summary: A WebSocket that prompts the app to pull.
       description: >-
-        The client sends `EventsAuthentication` within 5 s. The server sends a `CursorEvent` at once
-        and after each commit; commits in quick succession can share one. Close code 4401 means that
-        the token is invalid or revoked, and 4408 that none arrived in time.
+        The client sends `EventsAuthentication` within 5 s. The server sends a `CursorEvent` at once,
+        after each commit and every 25 s; commits in quick succession can share one. Close code 4401
+        means that the token is invalid or revoked, and 4408 that none arrived in time.
       security: []
       responses:
         '101': { description: Upgraded. }

@@ -3,6 +3,7 @@ package app_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -34,6 +35,14 @@ func TestUploadPromptsTheOtherDevice(t *testing.T) {
 	uploadContent(phone, attachment, "content")
 
 	assert.Equal(t, phone.PullAll().Cursor, stream.ReceiveCursor())
+}
+
+func TestHeartbeatRepeatsTheCursor(t *testing.T) {
+	device := startDevice(t)
+	stream := device.SubscribeToEvents()
+	stream.ReadTimeout = time.Minute
+
+	assert.Equal(t, device.PullAll().Cursor, stream.ReceiveCursor())
 }
 
 func TestEventsRefuseAnInvalidToken(t *testing.T) {

@@ -78,8 +78,8 @@ func discardMessages(conn *websocket.Conn) {
 	}
 }
 
-// sendCursors sends the account's cursor at once and whenever it changes. It checks the token each
-// time, so a revoked token ends the connection. It returns the close code.
+// sendCursors sends the account's cursor at once, whenever it changes and at each heartbeat. It
+// checks the token each time, so a revoked token ends the connection. It returns the close code.
 func (s *Server) sendCursors(conn *websocket.Conn, token string, disconnected <-chan struct{}) int {
 	ctx := context.Background()
 	session, err := s.services.Auth.Authenticate(ctx, token)
@@ -104,6 +104,8 @@ func (s *Server) sendCursors(conn *websocket.Conn, token string, disconnected <-
 		select {
 		case <-notifications:
 		case <-heartbeat.C:
+			// JavaScript cannot observe pings, so the app detects a dead connection by missing cursors.
+			sentCursor = ""
 			// A failed ping needs no handling: without a pong, the read deadline expires.
 			_ = conn.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
 		case <-disconnected:

@@ -1,8 +1,10 @@
 package testserver
 
 import (
+	"cmp"
 	"context"
 	"net/url"
+	"time"
 
 	"github.com/coder/websocket"
 	"github.com/coder/websocket/wsjson"
@@ -116,6 +118,9 @@ func (c *Client) PullSince(cursor string) Changes {
 
 // EventStream is a connection to /sync/events.
 type EventStream struct {
+	// ReadTimeout bounds the wait for a frame. It defaults to Timeout.
+	ReadTimeout time.Duration
+
 	client *Client
 	conn   *websocket.Conn
 }
@@ -160,7 +165,7 @@ func (s *EventStream) ReceiveCloseCode() int {
 }
 
 func (s *EventStream) readMessage() ([]byte, error) {
-	ctx, cancel := context.WithTimeout(s.client.t.Context(), Timeout)
+	ctx, cancel := context.WithTimeout(s.client.t.Context(), cmp.Or(s.ReadTimeout, Timeout))
 	defer cancel()
 	_, data, err := s.conn.Read(ctx)
 	return data, err
