@@ -80,7 +80,7 @@ func TestUpdateOfOtherFieldsKeepsTheBody(t *testing.T) {
 
 	device.MustPush(buildUpdate(page, 1, fields{"title": "Renamed"}))
 
-	assert.Equal(t, buildBody("original"), device.PullAll().Pages[page.ID].BodyJSON) //nolint:testifylint // The body is opaque text, so equivalent JSON is not enough.
+	assert.Equal(t, buildBody("original"), device.PullAll().Pages[page.ID].BodyJSON)
 }
 
 func TestVersionCountsTheAcceptedBodyWrites(t *testing.T) {

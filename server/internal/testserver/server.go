@@ -15,7 +15,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
@@ -91,7 +90,9 @@ func (d *Deployment) StartInstance() *Server {
 	ctx, cancel := context.WithCancel(context.Background())
 	var running sync.WaitGroup
 	running.Go(func() {
-		assert.NoError(d.t, app.Run(ctx, d.settings, listener, slog.New(slog.NewJSONHandler(&d.log, nil)), d.getTime))
+		if err := app.Run(ctx, d.settings, listener, slog.New(slog.NewJSONHandler(&d.log, nil)), d.getTime); err != nil {
+			d.t.Errorf("run server: %v", err)
+		}
 		_ = listener.Close()
 	})
 
