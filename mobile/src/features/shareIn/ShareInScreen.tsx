@@ -35,13 +35,14 @@ export function ShareInScreen({ navigation, route }: ScreenProps<'ShareIn'>): Re
   const insets = useSafeAreaInsets();
   const files = useSharedFiles(content.files);
   const { submitShare, errorKey } = useSubmitShare({ navigation, route });
-  const [chosenTabId, setChosenTabId] = useState(useSettings().lastTabId);
+  const { lastTabId } = useSettings();
+  const [chosenTabId, setChosenTabId] = useState<string | null>(null);
   const [date, setDate] = useState(useCalendar().today);
   const [chosenPageId, setChosenPageId] = useState<string | null>(null);
 
   const tabsQuery = useListTabsQuery();
   const tabs = tabsQuery.data;
-  const tab = tabs?.find(({ id }) => id === chosenTabId) ?? tabs?.[0] ?? null;
+  const tab = tabs?.find(({ id }) => id === (chosenTabId ?? lastTabId)) ?? tabs?.[0] ?? null;
   const { currentData: pages = [] } = useListPagesByDateQuery(
     tab ? { tabId: tab.id, date } : skipToken,
   );

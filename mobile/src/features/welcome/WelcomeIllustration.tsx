@@ -12,7 +12,6 @@ import { radius, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { IndexTab } from '../tabs/IndexTab';
 import { WelcomeAttachments } from './WelcomeAttachments';
-import { WelcomeTiles } from './WelcomeTiles';
 
 const TABS = [
   { name: 'work', accentName: 'blue' },
@@ -48,7 +47,6 @@ export function WelcomeIllustration(): ReactElement {
           <Text allowFontScaling={false}>{t('welcome.illustration.doneItem')}</Text>
         </View>
         <WelcomeAttachments />
-        <WelcomeTiles />
       </Card>
     </View>
   );
