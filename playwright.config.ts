@@ -1,9 +1,16 @@
 import { defineConfig } from '@playwright/test';
+import path from 'node:path';
 import which from 'which';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 const PHONE = { width: 390, height: 844 };
+
+const FAKE_MICROPHONE_ARGS = [
+  '--use-fake-ui-for-media-stream',
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-audio-capture=${path.join(__dirname, 'dev/public/generated/melody.wav')}`,
+];
 
 const SCREENSHOT_DEVICES = {
   light: { viewport: PHONE },
@@ -25,7 +32,7 @@ export default defineConfig({
     viewport: PHONE,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: FAKE_MICROPHONE_ARGS },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
@@ -36,7 +43,10 @@ export default defineConfig({
         ...device,
         deviceScaleFactor: 2,
         // The emulated scale factor does not reach the editor's sandboxed frame.
-        launchOptions: { executablePath, args: ['--force-device-scale-factor=2'] },
+        launchOptions: {
+          executablePath,
+          args: [...FAKE_MICROPHONE_ARGS, '--force-device-scale-factor=2'],
+        },
         contextOptions: { reducedMotion: 'reduce' as const },
       },
     })),

@@ -8,6 +8,7 @@ import {
 } from '@daybinder/mobile/src/features/attachments/attachmentStorage';
 import { describeSourceFile } from '@daybinder/mobile/src/features/attachments/describeSourceFile';
 import { subSeconds } from 'date-fns/subSeconds';
+import { SAMPLE_AUDIO_DURATION_SEC } from './buildSampleAudio';
 import { drawPicture, PINES, RIDGE, SUNSET, TILES, WHITEBOARD, type Picture } from './pictures';
 
 interface SampleAttachment {
@@ -85,6 +86,15 @@ export async function seedSampleAttachments(
     const id = await storage.attachFile(uri, { ...fields, pageId, createdAt });
     if (isMissing) await services.files.deleteFile(getAttachmentPath({ id, mime: fields.mime }));
   }
+  await storage.attachFile('/generated/melody.wav', {
+    pageId: await getPageId(database, 'Quarterly planning'),
+    kind: 'audio',
+    name: 'Launch jingle',
+    mime: 'audio/wav',
+    durationSec: SAMPLE_AUDIO_DURATION_SEC,
+    // Between the page's first and second attachment.
+    createdAt: subSeconds(now, samples.length - 0.5).toISOString(),
+  });
   if (sampleName === 'attachments')
     await fillAlbum(database, await getPageId(database, 'Ridge walk'));
 }

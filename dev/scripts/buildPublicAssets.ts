@@ -3,6 +3,7 @@ import { buildSync } from 'esbuild';
 import { copyFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildPdf } from '../sample/buildPdf';
+import { buildSampleAudio } from '../sample/buildSampleAudio';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../public/generated');
 
@@ -23,6 +24,7 @@ copyFileSync(
   require.resolve('pdfjs-dist/build/pdf.worker.min.mjs'),
   path.join(OUTPUT_DIRECTORY, 'pdf.worker.min.mjs'),
 );
+writeFileSync(path.join(OUTPUT_DIRECTORY, 'melody.wav'), buildSampleAudio());
 void buildPdf({ title: 'Sales forecast', pageCount: 3 }).then((pdf) =>
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'forecast.pdf'), pdf),
 );

@@ -2,6 +2,7 @@ import appConfig from '@daybinder/mobile/app.json';
 import { systemClock } from '@daybinder/mobile/src/device/clock';
 import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices';
 import { biometrics } from './biometrics';
+import { audioPlayer } from './audioPlayer';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { fileSharing } from './fileSharing';
@@ -10,6 +11,7 @@ import { imageProcessor } from './imageProcessor';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { mail } from './mail';
+import { microphone } from './microphone';
 import { network } from './network';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
@@ -26,6 +28,7 @@ export function createPreviewServices(): DeviceServices {
   installPreviewControls();
   return {
     appVersion: { name: appConfig.expo.version, build: 'preview' },
+    audioPlayer,
     biometrics,
     clock: systemClock,
     crashReporting: {
@@ -44,6 +47,7 @@ export function createPreviewServices(): DeviceServices {
     lifecycle,
     localization,
     mail,
+    microphone,
     // It restarts with the page, so a reload acts as a reboot.
     monotonicClock: { getElapsedMs: () => performance.now() },
     network,

@@ -45,7 +45,7 @@ export const files: Files = {
     ),
   async getFreeBytes() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-    return window.preview.isDiskFull ? 0 : quota - usage;
+    return window.preview.isDiskFull ? 0 : (window.preview.freeBytes ?? quota - usage);
   },
   listFiles: (directoryPath) =>
     Promise.resolve([...urisByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`))),

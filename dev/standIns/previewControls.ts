@@ -1,9 +1,12 @@
+import type { MicrophonePermission } from '@daybinder/mobile/src/device/microphone';
 import type { NotificationPermission } from '@daybinder/mobile/src/device/notifications';
 
 /** Faults and device events that tests, or a developer in the console, trigger through `window.preview`. */
 export interface PreviewControls {
   /** Every database commit and file copy fails. */
   isDiskFull?: boolean;
+  /** Overrides the free storage. */
+  freeBytes?: number;
   /** File copies never finish. */
   isFileCopyBlocked?: boolean;
   /** The permission for this source of photos is refused. */
@@ -22,6 +25,12 @@ export interface PreviewControls {
   hasNoMailAccount?: boolean;
   /** The default is `granted`. */
   notificationPermission?: NotificationPermission;
+  /** The default is the browser's own permission. */
+  microphonePermission?: MicrophonePermission;
+  /** A phone call holds the microphone. */
+  isCallActive?: boolean;
+  /** Added to the duration of a recording in progress. */
+  recordingOffsetMs?: number;
   /** The connection is not Wi-Fi. */
   isCellular?: boolean;
   /** Overrides the API's address. It is read at launch. */

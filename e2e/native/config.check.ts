@@ -7,7 +7,11 @@ void test('Android requests only the permissions that the app uses', () => {
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
   assert.deepEqual(permissions.sort(), [
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MICROPHONE',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
     'RECORD_AUDIO',
     'SCHEDULE_EXACT_ALARM',
     'USE_BIOMETRIC',
@@ -18,8 +22,8 @@ void test('Android requests only the permissions that the app uses', () => {
   ]);
 });
 
-void test('iOS declares no background mode', () => {
-  assert.equal(infoPlist.UIBackgroundModes, undefined);
+void test('iOS runs in the background only for audio', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
 });
 
 void test('Android removes the photo permission that expo-screen-capture adds', () => {

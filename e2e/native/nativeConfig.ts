@@ -10,7 +10,7 @@ interface Activity {
 
 interface AndroidManifest {
   'uses-permission': ManifestElement[];
-  application: (ManifestElement & { activity: Activity[] })[];
+  application: (ManifestElement & { activity: Activity[]; service?: ManifestElement[] })[];
 }
 
 interface IntrospectedConfig {

@@ -1,12 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { AttachmentDriver } from './AttachmentDriver';
+import { AudioDriver } from './AudioDriver';
 import { EditorDriver } from './EditorDriver';
 import { TasksDriver } from './TasksDriver';
 
 interface Fixtures {
   app: AppDriver;
   attachments: AttachmentDriver;
+  audio: AudioDriver;
   editor: EditorDriver;
   tasks: TasksDriver;
 }
@@ -19,6 +21,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
   attachments: ({ app }, use) => use(new AttachmentDriver(app)),
+  audio: ({ app }, use) => use(new AudioDriver(app)),
   editor: ({ page }, use) => use(new EditorDriver(page)),
   tasks: ({ app }, use) => use(new TasksDriver(app)),
 });

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../theme/theme';
+import { useTheme, type ColorName } from '../theme/theme';
 import { radius } from '../theme/tokens';
 
-/** A dot in the accent colour. */
-export function Dot({ diameter = 8 }: { diameter?: number }): ReactElement {
+interface DotProps {
+  diameter?: number;
+  color?: ColorName;
+}
+
+export function Dot({ diameter = 8, color = 'accent' }: DotProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -12,7 +16,7 @@ export function Dot({ diameter = 8 }: { diameter?: number }): ReactElement {
         width: diameter,
         height: diameter,
         borderRadius: radius.round,
-        backgroundColor: colors.accent,
+        backgroundColor: colors[color],
       }}
     />
   );

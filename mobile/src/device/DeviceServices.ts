@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { AppVersion } from './appVersion';
 import type { Biometrics } from './biometrics';
+import type { AudioPlayer } from './audioPlayer';
+import type { Microphone } from './microphone';
 import type { Clock } from './clock';
 import type { CrashReporting } from './crashReporting';
 import type { EditorHostProps } from './editorHost';
@@ -31,6 +33,7 @@ import type { TimePickerProps } from './timePicker';
 /** Everything that needs a device. The entry point passes the implementations to `<App>`. */
 export interface DeviceServices {
   appVersion: AppVersion;
+  audioPlayer: AudioPlayer;
   biometrics: Biometrics;
   clock: Clock;
   crashReporting: CrashReporting;
@@ -44,6 +47,7 @@ export interface DeviceServices {
   lifecycle: Lifecycle;
   localization: Localization;
   mail: Mail;
+  microphone: Microphone;
   monotonicClock: MonotonicClock;
   network: Network;
   notifications: Notifications;

@@ -4,6 +4,7 @@ import type { DeviceServices } from '../device/DeviceServices';
 import { appVersion } from './appVersion';
 import { biometrics } from './biometrics';
 import { createCrashReporting } from './crashReporting';
+import { audioPlayer } from './audioPlayer';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { createFileSharing } from './fileSharing';
@@ -13,6 +14,7 @@ import { imageProcessor } from './imageProcessor';
 import { lifecycle } from './lifecycle';
 import { localization } from './localization';
 import { mail } from './mail';
+import { createMicrophone } from './microphone';
 import { createMonotonicClock } from './monotonicClock';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
@@ -31,6 +33,7 @@ import { TimePicker } from './TimePicker';
 export function createNativeServices(): DeviceServices {
   return {
     appVersion,
+    audioPlayer,
     biometrics,
     clock: systemClock,
     crashReporting: createCrashReporting(process.env.EXPO_PUBLIC_SENTRY_DSN),
@@ -44,6 +47,7 @@ export function createNativeServices(): DeviceServices {
     lifecycle,
     localization,
     mail,
+    microphone: createMicrophone(),
     monotonicClock: createMonotonicClock(),
     network: createNetwork(),
     notifications: createNotifications(),

@@ -19,7 +19,7 @@ export type StackRoutes = {
   CompletedTasks: undefined;
   Task: { taskId: string };
   NewTask: { tabId: string; pageId?: string };
-  Attachment: { attachmentId: string };
+  Attachment: { attachmentId: string; shouldAutoplay?: boolean };
   ShareIn: { shareId: string; content: SharedContent };
   Trash: undefined;
   Settings: undefined;

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ToastHost } from '../components/ToastHost';
 import { useServices } from '../device/ServicesContext';
+import { RecorderFrame } from '../features/audio/bar/RecorderFrame';
 import { CalendarProvider } from '../features/calendar/CalendarProvider';
 import { UnsavedPageBanner } from '../features/editor/UnsavedPageBanner';
 import { LockGate } from '../features/lock/LockGate';
@@ -28,9 +29,11 @@ export function AppShell(): ReactElement | null {
       <ThemeProvider appearance={settings.appearance}>
         <CalendarProvider>
           <LockGate>
-            <RootNavigator onReady={systemUi.hideSplashScreen} />
-            <UnsavedPageBanner />
-            <ToastHost toasts={toasts} />
+            <RecorderFrame>
+              <RootNavigator onReady={systemUi.hideSplashScreen} />
+              <UnsavedPageBanner />
+              <ToastHost toasts={toasts} />
+            </RecorderFrame>
           </LockGate>
         </CalendarProvider>
       </ThemeProvider>

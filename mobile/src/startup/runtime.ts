@@ -3,6 +3,7 @@ import type { Database } from '../db/database';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { AttachmentStorage } from '../features/attachments/attachmentStorage';
 import type { FileImporter } from '../features/attachments/fileImporter';
+import type { Recorder } from '../features/audio/Recorder';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import type { Lock } from '../features/lock/Lock';
@@ -20,6 +21,7 @@ export interface Runtime {
   editorSessions: EditorSessions;
   fileImporter: FileImporter;
   lock: Lock;
+  recorder: Recorder;
   reminders: Reminders;
   screenRequests: ScreenRequests;
   /** The device services, with their system dialogs exempt from the lock's timeout. */

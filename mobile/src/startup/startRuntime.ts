@@ -5,6 +5,9 @@ import { createAttachmentStorage } from '../features/attachments/attachmentStora
 import { createFileImporter } from '../features/attachments/fileImporter';
 import { importPendingPhotos } from '../features/attachments/importPendingPhotos';
 import { startFileCleanup } from '../features/attachments/startFileCleanup';
+import { Recorder } from '../features/audio/Recorder';
+import { createRecordingStorage } from '../features/audio/recordingStorage';
+import { recoverAtLaunch } from '../features/audio/recoverAtLaunch';
 import { openAccount } from '../features/auth/account';
 import { startCrashReports } from '../features/crashReports/startCrashReports';
 import { createEditorSessions } from '../features/editor/editorSessions';
@@ -38,7 +41,10 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
   );
   const attachmentStorage = createAttachmentStorage(database, services);
   const fileImporter = createFileImporter(attachmentStorage, services);
+  const recordingStorage = createRecordingStorage(database, attachmentStorage, services);
+  const recorder = new Recorder(recordingStorage, services);
 
+  void recoverAtLaunch(recorder, toasts, screenRequests);
   importPendingPhotos(database, services.pickers, fileImporter, screenRequests).catch(() =>
     toasts.show({ message: i18n.t('attachments.import.failed', { count: 1 }) }),
   );
@@ -48,6 +54,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
     stopLock,
     startCrashReports(account.state, services.crashReporting),
     sync.stop,
+    account.subscribeToWipes(() => void recorder.reset()),
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
     startFileCleanup(database, attachmentStorage),
     startNewPageAction(database, services, screenRequests),
@@ -63,6 +70,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
     editorSessions,
     fileImporter,
     lock,
+    recorder,
     reminders,
     screenRequests,
     services,
@@ -72,6 +80,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
     async stop() {
       for (const stop of stopFunctions) stop();
       await editorSessions.saveAll();
+      await recorder.reset();
       await reminders.stop();
       await database.close();
     },

@@ -3,6 +3,8 @@ import type { DeviceServices } from '../../src/device/DeviceServices';
 import type { LifecycleState } from '../../src/device/lifecycle';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeBiometrics } from './biometrics';
+import { createFakeAudioPlayer } from './audioPlayer';
+import { createFakeMicrophone } from './microphone';
 import { createFakeClock } from './clock';
 import { createFakeCrashReporting } from './crashReporting';
 import { createFakeFileServices } from './fileServices';
@@ -16,11 +18,14 @@ import { createFakeServer } from './server';
 import { createFakeSqlite } from './sqlite';
 
 export function createFakeServices() {
+  const clock = createFakeClock();
+  const fileServices = createFakeFileServices();
   return {
-    ...createFakeFileServices(),
+    ...fileServices,
     appVersion: { name: '1.0.0', build: '1' },
+    audioPlayer: createFakeAudioPlayer(),
     biometrics: createFakeBiometrics(),
-    clock: createFakeClock(),
+    clock,
     crashReporting: createFakeCrashReporting(),
     EditorHost: () => null,
     haptics: { playImpact: jest.fn() },
@@ -31,6 +36,7 @@ export function createFakeServices() {
       getRegionalFormat: () => ({ languageTag: 'en-GB', firstWeekday: 1, uses24HourClock: true }),
     },
     mail: createFakeMail(),
+    microphone: createFakeMicrophone(clock, fileServices.files),
     monotonicClock: createFakeMonotonicClock(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),

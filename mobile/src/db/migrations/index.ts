@@ -3,6 +3,7 @@ import { createTimelineIndex } from './002-timeline';
 import { createSearchTables } from './003-search';
 import { createSyncTables } from './004-sync';
 import { createOpenTasksIndex } from './005-tasks';
+import { createPendingRecordingsTable } from './006-recordings';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   createSearchTables,
   createSyncTables,
   createOpenTasksIndex,
+  createPendingRecordingsTable,
 ];

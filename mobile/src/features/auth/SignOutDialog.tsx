@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
+import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { useSyncNow } from '../sync/useSyncNow';
 import { describeFailure } from './describeFailure';
@@ -55,6 +56,7 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
             : t('auth.signOut.message')}
         </Text>
         <SyncStatusLine />
+        <RecordingWipeWarning />
       </View>
     </Sheet>
   );

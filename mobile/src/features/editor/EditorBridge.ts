@@ -108,9 +108,13 @@ export class EditorBridge {
     this.sendRequest({ type: 'replaceContent', content, editCount: this.receivedEditCount });
   }
 
-  runCommand(command: EditorCommand): void {
+  focusText(): void {
     // Only the host can open the soft keyboard on Android.
     if (!this.isFocused.get()) this.host?.focus();
+  }
+
+  runCommand(command: EditorCommand): void {
+    this.focusText();
     this.sendRequest({ type: 'runCommand', command });
   }
 

@@ -8,6 +8,7 @@ import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { useObservable } from '../../lib/observable';
+import { RecordButton } from '../audio/RecordButton';
 import { useCalendar } from '../calendar/CalendarContext';
 import type { LocalDate } from '../calendar/localDate';
 import { CommandButton } from './CommandButton';
@@ -18,6 +19,7 @@ import { useIsTyping } from './useIsTyping';
 interface EditorHeaderProps {
   bridge: EditorBridge;
   leading: ReactElement;
+  pageId: string;
   tabName: string;
   date: LocalDate;
   onOpenSheet: (name: EditorSheetName) => void;
@@ -26,6 +28,7 @@ interface EditorHeaderProps {
 export function EditorHeader({
   bridge,
   leading,
+  pageId,
   tabName,
   date,
   onOpenSheet,
@@ -58,6 +61,7 @@ export function EditorHeader({
   );
   const readingActions = (
     <>
+      <RecordButton pageId={pageId} />
       <IconButton
         icon={ListTree}
         label={t('editor.outline.title')}

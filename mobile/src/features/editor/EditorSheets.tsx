@@ -2,12 +2,15 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import ListTree from 'lucide-react-native/icons/list-tree';
+import Mic from 'lucide-react-native/icons/mic';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useObservable } from '../../lib/observable';
 import { useStackNavigation } from '../../navigation/routes';
+import { DeleteWhileRecordingDialog } from '../audio/DeleteWhileRecordingDialog';
+import { useRecordingSession } from '../audio/useRecordingSession';
 import { MovePageSheet } from '../pages/MovePageSheet';
 import type { PageSummary } from '../pages/pagesRepository';
 import { listHeadings } from './body';
@@ -15,7 +18,7 @@ import type { EditorBridge } from './EditorBridge';
 import { OutlineSheet } from './OutlineSheet';
 import { ShortcutsSheet } from './ShortcutsSheet';
 
-export type EditorSheetName = 'menu' | 'outline' | 'move' | 'shortcuts';
+export type EditorSheetName = 'menu' | 'outline' | 'move' | 'shortcuts' | 'deleteWhileRecording';
 
 interface EditorSheetsProps {
   bridge: EditorBridge;
@@ -23,6 +26,7 @@ interface EditorSheetsProps {
   openSheet: EditorSheetName;
   onOpenSheet: (name: EditorSheetName) => void;
   onClosed: () => void;
+  onRecord: () => unknown;
   onDeletePage: () => unknown;
 }
 
@@ -32,12 +36,16 @@ export function EditorSheets({
   openSheet,
   onOpenSheet,
   onClosed,
+  onRecord,
   onDeletePage,
 }: EditorSheetsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
+  const recordingSession = useRecordingSession();
+  const isRecordingHere = recordingSession?.recording.pageId === page.id;
   const menuActions: SheetAction[] = [
+    { icon: Mic, label: t('audio.record'), isHidden: recordingSession !== null, onPress: onRecord },
     {
       icon: ListTree,
       label: t('editor.outline.title'),
@@ -51,7 +59,12 @@ export function EditorSheets({
     },
     { icon: FolderInput, label: t('pages.move.action'), onPress: () => onOpenSheet('move') },
     { icon: Keyboard, label: t('editor.shortcuts.title'), onPress: () => onOpenSheet('shortcuts') },
-    { icon: Trash, label: t('pages.delete.action'), isDestructive: true, onPress: onDeletePage },
+    {
+      icon: Trash,
+      label: t('pages.delete.action'),
+      isDestructive: true,
+      onPress: isRecordingHere ? () => onOpenSheet('deleteWhileRecording') : onDeletePage,
+    },
   ];
 
   switch (openSheet) {
@@ -69,6 +82,8 @@ export function EditorSheets({
       );
     case 'move':
       return <MovePageSheet page={page} onClosed={onClosed} />;
+    case 'deleteWhileRecording':
+      return <DeleteWhileRecordingDialog onDeletePage={onDeletePage} onClosed={onClosed} />;
     case 'shortcuts':
       return <ShortcutsSheet onClosed={onClosed} />;
   }

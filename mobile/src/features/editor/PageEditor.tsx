@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { useObservable } from '../../lib/observable';
+import { useRuntime } from '../../startup/runtime';
 import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
+import { RecorderDock } from '../audio/bar/RecorderDock';
 import type { PageSummary } from '../pages/pagesRepository';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import type { Tab } from '../tabs/tabsRepository';
@@ -39,15 +41,23 @@ export function PageEditor({
 }: PageEditorProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { recorder } = useRuntime();
   const moveToTrash = useMoveToTrash();
   const [bridge] = useState(() => new EditorBridge(session));
   const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
   const isReadOnly = useObservable(bridge.documentStatus) === 'readOnly';
   const isTyping = useIsTyping(bridge);
+  const wasTypingBeforeSheet = useRef(false);
 
   function showSheet(name: EditorSheetName): void {
+    wasTypingBeforeSheet.current = isTyping;
     bridge.sendRequest({ type: 'blur' });
     setOpenSheet(name);
+  }
+
+  async function startRecordingFromMenu(): Promise<void> {
+    await recorder.startRecording(page.id);
+    if (wasTypingBeforeSheet.current && recorder.session.get()) bridge.focusText();
   }
 
   async function deletePage(): Promise<void> {
@@ -64,6 +74,7 @@ export function PageEditor({
           <EditorHeader
             bridge={bridge}
             leading={headerLeading}
+            pageId={page.id}
             tabName={tab.name}
             date={page.date}
             onOpenSheet={showSheet}
@@ -77,6 +88,7 @@ export function PageEditor({
           )}
           <EditorBanners bridge={bridge} />
           <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
+          <RecorderDock pageId={page.id} isStripVisible={!isTyping} />
           <AttachmentStrip pageId={page.id} isCollapsed={isTyping} />
           {!isReadOnly && <FormatToolbar bridge={bridge} />}
         </KeyboardAvoidingView>
@@ -88,6 +100,7 @@ export function PageEditor({
             openSheet={openSheet}
             onOpenSheet={showSheet}
             onClosed={() => setOpenSheet(null)}
+            onRecord={startRecordingFromMenu}
             onDeletePage={deletePage}
           />
         )}

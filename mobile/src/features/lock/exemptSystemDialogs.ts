@@ -27,6 +27,7 @@ export function exemptSystemDialogs(
     biometrics: exemptMethods(services.biometrics, ['verifyBiometrics']),
     fileSharing: exemptMethods(services.fileSharing, ['shareFile', 'openInSystemViewer']),
     mail: exemptMethods(services.mail, ['composeMessage', 'shareText']),
+    microphone: exemptMethods(services.microphone, ['requestPermission']),
     notifications: exemptMethods(services.notifications, ['requestPermission']),
     pickers: exemptMethods(services.pickers, ['takePhoto', 'pickPhotos', 'pickFiles']),
   };

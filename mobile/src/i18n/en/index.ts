@@ -1,5 +1,6 @@
 export { default as about } from './about.json';
 export { default as attachments } from './attachments.json';
+export { default as audio } from './audio.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';

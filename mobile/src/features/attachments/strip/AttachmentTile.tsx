@@ -1,6 +1,7 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../navigation/routes';
+import { RecordingTile } from '../../audio/RecordingTile';
 import type { Attachment } from '../attachmentsRepository';
 import { useFileUri } from '../useFileUri';
 import { FileTile } from './FileTile';
@@ -11,7 +12,7 @@ const TILE_COMPONENTS: Record<Attachment['kind'], ComponentType<TileProps>> = {
   photo: ImageTile,
   sketch: ImageTile,
   file: FileTile,
-  audio: FileTile,
+  audio: RecordingTile,
 };
 
 interface AttachmentTileProps {

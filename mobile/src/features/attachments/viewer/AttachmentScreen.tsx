@@ -32,7 +32,10 @@ export function AttachmentScreen({ route }: ScreenProps<'Attachment'>): ReactEle
       </FallbackScreen>
     );
   }
-  if (!isImage(attachment)) return <FileViewer attachment={attachment} />;
+  if (!isImage(attachment))
+    return (
+      <FileViewer attachment={attachment} shouldAutoplay={route.params.shouldAutoplay ?? false} />
+    );
   return (
     <ImageViewer
       images={attachments.filter(isImage)}

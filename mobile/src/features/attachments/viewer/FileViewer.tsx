@@ -4,6 +4,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { getTabColour } from '../../../theme/palette';
 import { TabAccent } from '../../../theme/TabAccent';
+import { RecordingPlayer } from '../../audio/player/RecordingPlayer';
 import type { Attachment } from '../attachmentsRepository';
 import { formatTypeAndSize, getFileType } from '../fileType';
 import { toOutgoingFile } from '../toOutgoingFile';
@@ -13,7 +14,13 @@ import { PdfContent } from './PdfContent';
 import { SystemViewerButton } from './SystemViewerButton';
 import { ViewerFrame } from './ViewerFrame';
 
-function FileContent({ attachment }: { attachment: Attachment }): ReactElement {
+interface FileViewerProps {
+  attachment: Attachment;
+  /** Applies to a recording. */
+  shouldAutoplay: boolean;
+}
+
+function FileContent({ attachment, shouldAutoplay }: FileViewerProps): ReactElement {
   const { t } = useTranslation();
   const uri = useFileUri(attachment.localUri);
   const fileType = getFileType(attachment.mime);
@@ -24,6 +31,9 @@ function FileContent({ attachment }: { attachment: Attachment }): ReactElement {
         <MissingFileState />
       </ScreenScrollView>
     );
+  }
+  if (attachment.kind === 'audio') {
+    return <RecordingPlayer attachment={attachment} uri={uri} shouldAutoplay={shouldAutoplay} />;
   }
   const file = toOutgoingFile(attachment, uri);
   if (fileType.name === 'pdf') return <PdfContent file={file} />;
@@ -42,10 +52,10 @@ function FileContent({ attachment }: { attachment: Attachment }): ReactElement {
   );
 }
 
-export function FileViewer({ attachment }: { attachment: Attachment }): ReactElement {
+export function FileViewer({ attachment, shouldAutoplay }: FileViewerProps): ReactElement {
   return (
     <ViewerFrame attachment={attachment} subtitle={formatTypeAndSize(attachment)}>
-      <FileContent attachment={attachment} />
+      <FileContent attachment={attachment} shouldAutoplay={shouldAutoplay} />
     </ViewerFrame>
   );
 }

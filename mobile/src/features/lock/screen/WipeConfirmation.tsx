@@ -4,6 +4,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
+import { RecordingWipeWarning } from '../../audio/RecordingWipeWarning';
 import { useListLossesQuery } from '../lockApi';
 import { LockLayout } from './LockLayout';
 import { LossList } from './LossList';
@@ -51,6 +52,7 @@ export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactE
       footer={buttons}
     >
       {losses && <LossList losses={losses} />}
+      <RecordingWipeWarning />
       {isError && (
         <Banner
           message={t('lock.forgot.countFailed')}

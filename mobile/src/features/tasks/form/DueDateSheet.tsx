@@ -10,7 +10,7 @@ import { spacing } from '../../../theme/tokens';
 import { useCalendar } from '../../calendar/CalendarContext';
 import { CalendarPicker } from '../../calendar/CalendarPicker';
 import { shiftDays, toLocalDate, type LocalDate } from '../../calendar/localDate';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../../../components/ChipGroup';
 
 interface DueDateSheetProps {
   selectedDate: LocalDate | null;

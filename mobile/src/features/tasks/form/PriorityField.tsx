@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { PRIORITIES } from '../taskFields';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../../../components/ChipGroup';
 import type { TaskFieldsProps } from './useTaskDraft';
 
 export function PriorityField({ fields, onChange }: TaskFieldsProps): ReactElement {

@@ -9,7 +9,7 @@ import { MAX_RECUR_INTERVAL } from '../../../db/limits';
 import { spacing } from '../../../theme/tokens';
 import { NO_RECURRENCE, type Recurrence } from '../recurrence';
 import { parseRecurInterval } from '../taskFields';
-import { ChipGroup } from './ChipGroup';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { NextOccurrence } from './NextOccurrence';
 import type { TaskFieldsProps } from './useTaskDraft';
 

@@ -1,0 +1,86 @@
+import type { Locator } from '@playwright/test';
+import { expect } from '../support/fixtures';
+import { test as screenshotTest } from '../support/screenshotFixtures';
+
+const MINUTE_MS = 60_000;
+
+const test = screenshotTest.extend<{
+  /** Stops the page's timers for the capture, because the level meter never settles. */
+  captureFrozen: (name: string, landmark: Locator) => Promise<void>;
+}>({
+  captureFrozen: ({ capture, page }, use) =>
+    use(async (name, landmark) => {
+      await expect(landmark).toBeVisible();
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      await capture(name, landmark);
+      await page.clock.resume();
+    }),
+});
+
+test('recorder', async ({ app, audio, capture, captureFrozen, editor, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await audio.startRecording(9);
+  await app.setControls({ recordingOffsetMs: 12.6 * MINUTE_MS });
+  await captureFrozen('audio-recording', audio.bar);
+  await editor.body.click();
+  await app.press('Pause recording');
+  await capture('audio-paused-typing', audio.bar.getByText('Paused'));
+  await app.press('Resume recording');
+  await app.press('Done');
+  await app.setControls({ isCallActive: true, recordingOffsetMs: 112 * MINUTE_MS });
+  await capture('audio-call', audio.bar.getByText('Paused for a call'));
+  await app.press('Resume recording');
+  await capture('audio-unavailable', page.getByRole('alert'));
+  await app.press('OK');
+  await app.press('More actions');
+  await app.pressInSheet('Delete page');
+  await capture('audio-delete-page', app.getHeading('Delete while recording?'));
+  await app.pressInSheet('Cancel');
+  await app.setControls({ isCallActive: false });
+  await app.press('Launch jingle');
+  await captureFrozen('audio-player-blocked', page.getByRole('alert'));
+  await app.press('Back');
+  await app.press('Back');
+  await captureFrozen('audio-compact', audio.bar);
+  await app.setControls({ recordingOffsetMs: 180 * MINUTE_MS });
+  await capture('audio-limit', page.getByRole('alert'));
+});
+
+test('recorder failures', async ({ app, audio, capture, captureFrozen, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.setControls({ microphonePermission: 'denied' });
+  await app.press('Record audio');
+  await capture('audio-permission', app.getHeading('Allow the microphone'));
+  await app.pressInSheet('Cancel');
+  await app.setControls({ microphonePermission: 'foregroundOnly' });
+  await audio.startRecording(2);
+  await captureFrozen('audio-foreground-only', page.getByRole('alert'));
+  await app.setControls({ freeBytes: 90_000_000 });
+  await capture('audio-low-storage', page.getByText(/^Less than 100 MB/));
+});
+
+test('recorder recovery', async ({ app, audio, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await audio.startRecording(2);
+  await app.setControls({ isDiskFull: true });
+  await capture('audio-save-failed', app.getButton('Retry'));
+  await app.setControls({ isDiskFull: false });
+  await audio.startRecording(2);
+  await app.setControls({ isFileCopyBlocked: true });
+  await app.press('Stop recording');
+  await capture('audio-saving', audio.bar.getByText('Saving…'));
+  await page.reload();
+  await capture('audio-recovered', app.getButton('Open'));
+});
+
+test('player', async ({ app, audio, capture }) => {
+  await audio.openSampleRecording();
+  await app.press('Forward 15 seconds');
+  await capture('audio-player', app.getButton('Play'));
+});
+
+test('damaged recording', async ({ app, audio, capture }) => {
+  await audio.damageSampleRecording('not audio');
+  await app.press('Launch jingle');
+  await capture('audio-damaged', app.getHeading('Can’t play this recording'));
+});

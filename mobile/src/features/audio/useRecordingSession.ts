@@ -1,0 +1,16 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useObservable } from '../../lib/observable';
+import { useRuntime } from '../../startup/runtime';
+import { useFindPageSummaryQuery } from '../pages/pagesApi';
+import type { PageSummary } from '../pages/pagesRepository';
+import type { RecordingSession } from './RecordingSession';
+
+export function useRecordingSession(): RecordingSession | null {
+  return useObservable(useRuntime().recorder.session);
+}
+
+/** Returns the page that is being recorded to, if there is one. */
+export function useRecordingPage(): PageSummary | null {
+  const pageId = useRecordingSession()?.recording.pageId;
+  return useFindPageSummaryQuery(pageId ?? skipToken).currentData ?? null;
+}

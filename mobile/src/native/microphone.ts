@@ -1,0 +1,137 @@
+import {
+  AudioModule,
+  AudioQuality,
+  IOSOutputFormat,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+} from 'expo-audio';
+import { Platform } from 'react-native';
+import {
+  SILENCE_DB,
+  type Capture,
+  type CaptureOptions,
+  type Microphone,
+  type MicrophonePermission,
+} from '../device/microphone';
+import { loadAudioFocus } from './audioFocus';
+
+// Mono AAC in ADTS frames: 3 hours take 90 MB and, unlike M4A, a truncated file is playable.
+const SAMPLE_RATE = 44_100;
+const BIT_RATE = 64_000;
+const SAMPLES_PER_FRAME = 1024;
+const FRAME_HEADER_BYTES = 7;
+const BYTES_PER_SECOND = BIT_RATE / 8 + (SAMPLE_RATE / SAMPLES_PER_FRAME) * FRAME_HEADER_BYTES;
+/** Maps to the extension `.aac`. `audio/aac` maps to `.adts`, which few apps open. */
+const MIME = 'audio/x-aac';
+const ANDROID_13_API_LEVEL = 33;
+
+/** expo-audio fixes these names. */
+function getDirectoryPath(): string {
+  return Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+}
+
+async function requestPermission(): Promise<MicrophonePermission> {
+  if (!(await requestRecordingPermissionsAsync()).granted) return 'denied';
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return 'granted';
+  return (await requestNotificationPermissionsAsync()).granted ? 'granted' : 'foregroundOnly';
+}
+
+async function prepareRecorder(options: CaptureOptions): Promise<AudioRecorder> {
+  // Each call resets the fields that it omits.
+  await setAudioModeAsync({
+    allowsRecording: true,
+    allowsBackgroundRecording: options.allowsBackground,
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
+  // The constructor takes the platform's options at the top level.
+  const platformOptions =
+    Platform.OS === 'ios'
+      ? {
+          outputFormat: IOSOutputFormat.MPEG4AAC,
+          audioQuality: AudioQuality.HIGH,
+          // The Swift record takes a string, although the TypeScript type says number.
+          bitRateStrategy: 'constant',
+        }
+      : { outputFormat: 'aac_adts', audioEncoder: 'aac', maxFileSize: options.maxSizeBytes };
+  const recorder = new AudioModule.AudioRecorder({
+    directory: 'document',
+    extension: '.aac',
+    sampleRate: SAMPLE_RATE,
+    numberOfChannels: 1,
+    bitRate: BIT_RATE,
+    isMeteringEnabled: true,
+    ...platformOptions,
+  });
+  try {
+    await recorder.prepareToRecordAsync();
+    return recorder;
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
+}
+
+async function prepareCapture(options: CaptureOptions): Promise<Capture> {
+  const audioFocus = loadAudioFocus();
+  const recorder = await prepareRecorder(options);
+  let hasEnded = false;
+
+  function recordUntilLimit(): void {
+    // `forDuration` counts from this call on Android, and from the start of the file on iOS.
+    const offsetMs = Platform.OS === 'android' ? recorder.getStatus().durationMillis : 0;
+    recorder.record({ forDuration: (options.maxDurationMs - offsetMs) / 1000 });
+  }
+
+  const subscriptions = [
+    recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+      hasEnded ||= isFinished;
+      options.onStateChange();
+    }),
+    audioFocus?.addListener('focusChange', ({ hasFocus }) => {
+      if (hasFocus && !recorder.isRecording) recordUntilLimit();
+      if (!hasFocus && recorder.isRecording) recorder.pause();
+      options.onStateChange();
+    }),
+  ];
+
+  return {
+    path: [getDirectoryPath(), recorder.uri?.split('/').at(-1)].join('/'),
+    mime: MIME,
+    bytesPerSecond: BYTES_PER_SECOND,
+    record() {
+      if (audioFocus?.requestFocus() ?? true) recordUntilLimit();
+      if (!recorder.isRecording) throw new Error('cannot record: the microphone is in use');
+    },
+    pause() {
+      audioFocus?.abandonFocus();
+      if (recorder.isRecording) recorder.pause();
+    },
+    async stop() {
+      for (const subscription of subscriptions) subscription?.remove();
+      audioFocus?.abandonFocus();
+      try {
+        await recorder.stop();
+      } finally {
+        recorder.release();
+      }
+    },
+    pollStatus() {
+      const { canRecord, isRecording, durationMillis, metering } = recorder.getStatus();
+      if (hasEnded || !canRecord) return { state: 'ended' };
+      // On iOS `durationMillis` keeps counting if the system's recorder refused or stopped by itself.
+      if (isRecording && !recorder.isRecording) recorder.pause();
+      return {
+        state: recorder.isRecording ? 'recording' : 'paused',
+        durationMs: durationMillis,
+        levelDb: metering ?? SILENCE_DB,
+      };
+    },
+  };
+}
+
+export function createMicrophone(): Microphone {
+  return { directoryPath: getDirectoryPath(), requestPermission, prepareCapture };
+}
