@@ -31,7 +31,7 @@ export class AttachmentDriver {
 
   /** Shares from another app. In the preview that is a drop on the window. */
   async shareIn({ files = [], text = '' }: { files?: TestFile[]; text?: string }) {
-    await expect(this.page.getByRole('heading').first()).toBeVisible();
+    await expect(this.page.getByRole('button').first()).toBeVisible();
     const fileEntries = files.map(({ name, mimeType, buffer: bytes }) => ({
       name,
       type: mimeType,

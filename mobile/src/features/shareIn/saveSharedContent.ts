@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database';
 import { MAX_BODY_BYTES, MAX_PAGE_TITLE_LENGTH } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
+import { i18n } from '../../i18n/i18n';
 import { takeCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
 import { normalizeLine } from '../../lib/normalizeLine';
@@ -41,13 +42,13 @@ function assertBodyFits(blocks: BodyNode[]): void {
   }
 }
 
-/** A new page is named after the shared web page, or after the only file. */
+/** A new page is named after the shared web page, or after its files. */
 function getPageTitle({ title, files }: SharedContent): string {
   const onlyFileName = files.length === 1 ? files[0]?.name : null;
-  return takeCodePoints(
-    normalizeLine(title || splitFileName(onlyFileName ?? '').stem),
-    MAX_PAGE_TITLE_LENGTH,
-  );
+  const sharedTitle = normalizeLine(title || splitFileName(onlyFileName ?? '').stem);
+  if (sharedTitle === '' && files.length > 0)
+    return i18n.t('shareIn.pageTitle', { count: files.length });
+  return takeCodePoints(sharedTitle, MAX_PAGE_TITLE_LENGTH);
 }
 
 function createSharedPage(
