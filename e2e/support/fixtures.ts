@@ -3,6 +3,7 @@ import { AppDriver } from './AppDriver';
 import { AttachmentDriver } from './AttachmentDriver';
 import { AudioDriver } from './AudioDriver';
 import { EditorDriver } from './EditorDriver';
+import { LockDriver } from './LockDriver';
 import { TasksDriver } from './TasksDriver';
 
 interface Fixtures {
@@ -10,6 +11,7 @@ interface Fixtures {
   attachments: AttachmentDriver;
   audio: AudioDriver;
   editor: EditorDriver;
+  lock: LockDriver;
   tasks: TasksDriver;
 }
 
@@ -23,6 +25,7 @@ export const test = baseTest.extend<Fixtures>({
   attachments: ({ app }, use) => use(new AttachmentDriver(app)),
   audio: ({ app }, use) => use(new AudioDriver(app)),
   editor: ({ page }, use) => use(new EditorDriver(page)),
+  lock: ({ app }, use) => use(new LockDriver(app)),
   tasks: ({ app }, use) => use(new TasksDriver(app)),
 });
 

@@ -9,16 +9,15 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import { useServices } from '../../device/ServicesContext';
-import { useObservable } from '../../lib/observable';
-import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
+import { useAccountState } from '../auth/useAccountState';
 import { allowsCrashReports } from '../crashReports/startCrashReports';
 import { AboutSheet, type AboutTopic } from './AboutSheet';
 
 export function AboutSection(): ReactElement {
   const { t } = useTranslation();
   const { appVersion, crashReporting } = useServices();
-  const accountState = useObservable(useRuntime().account.state);
+  const accountState = useAccountState();
   const [openTopic, setOpenTopic] = useState<AboutTopic | null>(null);
   const isReporting = crashReporting.isConfigured && allowsCrashReports(accountState);
   return (

@@ -4,7 +4,7 @@ import { findSyncState } from '../sync/syncState';
 
 /** What exists on this device only, and so is lost in a wipe. */
 export interface Loss {
-  kind: 'tabs' | 'pages' | 'tasks' | 'attachments' | 'unsyncedChanges' | 'pendingUploads';
+  kind: 'tabs' | 'pages' | 'tasks' | 'attachments' | 'unsyncedChanges';
   count: number;
 }
 
@@ -18,16 +18,7 @@ async function countRows(source: Queryable, fromClause: string): Promise<number>
 /** The counts include Trash. A count of zero is omitted. */
 export async function listLosses(source: Queryable): Promise<Loss[]> {
   const losses: Loss[] = (await findSyncState(source))
-    ? [
-        { kind: 'unsyncedChanges', count: (await getSyncSummary(source)).pendingCount },
-        {
-          kind: 'pendingUploads',
-          count: await countRows(
-            source,
-            'attachments WHERE remoteKey IS NULL AND localUri IS NOT NULL',
-          ),
-        },
-      ]
+    ? [{ kind: 'unsyncedChanges', count: (await getSyncSummary(source)).unsyncedCount }]
     : [
         { kind: 'tabs', count: await countRows(source, 'tabs') },
         { kind: 'pages', count: await countRows(source, 'pages') },

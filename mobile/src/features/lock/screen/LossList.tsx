@@ -20,7 +20,6 @@ const LOSS_ICONS: Record<Loss['kind'], LucideIcon> = {
   tasks: CircleCheck,
   attachments: Paperclip,
   unsyncedChanges: CloudOff,
-  pendingUploads: Paperclip,
 };
 
 export function LossList({ losses }: { losses: Loss[] }): ReactElement {

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
 import { RecordingWipeWarning } from '../../audio/RecordingWipeWarning';
+import { useAccountState } from '../../auth/useAccountState';
 import { useListLossesQuery } from '../lockApi';
 import { LockLayout } from './LockLayout';
 import { LossList } from './LossList';
@@ -13,7 +13,7 @@ import { LossList } from './LossList';
 export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
   const { account, toasts } = useRuntime();
-  const mode = useObservable(account.state).status === 'offlineOnly' ? 'offlineOnly' : 'account';
+  const mode = useAccountState().status === 'offlineOnly' ? 'offlineOnly' : 'account';
   const { data: losses, isError, refetch } = useListLossesQuery();
   const [status, setStatus] = useState<'idle' | 'wiping' | 'failed'>('idle');
 
