@@ -36,6 +36,6 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   chip: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import type { LocalNotification, NotificationPermission } from '../../device/notifications';
 import { i18n } from '../../i18n/i18n';
 import { createObservable, type Observable } from '../../lib/observable';
+import { createSerialQueue } from '../../lib/serialQueue';
 import type { ScreenRequests } from '../../navigation/screenRequests';
 import { createTimeFormatter } from '../calendar/timeFormatter';
 import { listUpcomingReminders } from './remindersRepository';
@@ -35,7 +36,7 @@ export function startReminders(
   // Empty at startup, so that everything is scheduled again: a force stop on Android cancels
   // the alarms but leaves them listed.
   const scheduledJsonById = new Map<string, string>();
-  let queueTail = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   async function listExpectedNotifications(): Promise<LocalNotification[]> {
     const formatTime = createTimeFormatter(localization.getRegionalFormat());
@@ -68,7 +69,7 @@ export function startReminders(
 
   function enqueueReconciliation(): void {
     // The next commit or resume repeats a reconciliation that failed.
-    queueTail = queueTail.then(reconcileNotifications).catch(() => undefined);
+    enqueueOperation(reconcileNotifications).catch(() => undefined);
   }
 
   enqueueReconciliation();
@@ -93,7 +94,7 @@ export function startReminders(
     },
     stop() {
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
-      return queueTail;
+      return enqueueOperation(() => Promise.resolve());
     },
   };
 }

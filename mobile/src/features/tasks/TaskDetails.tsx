@@ -34,23 +34,39 @@ export function TaskDetails({
   const { t } = useTranslation();
   const calendar = useCalendar();
   const dueColor = isOverdue ? 'danger' : 'secondary';
+  const separator = (
+    <Text variant="caption" color="secondary">
+      ·
+    </Text>
+  );
   return (
     <View style={styles.details}>
-      <Text variant="caption" color="secondary" style={styles.text}>
-        <Text variant="caption" color="accent">
-          {tabName}
-        </Text>
-        {tabName !== undefined && hasDue(task) && ' · '}
-        {hasDue(task) && (
-          <Text variant="caption" color={dueColor}>
-            {isOverdue && !isOverdueImplied && `${t('tasks.sections.overdue')} · `}
+      {tabName !== undefined && (
+        <View style={styles.detail}>
+          <Text variant="caption" color="accent" numberOfLines={1} style={styles.text}>
+            {tabName}
+          </Text>
+          {hasDue(task) && separator}
+        </View>
+      )}
+      {isOverdue && !isOverdueImplied && (
+        <View style={styles.detail}>
+          <Text variant="caption" color="danger">
+            {t('tasks.sections.overdue')}
+          </Text>
+          {separator}
+        </View>
+      )}
+      {hasDue(task) && (
+        <View style={styles.detail}>
+          <Text variant="caption" color={dueColor} style={styles.text}>
             {describeDue(task, calendar, impliedDate)}
           </Text>
-        )}
-      </Text>
-      {hasDue(task) && task.recurRule !== 'none' && (
-        <View role="img" aria-label={t('tasks.repeats')}>
-          <Icon icon={Repeat} size="small" color={dueColor} />
+          {task.recurRule !== 'none' && (
+            <View role="img" aria-label={t('tasks.repeats')}>
+              <Icon icon={Repeat} size="small" color={dueColor} />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -58,6 +74,7 @@ export function TaskDetails({
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 });

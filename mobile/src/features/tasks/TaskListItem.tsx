@@ -18,6 +18,7 @@ interface TaskListItemProps extends ImpliedDetails {
   task: TaskSummary;
   now: Date;
   tabName?: string | undefined;
+  isPriorityImplied?: boolean;
   dragProps?: DragProps;
 }
 
@@ -26,6 +27,7 @@ export function TaskListItem({
   task,
   now,
   tabName,
+  isPriorityImplied = false,
   dragProps,
   ...impliedDetails
 }: TaskListItemProps): ReactElement {
@@ -62,7 +64,7 @@ export function TaskListItem({
               {...impliedDetails}
             />
           </View>
-          <PriorityBadge priority={task.priority} />
+          {!isPriorityImplied && <PriorityBadge priority={task.priority} />}
         </Touchable>
       </Animated.View>
     </View>

@@ -59,6 +59,7 @@ export function TaskSectionList({
             now={now}
             tabName={tab?.name}
             impliedDate={section.key === 'today' ? toLocalDate(now) : undefined}
+            isPriorityImplied={grouping === 'priority'}
             isOverdueImplied={section.key === 'overdue'}
           />
           {hasNext && <View style={styles.divider} />}

@@ -131,5 +131,5 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
 const styles = StyleSheet.create({
   saveButton: { minHeight: size.touchTarget, marginRight: spacing.sm, borderRadius: radius.round },
   footer: { gap: spacing.lg, marginTop: spacing.xl },
-  notes: { minHeight: 2 * size.touchTarget, textAlignVertical: 'top' },
+  notes: { paddingVertical: spacing.lg, textAlignVertical: 'top' },
 });
