@@ -8,17 +8,19 @@ import { Text } from './Text';
 interface ValueRowProps {
   icon: LucideIcon;
   label: string;
-  value: string;
+  /** Text, or a control that stays accessible on its own. */
+  value: string | ReactElement;
 }
 
-/** A read-only row of a RowGroup. A `value` that does not fit moves under the label. */
+/** A row of a RowGroup that is not a button. A `value` that does not fit moves under the label. */
 export function ValueRow({ icon, label, value }: ValueRowProps): ReactElement {
+  const isText = typeof value === 'string';
   return (
-    <View accessible style={styles.row}>
+    <View accessible={isText} style={styles.row}>
       <Icon icon={icon} color="secondary" />
       <View style={styles.text}>
         <Text variant="row">{label}</Text>
-        <Text color="secondary">{value}</Text>
+        {isText ? <Text color="secondary">{value}</Text> : value}
       </View>
     </View>
   );
