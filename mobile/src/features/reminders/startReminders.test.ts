@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { TODAY } from '../../../test/notebook';
 import { createTaskNotebook } from '../../../test/tasks';
+import { createObservable } from '../../lib/observable';
 import { createScreenRequests } from '../../navigation/screenRequests';
 import { shiftDays } from '../calendar/localDate';
 import { createAllDayDue, createTimedDue } from '../tasks/dueDate';
@@ -13,7 +14,13 @@ const AFTERNOON = createTimedDue(TODAY, '16:00');
 async function startNotebook() {
   const notebook = await createTaskNotebook();
   const { notifications } = notebook.services;
-  const reminders = startReminders(notebook.database, notebook.services, createScreenRequests());
+  const hasPassword = createObservable(false);
+  const reminders = startReminders(
+    notebook.database,
+    notebook.services,
+    createScreenRequests(),
+    hasPassword,
+  );
 
   /** The fakes use only microtasks, so reconciliation ends before the next turn of the event loop. */
   async function listScheduled() {
