@@ -152,3 +152,19 @@ test('deleting forever from Trash deletes the file', async ({ app, attachments }
   await app.pressInSheet('Delete forever');
   await expect.poll(() => attachments.countStoredFiles()).toBe(initialFileCount - 1);
 });
+
+test('a page with only an attachment opens with its strip visible', async ({
+  app,
+  attachments,
+  editor,
+}) => {
+  await app.launchWithTab('Work');
+  await editor.startPage();
+  await app.press('Done');
+  await attachments.pickFiles([NOTES]);
+  await app.press('Back');
+  await app.getCard('Untitled').getByLabel('1 attachment').click();
+  await expect(editor.body).not.toBeFocused();
+  await app.press('Notes.txt');
+  await expect(app.getHeading('Notes.txt')).toBeVisible();
+});

@@ -39,7 +39,11 @@ export class EditorBridge {
   private selection: EditorSelection | null = null;
   private receivedEditCount = 0;
 
-  constructor(readonly session: EditorSession) {}
+  constructor(
+    readonly session: EditorSession,
+    /** Such a page opens without the keyboard, which would hide its attachments. */
+    private readonly hasAttachments = false,
+  ) {}
 
   readonly attachHost = (host: EditorHostHandle | null): void => {
     this.host = host;
@@ -120,6 +124,6 @@ export class EditorBridge {
 
   private isPageEmpty(): boolean {
     const { title, plainText } = this.session.getContent();
-    return title === '' && plainText === '';
+    return title === '' && plainText === '' && !this.hasAttachments;
   }
 }

@@ -43,7 +43,8 @@ export function PageEditor({
   const insets = useSafeAreaInsets();
   const { recorder } = useRuntime();
   const moveToTrash = useMoveToTrash();
-  const [bridge] = useState(() => new EditorBridge(session));
+  const hasAttachments = page.attachmentCount > 0 || page.recordingDurationSec !== null;
+  const [bridge] = useState(() => new EditorBridge(session, hasAttachments));
   const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
   const isReadOnly = useObservable(bridge.documentStatus) === 'readOnly';
   const isTyping = useIsTyping(bridge);
