@@ -1,7 +1,7 @@
 // Highlights the matches of a search until the user starts editing. The page itself is not changed.
 import type { Editor } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
-import { Plugin } from '@tiptap/pm/state';
+import { Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { findMatchRanges } from '../src/features/search/matchRanges';
 import { parseTerms } from '../src/features/search/normalizeText';
@@ -27,13 +27,15 @@ function buildDecorations(body: Node, terms: string[]): DecorationSet {
 }
 
 function highlightBody(editor: Editor, terms: string[]): void {
-  const plugin: Plugin<DecorationSet> = new Plugin({
+  const key = new PluginKey<DecorationSet>('searchMatches');
+  const plugin = new Plugin<DecorationSet>({
+    key,
     state: {
       init: (_, { doc }) => buildDecorations(doc, terms),
       apply: ({ docChanged, selectionSet }, decorations) =>
         docChanged || selectionSet ? DecorationSet.empty : decorations,
     },
-    props: { decorations: (state) => plugin.getState(state) },
+    props: { decorations: (state) => key.getState(state) },
   });
   editor.registerPlugin(plugin);
 }
