@@ -39,7 +39,7 @@ const MISSING_ATTACHMENTS: SampleAttachment[] = [
 
 const ALBUM_PHOTO_COUNT = 200;
 
-async function getPageId(database: Database, title: string): Promise<string> {
+export async function getPageId(database: Database, title: string): Promise<string> {
   const [page] = await database.query<{ id: string }>('SELECT id FROM pages WHERE title = ?', [
     title,
   ]);

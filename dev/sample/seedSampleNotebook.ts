@@ -12,6 +12,7 @@ import { buildParagraph } from './blocks';
 import { EXTREME_TABS, SAMPLE_TABS, type SampleTab } from './sampleTabs';
 import { seedSampleTasks } from './sampleTasks';
 import { seedSampleAttachments } from './seedSampleAttachments';
+import { seedSampleSketches } from './seedSampleSketches';
 
 async function applyDeletion(
   transaction: Transaction,
@@ -63,6 +64,7 @@ export async function seedSampleNotebook(
     });
     await seedSampleTasks(database, toLocalDate(services.clock.getNow()));
     await seedSampleAttachments(database, services, sampleName);
+    await seedSampleSketches(database, services, sampleName);
     await updateSettings(database, { hasSeenWelcome: true });
   }
   await database.close();

@@ -23,6 +23,7 @@ import { createServer } from './server';
 import { shareIntents } from './shareIntents';
 import { sqlite } from './sqlite';
 import { TimePicker } from './TimePicker';
+import { viewCapture } from './viewCapture';
 
 export function createPreviewServices(): DeviceServices {
   installPreviewControls();
@@ -69,5 +70,6 @@ export function createPreviewServices(): DeviceServices {
       },
     },
     TimePicker,
+    viewCapture,
   };
 }

@@ -19,4 +19,10 @@ export const imageProcessor: ImageProcessor = {
     bitmap.close();
     return URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/jpeg', quality }));
   },
+  async getImageSize(uri) {
+    const bitmap = await createImageBitmap(await readBlob(uri));
+    const { width, height } = bitmap;
+    bitmap.close();
+    return { width, height };
+  },
 };

@@ -8,7 +8,7 @@ import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
 
 /** What a transaction can change. These are also the tags of the query cache. */
-export const CHANGE_TAGS = [...ENTITIES, 'settings', 'outbox', 'syncState'] as const;
+export const CHANGE_TAGS = [...ENTITIES, 'settings', 'sketchDraft', 'outbox', 'syncState'] as const;
 export type ChangeTag = (typeof CHANGE_TAGS)[number];
 
 export interface Queryable {

@@ -3,12 +3,18 @@ export const MAX_TAB_NAME_LENGTH = 40;
 export const MAX_PAGE_TITLE_LENGTH = 120;
 export const MAX_ATTACHMENT_NAME_LENGTH = 255;
 export const MAX_TASK_TITLE_LENGTH = 200;
+export const MAX_SKETCH_LABEL_LENGTH = 200;
 
 export const MAX_RECUR_INTERVAL = 99;
 
 /** The UTF-8 size of `bodyJson`. */
 export const MAX_BODY_MEGABYTES = 5;
 export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;
+
+/** The server applies one limit to `bodyJson` and `strokesJson`. */
+export const MAX_STROKES_BYTES = MAX_BODY_BYTES;
+/** The canvas holds every photo of a sketch in memory. */
+export const MAX_SKETCH_PHOTO_COUNT = 10;
 
 export const MAX_ATTACHMENT_MEGABYTES = 100;
 export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;

@@ -29,6 +29,7 @@ import type { Sqlite } from './sqlite';
 import type { SystemSettings } from './systemSettings';
 import type { SystemUi } from './systemUi';
 import type { TimePickerProps } from './timePicker';
+import type { ViewCapture } from './viewCapture';
 
 /** Everything that needs a device. The entry point passes the implementations to `<App>`. */
 export interface DeviceServices {
@@ -62,4 +63,5 @@ export interface DeviceServices {
   systemSettings: SystemSettings;
   systemUi: SystemUi;
   TimePicker: ComponentType<TimePickerProps>;
+  viewCapture: ViewCapture;
 }

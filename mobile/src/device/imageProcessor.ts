@@ -8,6 +8,8 @@ export interface JpegOptions {
 export interface ImageProcessor {
   /** Writes an upright JPEG without metadata to a temporary file, and returns its URI. */
   encodeJpeg: (sourceUri: string, options: JpegOptions) => Promise<string>;
+  /** Rejects if the file cannot be decoded. */
+  getImageSize: (uri: string) => Promise<ImageSize>;
 }
 
 interface ImageSize {

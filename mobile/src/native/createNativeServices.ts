@@ -29,6 +29,7 @@ import { sqlite } from './sqlite';
 import { systemSettings } from './systemSettings';
 import { createSystemUi } from './systemUi';
 import { TimePicker } from './TimePicker';
+import { viewCapture } from './viewCapture';
 
 export function createNativeServices(): DeviceServices {
   return {
@@ -62,5 +63,6 @@ export function createNativeServices(): DeviceServices {
     systemSettings,
     systemUi: createSystemUi(),
     TimePicker,
+    viewCapture,
   };
 }

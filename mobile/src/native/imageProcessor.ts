@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Image } from 'react-native';
 import { limitImageSize, type ImageProcessor } from '../device/imageProcessor';
 
 // The library applies the EXIF orientation when it decodes, and writes no metadata.
@@ -19,4 +20,5 @@ export const imageProcessor: ImageProcessor = {
       context.release();
     }
   },
+  getImageSize: (uri) => Image.getSize(uri),
 };

@@ -11,6 +11,8 @@ import { SearchScreen } from '../features/search/SearchScreen';
 import { useSettings } from '../features/settings/SettingsContext';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { ShareInScreen } from '../features/shareIn/ShareInScreen';
+import { getDraftId } from '../features/sketch/draftsRepository';
+import { SketchScreen } from '../features/sketch/SketchScreen';
 import { TabsHomeScreen } from '../features/tabs/TabsHomeScreen';
 import { CompletedTasksScreen } from '../features/tasks/CompletedTasksScreen';
 import { NewTaskScreen } from '../features/tasks/form/NewTaskScreen';
@@ -50,6 +52,13 @@ export function MainStack(): ReactElement {
             component={ShareInScreen}
             getId={({ params }) => params.shareId}
             options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen
+            name="Sketch"
+            component={SketchScreen}
+            getId={({ params }) => getDraftId(params)}
+            // A stroke that starts at the edge must not go back.
+            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
           />
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

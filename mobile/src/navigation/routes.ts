@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { SharedContent } from '../device/shareIntents';
 import type { LocalDate } from '../features/calendar/localDate';
+import type { SketchTarget } from '../features/sketch/draftsRepository';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs the implicit index signature of a type alias. */
 export type StackRoutes = {
@@ -20,6 +21,7 @@ export type StackRoutes = {
   Task: { taskId: string };
   NewTask: { tabId: string; pageId?: string };
   Attachment: { attachmentId: string; shouldAutoplay?: boolean };
+  Sketch: SketchTarget;
   ShareIn: { shareId: string; content: SharedContent };
   Trash: undefined;
   Settings: undefined;

@@ -13,7 +13,10 @@ interface DiscardGuard {
 }
 
 /** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => unknown,
+): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -34,7 +37,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClosed={() => setBlockedAction(null)}
     />
   );

@@ -17,6 +17,7 @@ import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
 import { startShareIn } from '../features/shareIn/startShareIn';
+import { announceDrafts } from '../features/sketch/announceDrafts';
 import { startSync } from '../features/sync/startSync';
 import { startTrashExpiry } from '../features/trash/startTrashExpiry';
 import { i18n } from '../i18n/i18n';
@@ -48,6 +49,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
   importPendingPhotos(database, services.pickers, fileImporter, screenRequests).catch(() =>
     toasts.show({ message: i18n.t('attachments.import.failed', { count: 1 }) }),
   );
+  void announceDrafts(database, toasts, screenRequests);
   const sync = startSync(database, services, account);
 
   const stopFunctions = [

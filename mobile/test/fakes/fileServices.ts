@@ -5,6 +5,8 @@ import { createEmitter } from '../../src/lib/emitter';
 import { createFakeFiles } from './files';
 
 export const ENCODED_JPEG_BYTES = 512;
+const CAPTURE_URI = 'file:///cache/capture.png';
+const CAPTURE_BYTES = 2048;
 
 /** Fakes of the services that exchange files. The pickers start out cancelled. */
 export function createFakeFileServices() {
@@ -21,6 +23,7 @@ export function createFakeFileServices() {
         files.sizesByUri.set(jpegUri, ENCODED_JPEG_BYTES);
         return Promise.resolve(jpegUri);
       }),
+      getImageSize: () => Promise.resolve({ width: 400, height: 300 }),
     },
     PdfView: () => null,
     pickers: {
@@ -30,5 +33,11 @@ export function createFakeFileServices() {
       recoverPendingPhotos: jest.fn(() => Promise.resolve<SourceFile[]>([])),
     },
     shareIntents: createEmitter<SharedContent>(),
+    viewCapture: {
+      capturePng() {
+        files.sizesByUri.set(CAPTURE_URI, CAPTURE_BYTES);
+        return Promise.resolve(CAPTURE_URI);
+      },
+    },
   };
 }

@@ -4,6 +4,7 @@ import { createSearchTables } from './003-search';
 import { createSyncTables } from './004-sync';
 import { createOpenTasksIndex } from './005-tasks';
 import { createPendingRecordingsTable } from './006-recordings';
+import { createSketchDraftsTable } from './007-sketchDrafts';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   createSyncTables,
   createOpenTasksIndex,
   createPendingRecordingsTable,
+  createSketchDraftsTable,
 ];

@@ -42,10 +42,11 @@ export async function listAttachmentsOfSamePage(
   return row ? listAttachments(source, row.pageId) : [];
 }
 
-/** Includes the files of attachments in Trash. */
+/** Includes the files of attachments in Trash, and the photos of sketch drafts. */
 export async function listReferencedPaths(source: Queryable): Promise<string[]> {
   const rows = await source.query<{ localUri: string }>(
-    'SELECT localUri FROM attachments WHERE localUri IS NOT NULL',
+    `SELECT localUri FROM attachments WHERE localUri IS NOT NULL
+     UNION ALL SELECT value FROM sketchDrafts, json_each(photoPathsJson)`,
   );
   return rows.map(({ localUri }) => localUri);
 }

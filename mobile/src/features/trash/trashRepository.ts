@@ -1,4 +1,4 @@
-import type { Database, Queryable } from '../../db/database';
+import type { Database, Queryable, Transaction } from '../../db/database';
 import type { RowReference, Timestamp } from '../../db/entities';
 import { listTrashedLineage } from '../../db/hierarchy';
 import { purgeRow, updateRow } from '../../db/writeRow';
@@ -75,12 +75,17 @@ export function moveToTrash(database: Database, { entity, id }: RowReference): P
 }
 
 /** Restores the row's ancestors too, so that it is visible again. */
+export async function restoreLineage(
+  transaction: Transaction,
+  reference: RowReference,
+): Promise<void> {
+  for (const { entity, id } of await listTrashedLineage(transaction, reference)) {
+    await updateRow(transaction, entity, id, { deletedAt: null });
+  }
+}
+
 export function restoreFromTrash(database: Database, reference: RowReference): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    for (const { entity, id } of await listTrashedLineage(transaction, reference)) {
-      await updateRow(transaction, entity, id, { deletedAt: null });
-    }
-  });
+  return database.runTransaction((transaction) => restoreLineage(transaction, reference));
 }
 
 export function purgeTrashItems(database: Database, references: RowReference[]): Promise<void> {

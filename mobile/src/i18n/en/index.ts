@@ -12,6 +12,7 @@ export { default as reminders } from './reminders.json';
 export { default as search } from './search.json';
 export { default as settings } from './settings.json';
 export { default as shareIn } from './shareIn.json';
+export { default as sketch } from './sketch.json';
 export { default as startup } from './startup.json';
 export { default as sync } from './sync.json';
 export { default as tabs } from './tabs.json';

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useStackNavigation } from '../../../navigation/routes';
 import { createStylesHook } from '../../../theme/theme';
 import { radius, size } from '../../../theme/tokens';
 import { PhotoAccessDialog, type PhotoSource } from '../PhotoAccessDialog';
@@ -26,6 +28,7 @@ export function AddAttachmentButton({
 }: AddAttachmentButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useStackNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const pickAttachments = usePickAttachments(pageId, setDeniedSource);
@@ -41,6 +44,11 @@ export function AddAttachmentButton({
       icon: FolderOpen,
       label: t('attachments.add.files'),
       onPress: () => pickAttachments('files'),
+    },
+    {
+      icon: PenLine,
+      label: t('sketch.create'),
+      onPress: () => navigation.navigate('Sketch', { pageId, attachmentId: null }),
     },
   ];
   const buttonProps = { label: t('attachments.add.action'), onPress: () => setIsSheetOpen(true) };

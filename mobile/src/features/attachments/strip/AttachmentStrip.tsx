@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { size, spacing } from '../../../theme/tokens';
+import { DraftBanners } from '../../sketch/DraftBanners';
 import { useListAttachmentsQuery } from '../attachmentsApi';
 import type { Attachment } from '../attachmentsRepository';
 import { RenameSheet } from '../RenameSheet';
@@ -29,6 +30,7 @@ export function AttachmentStrip({ pageId, isCollapsed }: AttachmentStripProps): 
       aria-label={t('attachments.title')}
       style={[styles.strip, isCollapsed && styles.collapsed]}
     >
+      <DraftBanners pageId={pageId} />
       <ImportStatus pageId={pageId} />
       <View style={styles.row}>
         <AddAttachmentButton pageId={pageId} isLabelled={attachments?.length === 0} />

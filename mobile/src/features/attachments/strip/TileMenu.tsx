@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActionSheet } from '../../../components/ActionSheet';
+import { useSketchAction } from '../../sketch/useSketchAction';
 import type { Attachment } from '../attachmentsRepository';
 import { useAttachmentActions } from '../useAttachmentActions';
 
@@ -10,6 +11,9 @@ interface TileMenuProps {
 }
 
 export function TileMenu({ attachment, onRename, onClosed }: TileMenuProps): ReactElement {
+  const sketchAction = useSketchAction(attachment, 'push');
   const actions = useAttachmentActions(attachment, { onRename: () => onRename(attachment) });
-  return <ActionSheet title={attachment.name} actions={actions} onClosed={onClosed} />;
+  return (
+    <ActionSheet title={attachment.name} actions={[sketchAction, ...actions]} onClosed={onClosed} />
+  );
 }

@@ -10,6 +10,7 @@ import { BackButton } from '../../../navigation/BackButton';
 import { useStackNavigation } from '../../../navigation/routes';
 import { createStylesHook } from '../../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE, size, spacing } from '../../../theme/tokens';
+import { useSketchAction } from '../../sketch/useSketchAction';
 import type { Attachment } from '../attachmentsRepository';
 import { RenameSheet } from '../RenameSheet';
 import { useAttachmentActions } from '../useAttachmentActions';
@@ -38,10 +39,12 @@ export function ViewerFrame({
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
   const [isRenaming, setIsRenaming] = useState(false);
-  const actions = useAttachmentActions(attachment, {
+  const sketchAction = useSketchAction(attachment, 'replace');
+  const fileActions = useAttachmentActions(attachment, {
     onRename: () => setIsRenaming(true),
     onDelete: () => navigation.goBack(),
-  }).filter(({ isHidden }) => !isHidden);
+  });
+  const actions = [sketchAction, ...fileActions].filter(({ isHidden }) => !isHidden);
   const barStyle = [styles.bar, areBarsHidden && styles.hidden];
 
   return (

@@ -1,0 +1,75 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import PenOff from 'lucide-react-native/icons/pen-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/QueryFallback';
+import { FallbackScreen } from '../../navigation/FallbackScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { TabAccent } from '../../theme/TabAccent';
+import { useFindPageSummaryQuery } from '../pages/pagesApi';
+import { useListTabsQuery } from '../tabs/tabsApi';
+import { DeletedItemState } from '../trash/DeletedItemState';
+import { SketchEditor } from './editor/SketchEditor';
+import { useDiscardSketchDraftMutation } from './sketchApi';
+import { useSketchLoad } from './useSketchLoad';
+
+export function SketchScreen({ route, navigation }: ScreenProps<'Sketch'>): ReactElement {
+  const { t } = useTranslation();
+  const target = route.params;
+  const { result, reloadSketch } = useSketchLoad(target);
+  const [discardDraft] = useDiscardSketchDraftMutation();
+  const { data: page } = useFindPageSummaryQuery(target.pageId);
+  const tab = useListTabsQuery().data?.find(({ id }) => id === page?.tabId);
+  const backButton = <Button label={t('sketch.goBack')} onPress={() => navigation.goBack()} />;
+
+  function renderFallback(): ReactElement {
+    switch (result.status) {
+      case 'deleted':
+        return <DeletedItemState title={t('attachments.viewer.deleted')} />;
+      case 'incomplete':
+        return (
+          <EmptyState
+            icon={CloudDownload}
+            title={t('sketch.incomplete.title')}
+            message={t('sketch.incomplete.message')}
+          >
+            {backButton}
+          </EmptyState>
+        );
+      case 'damaged':
+        return (
+          <EmptyState
+            icon={PenOff}
+            title={t('sketch.damaged.title')}
+            message={t(`sketch.damaged.message.${result.origin}`)}
+          >
+            {result.origin === 'draft' ? (
+              <Button
+                variant="danger"
+                label={t('sketch.damaged.discardDraft')}
+                onPress={() => void discardDraft(target)}
+              />
+            ) : (
+              backButton
+            )}
+          </EmptyState>
+        );
+      default:
+        return (
+          <QueryFallback query={{ isError: result.status === 'failed', refetch: reloadSketch }} />
+        );
+    }
+  }
+
+  return (
+    <TabAccent colour={tab?.colour}>
+      {result.status === 'ready' ? (
+        <SketchEditor target={target} initialSketch={result} />
+      ) : (
+        <FallbackScreen>{renderFallback()}</FallbackScreen>
+      )}
+    </TabAccent>
+  );
+}

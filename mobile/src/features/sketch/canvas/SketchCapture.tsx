@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useServices } from '../../../device/ServicesContext';
+import { DOCUMENT_SIZE } from '../sketchDoc';
+import type { SketchSession } from '../SketchSession';
+import { SketchPicture } from './SketchPicture';
+
+/** The same long edge as a photo's. */
+const IMAGE_HEIGHT_PX = 2048;
+
+interface SketchCaptureProps {
+  session: SketchSession;
+  /** Receives a temporary PNG file. */
+  onCapture: (imageUri: string) => void;
+  onFailure: (cause: 'photo' | 'capture') => void;
+}
+
+/**
+ * Renders the saved image once, at a size that does not depend on the screen. It waits until every
+ * photo is displayed. Mount it behind an opaque view.
+ */
+export function SketchCapture({ session, onCapture, onFailure }: SketchCaptureProps): ReactElement {
+  const { viewCapture } = useServices();
+  const pictureRef = useRef<View>(null);
+  const [hasLayout, setHasLayout] = useState(false);
+  const [displayedIds, setDisplayedIds] = useState<string[]>([]);
+  const doc = session.model.getDoc();
+  const isReady =
+    hasLayout && doc.images.every(({ attachmentId }) => displayedIds.includes(attachmentId));
+
+  const capturePicture = useEffectEvent((picture: View) => {
+    viewCapture.capturePng(picture).then(onCapture, () => onFailure('capture'));
+  });
+
+  useEffect(() => {
+    if (isReady && pictureRef.current) capturePicture(pictureRef.current);
+  }, [isReady]);
+
+  return (
+    <View style={styles.container} onLayout={() => setHasLayout(true)}>
+      <SketchPicture
+        ref={pictureRef}
+        doc={doc}
+        viewport={{ scale: IMAGE_HEIGHT_PX / PixelRatio.get() / DOCUMENT_SIZE.height }}
+        getPhotoUri={(id) => session.getPhotoUri(id)}
+        onPhotoDisplay={(id) => setDisplayedIds((ids) => [...ids, id])}
+        onPhotoError={() => onFailure('photo')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../device/ServicesContext';
+import { getFailureReason, type AttachFailureReason } from '../../attachments/attachFailure';
+import { SketchCapture } from '../canvas/SketchCapture';
+import type { SketchSession } from '../SketchSession';
+
+type SaveFailure = AttachFailureReason | 'photo' | 'capture';
+
+interface SaveHandlers {
+  onSaved: () => void;
+  onError: (message: string) => void;
+}
+
+interface SketchSave {
+  isSaving: boolean;
+  startSave: () => void;
+  /** Render it behind the screen's content. */
+  captureView: ReactElement | false;
+}
+
+/** Renders the image, then stores the sketch. */
+export function useSketchSave(
+  session: SketchSession,
+  { onSaved, onError }: SaveHandlers,
+): SketchSave {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const [isSaving, setIsSaving] = useState(false);
+
+  function reportFailure(failure: SaveFailure): void {
+    const hasOwnMessage = failure === 'diskFull' || failure === 'pageErased' || failure === 'photo';
+    setIsSaving(false);
+    onError(t(`sketch.saveFailed.${hasOwnMessage ? failure : 'other'}`));
+  }
+
+  async function storeImage(imageUri: string): Promise<void> {
+    try {
+      await session.saveSketch(imageUri);
+      onSaved();
+    } catch (error) {
+      reportFailure(getFailureReason(error));
+    }
+    files.discardTemporaryFile(imageUri);
+  }
+
+  const captureView = isSaving && (
+    <SketchCapture
+      session={session}
+      onCapture={(imageUri) => void storeImage(imageUri)}
+      onFailure={reportFailure}
+    />
+  );
+  return { isSaving, startSave: () => setIsSaving(true), captureView };
+}
