@@ -16,47 +16,49 @@ test('a 500 changes only the status icon, and is retried', async ({
   await account.waitUntilSynced();
 });
 
-test('text typed during a slow response keeps its caret', async ({
-  page,
-  app,
-  editor,
-  mockServer,
-}) => {
-  await app.createTab('Work');
-  await app.openCard('Work');
-  await editor.startPage();
-  mockServer.setFault({ delayMs: 5000, pathPrefix: '/sync/push' });
-  const push = page.waitForRequest(
-    (request) => request.postData()?.includes('"plainText":"one"') ?? false,
-  );
-  await editor.type('one');
-  await push;
-  const pull = page.waitForResponse('**/sync/pull*');
-  await editor.type(' two');
-  await pull;
-  await editor.type('!');
-  await editor.waitUntilSaved();
-  await expect(editor.body).toHaveText('one two!');
-});
+test.describe('in an open editor', () => {
+  test.beforeEach(async ({ app, editor }) => {
+    await app.createTab('Work');
+    await app.openCard('Work');
+    await editor.startPage();
+  });
 
-test('a 401 shows sign-in after the editor closes, and keeps the text', async ({
-  page,
-  app,
-  editor,
-  mockServer,
-}) => {
-  await app.createTab('Work');
-  await app.openCard('Work');
-  await editor.startPage();
-  const refusal = page.waitForResponse((response) => response.status() === 401);
-  mockServer.setFault({ status: 401 });
-  await editor.type('mid');
-  await refusal;
-  await editor.type(' sentence');
-  await editor.waitUntilSaved();
-  await app.press('Back');
-  await app.press('Continue offline');
-  await expect(app.getCard('mid sentence')).toBeVisible();
+  test('text typed during a slow response keeps its caret', async ({
+    page,
+    app,
+    editor,
+    mockServer,
+  }) => {
+    mockServer.setFault({ delayMs: 5000, pathPrefix: '/sync/push' });
+    const push = page.waitForRequest(
+      (request) => request.postData()?.includes('"plainText":"one"') ?? false,
+    );
+    await editor.type('one');
+    await push;
+    const pull = page.waitForResponse('**/sync/pull*');
+    await editor.type(' two');
+    await pull;
+    await editor.type('!');
+    await editor.waitUntilSaved();
+    await expect(editor.body).toHaveText('one two!');
+  });
+
+  test('a 401 shows sign-in after the editor closes, and keeps the text', async ({
+    page,
+    app,
+    editor,
+    mockServer,
+  }) => {
+    const refusal = page.waitForResponse((response) => response.status() === 401);
+    mockServer.setFault({ status: 401 });
+    await editor.type('mid');
+    await refusal;
+    await editor.type(' sentence');
+    await editor.waitUntilSaved();
+    await app.press('Back');
+    await app.press('Continue offline');
+    await expect(app.getCard('mid sentence')).toBeVisible();
+  });
 });
 
 test.describe('after a 401 with an unsent Tab', () => {

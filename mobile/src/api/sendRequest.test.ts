@@ -13,7 +13,7 @@ function pullChanges() {
 function startStalledRequest() {
   jest.useFakeTimers();
   const request = stubRequests().mockImplementation(
-    ({ signal }) => new Promise((_, reject) => signal?.addEventListener?.('abort', reject)),
+    ({ signal }) => new Promise((_, reject) => void signal?.addEventListener?.('abort', reject)),
   );
   const onFailure = jest.fn(getApiErrorCode);
   pullChanges().catch(onFailure);

@@ -32,6 +32,7 @@ export function createEventStream(
     disconnect();
     const socket = server.openSocket(server.url.replace(/^http/, 'ws') + EVENTS_PATH);
     currentSocket = socket;
+    heartbeatTimer.start(HEARTBEAT_TIMEOUT_MS);
     socket.addEventListener('open', () => {
       const authentication: EventsAuthentication = { token };
       if (socket === currentSocket) socket.send(JSON.stringify(authentication));

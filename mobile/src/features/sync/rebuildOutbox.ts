@@ -1,12 +1,12 @@
 // Starts sync over, for a server that does not hold what this device has pushed.
 import type { Transaction } from '../../db/database';
 import type { RowReference } from '../../db/entities';
+import { computeLastSortOrder } from '../../db/sortOrder';
 import { insertRow, purgeRow } from '../../db/writeRow';
 import { getTabColour } from '../../theme/palette';
 import { toLocalDate } from '../calendar/localDate';
 import type { PageBody } from '../editor/body';
 import { appendPage } from '../pages/pagesRepository';
-import { computeLastSortOrder } from '../../db/sortOrder';
 import { listTabs } from '../tabs/tabsRepository';
 import { enqueueEveryRow } from './enqueueEveryRow';
 import { enqueueMutations, type NewMutation } from './outbox';
