@@ -127,7 +127,7 @@ const DrawerContent = memo(function DrawerContent({
         <DrawerRow
           icon={Settings}
           label={t('settings.title')}
-          isActive={activeName === 'Settings'}
+          isActive={activeName === 'Settings' || activeName === 'Account'}
           onPress={() => openScreen({ screen: 'Settings' })}
         />
         <View style={styles.syncStatus}>
