@@ -6,7 +6,7 @@ export const START_TIME = '2027-01-08T09:41:00Z';
 
 interface LaunchOptions {
   /** The sample notebook to load. Without it the app starts as a fresh install. */
-  sample?: 'default' | 'extreme' | 'attachments';
+  sample?: 'default' | 'extreme' | 'attachments' | 'sketches' | 'fullSketch';
   time?: string;
   controls?: PreviewControls;
 }

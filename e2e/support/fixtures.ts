@@ -4,6 +4,7 @@ import { AttachmentDriver } from './AttachmentDriver';
 import { AudioDriver } from './AudioDriver';
 import { EditorDriver } from './EditorDriver';
 import { LockDriver } from './LockDriver';
+import { SketchDriver } from './SketchDriver';
 import { TasksDriver } from './TasksDriver';
 
 interface Fixtures {
@@ -12,6 +13,7 @@ interface Fixtures {
   audio: AudioDriver;
   editor: EditorDriver;
   lock: LockDriver;
+  sketch: SketchDriver;
   tasks: TasksDriver;
 }
 
@@ -26,6 +28,7 @@ export const test = baseTest.extend<Fixtures>({
   audio: ({ app }, use) => use(new AudioDriver(app)),
   editor: ({ page }, use) => use(new EditorDriver(page)),
   lock: ({ app }, use) => use(new LockDriver(app)),
+  sketch: ({ app }, use) => use(new SketchDriver(app)),
   tasks: ({ app }, use) => use(new TasksDriver(app)),
 });
 
