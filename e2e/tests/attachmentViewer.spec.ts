@@ -8,6 +8,11 @@ test.describe('photos', () => {
     await app.openCard('Ridge walk');
     await app.press('Summit.jpg');
     await expect(attachments.getPhoto('Summit.jpg')).toBeInViewport({ ratio: 1 });
+    // The gallery's gesture layer, its last child, gets its size a frame after the first layout.
+    await expect(app.page.getByTestId('root').locator('> :last-child')).toHaveCSS(
+      'height',
+      '844px',
+    );
   });
 
   test('a swipe shows the next photo', async ({ app, attachments, page }) => {
