@@ -25,7 +25,6 @@ test.describe('in an open editor', () => {
 
   test('text typed during a slow response keeps its caret', async ({
     page,
-    app,
     editor,
     mockServer,
   }) => {
