@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { PreviewControls } from '../../dev/standIns/previewControls';
+import { breakpoint } from '../../mobile/src/theme/tokens';
 
 /** Friday 8 January 2027, 09:41 in London. The clock runs on from here. */
 export const START_TIME = '2027-01-08T09:41:00Z';
@@ -74,7 +75,8 @@ export class AppDriver {
   }
 
   async openFromDrawer(name: string) {
-    await this.press('Open menu');
+    const windowWidth = this.page.viewportSize()?.width ?? 0;
+    if (windowWidth < breakpoint.permanentDrawer) await this.press('Open menu');
     await this.page.getByRole('link', { name }).click();
   }
 

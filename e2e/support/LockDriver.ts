@@ -28,7 +28,18 @@ export class LockDriver {
   /** Ends unlocked, in Settings. */
   async launchWithPassword() {
     await this.openCreateForm();
-    await this.fillNewPassword(PASSWORD);
+    await this.submitCreateForm();
+  }
+
+  /** A signed-in user gets no warning first. */
+  async setPasswordSignedIn() {
+    await this.app.openFromDrawer('Settings');
+    await this.app.openCard('Password');
+    await this.submitCreateForm();
+  }
+
+  async submitCreateForm(password = PASSWORD) {
+    await this.fillNewPassword(password);
     await this.app.pressInSheet('Set password');
   }
 

@@ -45,6 +45,8 @@ export class Lock {
     if (!this.passwordStore.findRecord()?.usesBiometrics) return false;
     if (this.passwordStore.getRemainingBackoffMs() > 0) return false;
     if (!(await biometrics.verifyBiometrics(i18n.t('lock.biometrics.prompt')))) return false;
+    // Some Android devices report the prompt as `background`, which must not lock the app again.
+    this.timeout.cancel();
     await this.passwordStore.clearFailures();
     this.setLocked(false);
     return true;

@@ -19,7 +19,11 @@ export function LockLayout({ title, message, footer, children }: LockLayoutProps
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          contentContainerStyle={[
+            styles.content,
+            isCompact && styles.compactContent,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
         >
           <View style={styles.topSpacer} />
           <View style={styles.header}>
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
     maxWidth: size.dialogWidth,
     paddingHorizontal: spacing.xxl,
   },
+  compactContent: { paddingHorizontal: spacing.lg },
   topSpacer: { flexGrow: 1, minHeight: spacing.lg },
   bottomSpacer: { flexGrow: 2, minHeight: spacing.lg },
   header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xxl },

@@ -5,7 +5,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../device/ServicesContext';
 import { useRuntime } from '../../../startup/runtime';
-import { spacing } from '../../../theme/tokens';
+import { opacity, spacing } from '../../../theme/tokens';
 import { BACKOFF_FAILURE_COUNT } from '../backoff';
 import { BackoffBanner } from '../BackoffBanner';
 import type { LockRecord } from '../lockRecord';
@@ -43,7 +43,8 @@ export function UnlockForm({ record, isInteractive }: UnlockFormProps): ReactEle
     if (await lock.unlockWithPassword(password)) return;
     setPassword('');
     setStatus('wrongPassword');
-    inputRef.current?.focus();
+    if (lock.passwordStore.getRemainingBackoffMs() > 0) inputRef.current?.blur();
+    else inputRef.current?.focus();
   }
 
   async function promptForBiometrics(): Promise<void> {
@@ -82,6 +83,7 @@ export function UnlockForm({ record, isInteractive }: UnlockFormProps): ReactEle
         error={describeError()}
         onChangeText={setPassword}
         onSubmitEditing={() => void submitPassword()}
+        style={isBlocked && styles.blockedField}
       />
       {isBlocked && <BackoffBanner seconds={backoffSeconds} />}
       <Button
@@ -102,4 +104,7 @@ export function UnlockForm({ record, isInteractive }: UnlockFormProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ unlockButton: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  blockedField: { opacity: opacity.disabled },
+  unlockButton: { marginTop: spacing.sm },
+});

@@ -6,20 +6,24 @@ import { useRuntime } from '../../../startup/runtime';
 import { usePasswordFlow } from './usePasswordFlow';
 
 /** Asks once, after a device restore that brought the notes but not their password. */
-export function NewPasswordOffer(): ReactElement | null {
+export function NewPasswordOffer(): ReactElement {
   const { t } = useTranslation();
   const { lock } = useRuntime();
   const isPasswordLost = useObservable(lock.isPasswordLost);
   const { startFlow, flowSheet } = usePasswordFlow();
-  if (!isPasswordLost) return flowSheet;
   return (
-    <ConfirmDialog
-      title={t('lock.lost.title')}
-      message={t('lock.lost.message')}
-      confirmLabel={t('lock.lost.confirm')}
-      confirmVariant="primary"
-      onConfirm={() => startFlow('create')}
-      onClosed={() => lock.isPasswordLost.set(false)}
-    />
+    <>
+      {isPasswordLost && (
+        <ConfirmDialog
+          title={t('lock.lost.title')}
+          message={t('lock.lost.message')}
+          confirmLabel={t('lock.lost.confirm')}
+          confirmVariant="primary"
+          onConfirm={() => startFlow('create')}
+          onClosed={() => lock.isPasswordLost.set(false)}
+        />
+      )}
+      {flowSheet}
+    </>
   );
 }
