@@ -1,6 +1,7 @@
 import appConfig from '@daybinder/mobile/app.json';
 import { systemClock } from '@daybinder/mobile/src/device/clock';
 import type { DeviceServices } from '@daybinder/mobile/src/device/DeviceServices';
+import { archives } from './archives';
 import { biometrics } from './biometrics';
 import { audioPlayer } from './audioPlayer';
 import { EditorHost } from './EditorHost';
@@ -29,6 +30,7 @@ export function createPreviewServices(): DeviceServices {
   installPreviewControls();
   return {
     appVersion: { name: appConfig.expo.version, build: 'preview' },
+    archives,
     audioPlayer,
     biometrics,
     clock: systemClock,

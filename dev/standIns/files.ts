@@ -19,7 +19,7 @@ async function openDirectory(names: string[]): Promise<FileSystemDirectoryHandle
 async function resolvePath(
   path: string,
 ): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
-  const names = path.split('/');
+  const names = path.split('/').filter((name) => name !== '.');
   return { directory: await openDirectory(names.slice(0, -1)), name: names.at(-1) ?? path };
 }
 
@@ -34,6 +34,16 @@ export async function registerStoredFiles(directoryNames: string[] = []): Promis
     if (handle instanceof FileSystemFileHandle) await registerFile(names.join('/'), handle);
     else await registerStoredFiles(names);
   }
+}
+
+export async function writeBlob(path: string, source: Blob): Promise<void> {
+  const { directory, name } = await resolvePath(path);
+  const handle = await directory.getFileHandle(name, { create: true });
+  // As on a device, a failed or interrupted write leaves a partial file.
+  await registerFile(path, handle);
+  if (window.preview.isDiskFull) throw new Error(`no space left for ${path}`);
+  await source.stream().pipeTo(await handle.createWritable());
+  await registerFile(path, handle);
 }
 
 export const files: Files = {
@@ -51,14 +61,20 @@ export const files: Files = {
     Promise.resolve([...urisByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`))),
   async copyFile(sourceUri, destinationPath) {
     const source = await readBlob(sourceUri);
-    const { directory, name } = await resolvePath(destinationPath);
-    const handle = await directory.getFileHandle(name, { create: true });
-    // As on a device, a failed or interrupted copy leaves a partial file.
-    await registerFile(destinationPath, handle);
-    if (window.preview.isDiskFull) throw new Error(`no space left for ${destinationPath}`);
-    if (window.preview.isFileCopyBlocked) await new Promise(() => undefined);
-    await source.stream().pipeTo(await handle.createWritable());
-    await registerFile(destinationPath, handle);
+    if (window.preview.isFileCopyBlocked) {
+      await writeBlob(destinationPath, new Blob());
+      await new Promise(() => undefined);
+    }
+    await writeBlob(destinationPath, source);
+  },
+  async moveFile(sourcePath, destinationPath) {
+    await files.copyFile(files.getUri(sourcePath), destinationPath);
+    await files.deleteFile(sourcePath);
+  },
+  writeText: (path, text) => writeBlob(path, new Blob([text])),
+  readText: async (path) => (await readBlob(files.getUri(path))).text(),
+  async deleteDirectory(directoryPath) {
+    for (const path of await files.listFiles(directoryPath)) await files.deleteFile(path);
   },
   async deleteFile(path) {
     if (!urisByPath.delete(path)) return;

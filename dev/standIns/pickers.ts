@@ -25,5 +25,6 @@ export const pickers: Pickers = {
       ? 'denied'
       : openFileInput({ accept: 'image/*', multiple: true }),
   pickFiles: () => openFileInput({ multiple: true }),
+  pickSingleFile: async () => (await openFileInput({}))[0] ?? null,
   recoverPendingPhotos: () => Promise.resolve([]),
 };

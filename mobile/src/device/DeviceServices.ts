@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppVersion } from './appVersion';
+import type { Archives } from './archives';
 import type { Biometrics } from './biometrics';
 import type { AudioPlayer } from './audioPlayer';
 import type { Microphone } from './microphone';
@@ -34,6 +35,7 @@ import type { ViewCapture } from './viewCapture';
 /** Everything that needs a device. The entry point passes the implementations to `<App>`. */
 export interface DeviceServices {
   appVersion: AppVersion;
+  archives: Archives;
   audioPlayer: AudioPlayer;
   biometrics: Biometrics;
   clock: Clock;

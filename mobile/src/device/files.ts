@@ -7,7 +7,7 @@ export interface SourceFile {
 
 /**
  * A `path` is relative to the document directory and can be stored. A `uri` is absolute and valid
- * until the app restarts. No function reads a file's bytes into JavaScript.
+ * until the app restarts. Only `readText` reads a file's bytes into JavaScript.
  */
 export interface Files {
   getUri: (path: string) => string;
@@ -18,6 +18,13 @@ export interface Files {
   listFiles: (directoryPath: string) => Promise<string[]>;
   /** Creates missing directories, and replaces an existing file. */
   copyFile: (sourceUri: string, destinationPath: string) => Promise<void>;
+  /** Renames a file. Creates missing directories, and replaces an existing file. */
+  moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
+  /** Writes UTF-8, creates missing directories, and replaces an existing file. */
+  writeText: (path: string, text: string) => Promise<void>;
+  readText: (path: string) => Promise<string>;
+  /** Also deletes the contents. Has no effect if the directory is missing. */
+  deleteDirectory: (directoryPath: string) => Promise<void>;
   /** Has no effect if the file is missing. */
   deleteFile: (path: string) => Promise<void>;
   /** Deletes the app's temporary copy of a file, never another app's original. It never throws. */

@@ -7,6 +7,8 @@ export interface Pickers {
   takePhoto: () => Promise<PickerResult>;
   pickPhotos: () => Promise<PickerResult>;
   pickFiles: () => Promise<SourceFile[]>;
+  /** Resolves to null if the user cancels. */
+  pickSingleFile: () => Promise<SourceFile | null>;
   /** Returns, once, the result of a photo picker that was open when Android ended the app. */
   recoverPendingPhotos: () => Promise<SourceFile[]>;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { systemClock } from '../device/clock';
 import type { DeviceServices } from '../device/DeviceServices';
 import { appVersion } from './appVersion';
+import { archives } from './archives';
 import { biometrics } from './biometrics';
 import { createCrashReporting } from './crashReporting';
 import { audioPlayer } from './audioPlayer';
@@ -34,6 +35,7 @@ import { viewCapture } from './viewCapture';
 export function createNativeServices(): DeviceServices {
   return {
     appVersion,
+    archives,
     audioPlayer,
     biometrics,
     clock: systemClock,

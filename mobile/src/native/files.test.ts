@@ -1,10 +1,11 @@
 import { File, Paths } from 'expo-file-system';
-import { deleteAsync } from 'expo-file-system/legacy';
+import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { files } from './files';
 
 jest.mock('expo-file-system/legacy', () => ({
   deleteAsync: jest.fn(() => Promise.resolve()),
   readDirectoryAsync: () => Promise.resolve(['a.txt']),
+  writeAsStringAsync: jest.fn(() => Promise.resolve()),
 }));
 
 function createSourceUri() {
@@ -16,6 +17,20 @@ function createSourceUri() {
 test('copies into a directory that does not exist yet', async () => {
   await files.copyFile(createSourceUri(), 'created/a.txt');
   expect(await files.getSizeBytes(files.getUri('created/a.txt'))).toBe(5);
+});
+
+test('moves into a directory that does not exist yet', async () => {
+  await files.copyFile(createSourceUri(), 'staged/a.txt');
+  await files.moveFile('staged/a.txt', 'moved/a.txt');
+  expect(await files.readText('moved/a.txt')).toBe('12345');
+});
+
+test('encodes the brackets in the path of a text file', async () => {
+  await files.writeText('Work [2]/50%.md', 'text');
+  expect(writeAsStringAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/\/Work%20%5B2%5D\/50%25\.md$/),
+    'text',
+  );
 });
 
 test('a missing file has no size', async () => {

@@ -1,6 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
-// These three are asynchronous. Their counterparts in the current API block the JavaScript thread.
-import { deleteAsync, getFreeDiskStorageAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+// These are asynchronous. Their counterparts in the current API block the JavaScript thread.
+import {
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  readDirectoryAsync,
+  writeAsStringAsync,
+} from 'expo-file-system/legacy';
 import type { Files } from '../device/files';
 
 function readSizeBytes(uri: string): number | null {
@@ -13,8 +18,24 @@ function readSizeBytes(uri: string): number | null {
   }
 }
 
+function getUri(path: string): string {
+  // Paths.join leaves these characters unencoded, and Android's java.net.URI rejects them.
+  return Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
+}
+
+function prepareDestination(path: string): File {
+  // File.parentDirectory would undo the encoding of getUri.
+  const directory = new Directory(getUri(path.slice(0, path.lastIndexOf('/') + 1)));
+  directory.create({ intermediates: true, idempotent: true });
+  return new File(getUri(path));
+}
+
+function deletePath(path: string): Promise<void> {
+  return deleteAsync(getUri(path), { idempotent: true });
+}
+
 export const files: Files = {
-  getUri: (path) => Paths.join(Paths.document, path),
+  getUri,
   getSizeBytes: (uri) => Promise.resolve(readSizeBytes(uri)),
   getFreeBytes: getFreeDiskStorageAsync,
   async listFiles(directoryPath) {
@@ -23,11 +44,19 @@ export const files: Files = {
     return names.map((name) => `${directoryPath}/${name}`);
   },
   async copyFile(sourceUri, destinationPath) {
-    const destination = new File(Paths.document, destinationPath);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(sourceUri).copy(destination, { overwrite: true });
+    await new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true });
   },
-  deleteFile: (path) => deleteAsync(files.getUri(path), { idempotent: true }),
+  async moveFile(sourcePath, destinationPath) {
+    await new File(getUri(sourcePath)).move(prepareDestination(destinationPath), {
+      overwrite: true,
+    });
+  },
+  async writeText(path, text) {
+    await writeAsStringAsync(prepareDestination(path).uri, text);
+  },
+  readText: async (path) => new File(getUri(path)).text(),
+  deleteDirectory: deletePath,
+  deleteFile: deletePath,
   discardTemporaryFile(uri) {
     // A content: URI names another app's original.
     if (uri.startsWith('file:')) deleteAsync(uri, { idempotent: true }).catch(() => undefined);

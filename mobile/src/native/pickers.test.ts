@@ -39,6 +39,15 @@ test('recovers a pending photo that has no name or type', async () => {
   ]);
 });
 
+test('a cancelled single-file picker gives null', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickers.pickSingleFile()).toBeNull();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    multiple: false,
+    copyToCacheDirectory: false,
+  });
+});
+
 test('picks several files without copying them', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   await pickers.pickFiles();

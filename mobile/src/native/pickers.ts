@@ -29,6 +29,12 @@ function mapPermissionError(error: unknown): 'denied' {
   throw error;
 }
 
+async function pickDocuments(options: { multiple: boolean }): Promise<SourceFile[]> {
+  // With copyToCacheDirectory, one unreadable file fails the whole selection.
+  const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: false });
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType ?? null }));
+}
+
 export const pickers: Pickers = {
   async takePhoto() {
     const { granted } = await requestCameraPermissionsAsync();
@@ -47,11 +53,8 @@ export const pickers: Pickers = {
       orderedSelection: true,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }).then(toSourceFiles, mapPermissionError),
-  async pickFiles() {
-    // With copyToCacheDirectory, one unreadable file fails the whole selection.
-    const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
-    return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType ?? null }));
-  },
+  pickFiles: () => pickDocuments({ multiple: true }),
+  pickSingleFile: async () => (await pickDocuments({ multiple: false }))[0] ?? null,
   async recoverPendingPhotos() {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? toSourceFiles(result) : [];

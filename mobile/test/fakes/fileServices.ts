@@ -12,6 +12,12 @@ const CAPTURE_BYTES = 2048;
 export function createFakeFileServices() {
   const files = createFakeFiles();
   return {
+    // Tests that need real zip files use createMemoryArchives.
+    archives: {
+      createArchive: jest.fn(() => Promise.resolve()),
+      listEntries: jest.fn(() => Promise.resolve([])),
+      extractEntries: jest.fn(() => Promise.resolve()),
+    },
     files,
     fileSharing: {
       shareFile: jest.fn(() => Promise.resolve()),
@@ -30,6 +36,7 @@ export function createFakeFileServices() {
       takePhoto: jest.fn(() => Promise.resolve<PickerResult>([])),
       pickPhotos: jest.fn(() => Promise.resolve<PickerResult>([])),
       pickFiles: jest.fn(() => Promise.resolve<SourceFile[]>([])),
+      pickSingleFile: jest.fn(() => Promise.resolve<SourceFile | null>(null)),
       recoverPendingPhotos: jest.fn(() => Promise.resolve<SourceFile[]>([])),
     },
     shareIntents: createEmitter<SharedContent>(),

@@ -2,9 +2,10 @@ import type { Files } from '../../src/device/files';
 
 const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
 
-/** An in-memory file system that records the size of each file. */
+/** An in-memory file system that records the size of each file, and the content of text files. */
 export function createFakeFiles() {
   const sizesByUri = new Map<string, number>();
+  const textsByPath = new Map<string, string>();
   const getUri = (path: string) => DOCUMENT_DIRECTORY_URI + path;
   let freeBytes = Number.MAX_SAFE_INTEGER;
 
@@ -25,7 +26,26 @@ export function createFakeFiles() {
       sizesByUri.set(getUri(destinationPath), Math.min(sizeBytes, freeBytes));
       return sizeBytes > freeBytes ? Promise.reject(new Error('ENOSPC')) : Promise.resolve();
     },
+    async moveFile(sourcePath, destinationPath) {
+      await files.copyFile(getUri(sourcePath), destinationPath);
+      await files.deleteFile(sourcePath);
+    },
+    writeText(path, text) {
+      textsByPath.set(path, text);
+      sizesByUri.set(getUri(path), Buffer.byteLength(text));
+      return Promise.resolve();
+    },
+    readText(path) {
+      const text = textsByPath.get(path);
+      return text === undefined
+        ? Promise.reject(new Error(`ENOENT: ${path}`))
+        : Promise.resolve(text);
+    },
+    async deleteDirectory(directoryPath) {
+      for (const path of await files.listFiles(directoryPath)) await files.deleteFile(path);
+    },
     deleteFile(path) {
+      textsByPath.delete(path);
       sizesByUri.delete(getUri(path));
       return Promise.resolve();
     },

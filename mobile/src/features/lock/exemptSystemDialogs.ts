@@ -29,6 +29,11 @@ export function exemptSystemDialogs(
     mail: exemptMethods(services.mail, ['composeMessage', 'shareText']),
     microphone: exemptMethods(services.microphone, ['requestPermission']),
     notifications: exemptMethods(services.notifications, ['requestPermission']),
-    pickers: exemptMethods(services.pickers, ['takePhoto', 'pickPhotos', 'pickFiles']),
+    pickers: exemptMethods(services.pickers, [
+      'takePhoto',
+      'pickPhotos',
+      'pickFiles',
+      'pickSingleFile',
+    ]),
   };
 }
