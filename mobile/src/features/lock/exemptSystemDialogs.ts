@@ -24,7 +24,6 @@ export function exemptSystemDialogs(
 
   return {
     ...services,
-    biometrics: exemptMethods(services.biometrics, ['verifyBiometrics']),
     fileSharing: exemptMethods(services.fileSharing, ['shareFile', 'openInSystemViewer']),
     mail: exemptMethods(services.mail, ['composeMessage', 'shareText']),
     microphone: exemptMethods(services.microphone, ['requestPermission']),

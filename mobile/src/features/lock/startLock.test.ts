@@ -79,6 +79,26 @@ describe('a system dialog, with a timeout of 0', () => {
 });
 
 describe('biometrics', () => {
+  test('a prompt that is reported as background does not lock the app again', async () => {
+    const { services, lock } = await createProtectedNotebook({
+      usesBiometrics: true,
+      timeoutSec: 0,
+    });
+    services.lifecycle.emit('background');
+    await lock.unlockWithBiometrics(services.biometrics);
+    services.lifecycle.emit('active');
+    expect(lock.visibility.get()).toBe('visible');
+  });
+
+  test('leaving just after the prompt gets no exemption', async () => {
+    const { exemptServices, lock, leaveApp } = await createProtectedNotebook({
+      usesBiometrics: true,
+    });
+    await lock.unlockWithBiometrics(exemptServices.biometrics);
+    leaveApp(60);
+    expect(lock.visibility.get()).toBe('locked');
+  });
+
   test.each([
     { usesBiometrics: true, isRecognized: true, failureCount: 0, expected: 'visible' },
     { usesBiometrics: true, isRecognized: false, failureCount: 0, expected: 'locked' },
