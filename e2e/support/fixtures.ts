@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { AttachmentDriver } from './AttachmentDriver';
 import { AudioDriver } from './AudioDriver';
+import { BackupDriver } from './BackupDriver';
 import { EditorDriver } from './EditorDriver';
 import { LockDriver } from './LockDriver';
 import { SketchDriver } from './SketchDriver';
@@ -11,6 +12,7 @@ interface Fixtures {
   app: AppDriver;
   attachments: AttachmentDriver;
   audio: AudioDriver;
+  backups: BackupDriver;
   editor: EditorDriver;
   lock: LockDriver;
   sketch: SketchDriver;
@@ -26,6 +28,7 @@ export const test = baseTest.extend<Fixtures>({
   },
   attachments: ({ app }, use) => use(new AttachmentDriver(app)),
   audio: ({ app }, use) => use(new AudioDriver(app)),
+  backups: ({ app }, use) => use(new BackupDriver(app)),
   editor: ({ page }, use) => use(new EditorDriver(page)),
   lock: ({ app }, use) => use(new LockDriver(app)),
   sketch: ({ app }, use) => use(new SketchDriver(app)),

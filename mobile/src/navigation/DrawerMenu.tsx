@@ -21,6 +21,14 @@ import { DrawerRow } from './DrawerRow';
 import type { DrawerRoutes, StackRoutes } from './routes';
 import { useIsDrawerPermanent } from './useIsDrawerPermanent';
 
+const SETTINGS_ROUTES: (keyof StackRoutes)[] = [
+  'Settings',
+  'Account',
+  'ExportBackup',
+  'RestoreBackup',
+  'BackupCloud',
+];
+
 interface DrawerContentProps extends Pick<DrawerContentComponentProps, 'navigation'> {
   activeName: string | undefined;
   activeTabId: string | undefined;
@@ -127,7 +135,7 @@ const DrawerContent = memo(function DrawerContent({
         <DrawerRow
           icon={Settings}
           label={t('settings.title')}
-          isActive={activeName === 'Settings' || activeName === 'Account'}
+          isActive={SETTINGS_ROUTES.some((name) => name === activeName)}
           onPress={() => openScreen({ screen: 'Settings' })}
         />
         <View style={styles.syncStatus}>

@@ -5,6 +5,9 @@ import { AccountScreen } from '../features/auth/AccountScreen';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { EmailScreen } from '../features/auth/EmailScreen';
 import { useSignInPrompt } from '../features/auth/useSignInPrompt';
+import { BackupCloudScreen } from '../features/backup/cloud/BackupCloudScreen';
+import { ExportBackupScreen } from '../features/backup/export/ExportBackupScreen';
+import { RestoreBackupScreen } from '../features/backup/restore/RestoreBackupScreen';
 import { DayScreen } from '../features/panes/DayScreen';
 import { PageScreen } from '../features/panes/PageScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
@@ -63,14 +66,17 @@ export function MainStack(): ReactElement {
           <Stack.Screen name="Trash" component={TrashScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
+          <Stack.Screen name="BackupCloud" component={BackupCloudScreen} />
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
-      {/* The key removes these screens when a sign-in ends Welcome. */}
+      {/* The key removes these screens when a sign-in or a restore ends Welcome. */}
       <Stack.Group navigationKey={hasSeenWelcome ? 'notebook' : 'welcome'}>
         <Stack.Screen name="SignIn" component={EmailScreen} />
         <Stack.Screen name="SignInCode" component={CodeScreen} />
+        <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

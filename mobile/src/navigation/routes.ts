@@ -26,6 +26,9 @@ export type StackRoutes = {
   Trash: undefined;
   Settings: undefined;
   Account: undefined;
+  ExportBackup: undefined;
+  RestoreBackup: undefined;
+  BackupCloud: undefined;
 };
 
 export type DrawerRoutes = { Main: NavigatorScreenParams<StackRoutes> };

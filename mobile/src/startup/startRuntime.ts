@@ -9,6 +9,7 @@ import { Recorder } from '../features/audio/Recorder';
 import { createRecordingStorage } from '../features/audio/recordingStorage';
 import { recoverAtLaunch } from '../features/audio/recoverAtLaunch';
 import { openAccount } from '../features/auth/account';
+import { deleteStagedFiles } from '../features/backup/staging';
 import { startCrashReports } from '../features/crashReports/startCrashReports';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { exemptSystemDialogs } from '../features/lock/exemptSystemDialogs';
@@ -45,6 +46,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
   const recordingStorage = createRecordingStorage(database, attachmentStorage, services);
   const recorder = new Recorder(recordingStorage, services);
 
+  void deleteStagedFiles(services.files);
   void recoverAtLaunch(recorder, toasts, screenRequests);
   importPendingPhotos(database, services.pickers, fileImporter, screenRequests).catch(() =>
     toasts.show({ message: i18n.t('attachments.import.failed', { count: 1 }) }),

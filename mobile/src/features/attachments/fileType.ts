@@ -51,7 +51,10 @@ export function getFileType(mime: string): FileType {
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
   if (kilobytes < 1000) return i18n.t('attachments.size.kilobytes', { size: kilobytes });
-  return i18n.t('attachments.size.megabytes', { size: Number((kilobytes / 1024).toFixed(1)) });
+  const megabytes = kilobytes / 1024;
+  return megabytes < 1000
+    ? i18n.t('attachments.size.megabytes', { size: Number(megabytes.toFixed(1)) })
+    : i18n.t('attachments.size.gigabytes', { size: Number((megabytes / 1024).toFixed(1)) });
 }
 
 /** For example "PDF · 840 KB". */

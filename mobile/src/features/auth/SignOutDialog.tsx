@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
+import { useStackNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
 import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
@@ -21,6 +22,7 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
   const { t } = useTranslation();
   const { account, toasts } = useRuntime();
   const { canSync, isSyncing, syncNow } = useSyncNow();
+  const navigation = useStackNavigation();
   const sheet = useSheet(onClosed);
   const hasUnsyncedChanges = unsyncedCount > 0;
 
@@ -37,6 +39,13 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
           label={t(isSyncing ? 'sync.syncing' : 'auth.signOut.syncFirst')}
           disabled={isSyncing}
           onPress={syncNow}
+        />
+      )}
+      {hasUnsyncedChanges && (
+        <Button
+          variant="secondary"
+          label={t('backup.export.beforeSignOut')}
+          onPress={() => sheet.close(() => navigation.navigate('ExportBackup'))}
         />
       )}
       <Button

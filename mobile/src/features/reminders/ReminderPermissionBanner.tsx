@@ -11,8 +11,11 @@ import { spacing } from '../../theme/tokens';
 /** Says that reminders are off, and offers to turn them on. Renders nothing while they are on. */
 export function ReminderPermissionBanner({
   isHiddenWhenDenied = false,
+  message,
 }: {
   isHiddenWhenDenied?: boolean;
+  /** Replaces the text about tasks. */
+  message?: string;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
@@ -30,7 +33,7 @@ export function ReminderPermissionBanner({
       <Banner
         color="accent"
         icon={BellOff}
-        message={t(`reminders.${permission}.message`)}
+        message={message ?? t(`reminders.${permission}.message`)}
         action={{ label: t(`reminders.${permission}.action`), onPress }}
       />
     </View>

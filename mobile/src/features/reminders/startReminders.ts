@@ -1,12 +1,15 @@
-import type { Database } from '../../db/database';
+import type { ChangeTag, Database } from '../../db/database';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { LocalNotification, NotificationPermission } from '../../device/notifications';
 import { i18n } from '../../i18n/i18n';
 import { createObservable, type Observable } from '../../lib/observable';
 import { createSerialQueue } from '../../lib/serialQueue';
 import type { ScreenRequests } from '../../navigation/screenRequests';
+import { isBackupReminder, listBackupReminders } from '../backup/cloud/backupReminders';
 import { createTimeFormatter } from '../calendar/timeFormatter';
 import { listUpcomingReminders } from './remindersRepository';
+
+const RECONCILED_TAGS: ChangeTag[] = ['tab', 'task', 'settings'];
 
 export interface Reminders {
   /** Null until the system has reported it. */
@@ -22,9 +25,9 @@ type ReminderServices = Pick<
 >;
 
 /**
- * Keeps the scheduled notifications equal to the nearest open tasks. It reconciles at startup, on
- * resume and after each commit, whether an edit, a pull or a restore made it.
- * A notification has the id of its task, and its title unless a password is set.
+ * Keeps the scheduled notifications equal to the nearest open tasks and the backup reminders. It
+ * reconciles at startup, on resume and after each commit, whether an edit, a pull or a restore made it.
+ * A task's notification has the task's id, and its title unless a password is set.
  */
 export function startReminders(
   database: Database,
@@ -41,7 +44,7 @@ export function startReminders(
   async function listExpectedNotifications(): Promise<LocalNotification[]> {
     const formatTime = createTimeFormatter(localization.getRegionalFormat());
     const reminders = await listUpcomingReminders(database, clock.getNow());
-    return reminders.map(({ id, title, allDay, triggerAtMs }) => ({
+    const taskNotifications = reminders.map(({ id, title, allDay, triggerAtMs }) => ({
       id,
       title: hasPassword.get() ? i18n.t('lock.neutralReminder') : title,
       body: allDay
@@ -49,6 +52,7 @@ export function startReminders(
         : i18n.t('reminders.dueAt', { time: formatTime(new Date(triggerAtMs)) }),
       triggerAtMs,
     }));
+    return [...taskNotifications, ...(await listBackupReminders(database, clock.getNow()))];
   }
 
   async function reconcileNotifications(): Promise<void> {
@@ -75,14 +79,18 @@ export function startReminders(
   enqueueReconciliation();
   const unsubscribeFunctions = [
     database.subscribeToCommits((tags) => {
-      if (tags.includes('task') || tags.includes('tab')) enqueueReconciliation();
+      if (tags.some((tag) => RECONCILED_TAGS.includes(tag))) enqueueReconciliation();
     }),
     hasPassword.subscribe(enqueueReconciliation),
     lifecycle.subscribe((state) => {
       if (state === 'active') enqueueReconciliation();
     }),
-    notifications.subscribeToTaps((taskId) =>
-      screenRequests.enqueue(() => ({ screen: 'Task', params: { taskId } })),
+    notifications.subscribeToTaps((id) =>
+      screenRequests.enqueue(() =>
+        isBackupReminder(id)
+          ? { screen: 'BackupCloud' }
+          : { screen: 'Task', params: { taskId: id } },
+      ),
     ),
   ];
 

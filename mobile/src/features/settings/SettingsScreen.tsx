@@ -8,6 +8,7 @@ import { TopLevelHeader } from '../../navigation/TopLevelHeader';
 import { AboutSection } from '../about/AboutSection';
 import { AccountCard } from '../auth/AccountCard';
 import { useOpenAccount } from '../auth/useOpenAccount';
+import { BackupSection } from '../backup/BackupSection';
 import { LockSection } from '../lock/settings/LockSection';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <AccountCard onPress={openAccount} />
         <LockSection />
+        <BackupSection />
         <SectionLabel>{t('settings.general')}</SectionLabel>
         <RowGroup>
           <AppearanceRow />

@@ -1,4 +1,5 @@
 import type { Database, Queryable, Transaction } from '../../db/database';
+import type { Timestamp } from '../../db/entities';
 import type { Appearance } from '../../device/systemUi';
 import type { TaskSort } from '../tasks/taskOrder';
 
@@ -7,9 +8,13 @@ export interface Settings {
   appearance: Appearance;
   /** A password was set. It shows when a device restore has left the secure storage behind. */
   expectsPassword: boolean;
+  hasBackupReminder: boolean;
   hasSeenWelcome: boolean;
   /** A backup was restored while the database had no account. */
   hasUnsyncedRestore: boolean;
+  isBackupCloudConnected: boolean;
+  /** When a backup last reached the share sheet. */
+  lastBackupAt: Timestamp | null;
   /** The page that last opened the camera or the photo library. */
   lastPickerPageId: string | null;
   lastTabId: string | null;
@@ -21,8 +26,11 @@ export interface Settings {
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   expectsPassword: false,
+  hasBackupReminder: false,
   hasSeenWelcome: false,
   hasUnsyncedRestore: false,
+  isBackupCloudConnected: false,
+  lastBackupAt: null,
   lastPickerPageId: null,
   lastTabId: null,
   taskFilterTabId: null,

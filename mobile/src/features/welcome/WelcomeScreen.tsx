@@ -24,7 +24,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     <Screen>
       <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Wordmark />
+          <View style={styles.header}>
+            <Wordmark />
+            <Button
+              variant="link"
+              label={t('backup.restore.fromWelcome')}
+              aria-label={t('backup.restore.fromWelcomeLabel')}
+              style={styles.restoreButton}
+              onPress={() => navigation.navigate('RestoreBackup')}
+            />
+          </View>
           {!isCompact && <WelcomeIllustration />}
           <View style={styles.introduction}>
             <Text role="heading" variant="hero">
@@ -64,6 +73,13 @@ const styles = StyleSheet.create({
     margin: 'auto',
   },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  restoreButton: { marginRight: -spacing.md },
   introduction: { gap: spacing.md },
   actions: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
   footnote: { textAlign: 'center' },

@@ -2,6 +2,7 @@ export { default as about } from './about.json';
 export { default as attachments } from './attachments.json';
 export { default as audio } from './audio.json';
 export { default as auth } from './auth.json';
+export { default as backup } from './backup.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';

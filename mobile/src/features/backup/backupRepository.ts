@@ -1,0 +1,23 @@
+import type { Queryable } from '../../db/database';
+
+/** Counts what the user sees: nothing in Trash, and no photo that a sketch owns. */
+export interface ContentCounts {
+  tab: number;
+  page: number;
+  task: number;
+  attachment: number;
+}
+
+export async function selectNumber(source: Queryable, sql: string): Promise<number> {
+  const [row] = await source.query<{ value: number | null }>(`SELECT (${sql}) AS value`);
+  return row?.value ?? 0;
+}
+
+export async function countContents(source: Queryable): Promise<ContentCounts> {
+  return {
+    tab: await selectNumber(source, 'SELECT count(*) FROM liveTabs'),
+    page: await selectNumber(source, 'SELECT count(*) FROM livePages'),
+    task: await selectNumber(source, 'SELECT count(*) FROM liveTasks'),
+    attachment: await selectNumber(source, 'SELECT count(*) FROM liveAttachments'),
+  };
+}

@@ -1,0 +1,66 @@
+import type { Queryable } from '../../../db/database';
+import type { AttachmentRow } from '../../../db/entities';
+import type { Files } from '../../../device/files';
+import { takeCodePoints } from '../../../lib/codePoints';
+import { toSafeFileName } from '../../../lib/fileName';
+import { normalizeLine } from '../../../lib/normalizeLine';
+import { convertPageToMarkdown, type MarkdownAttachment } from '../../export/markdown';
+import { countContents } from '../backupRepository';
+import { MARKDOWN_DIRECTORY } from '../format';
+import { reportProgress, type OperationOptions } from '../operation';
+import { listAttachmentsOfPages, readLivePages, type NumberedPage } from './exportRepository';
+import { getArchivedFilePath } from './writeSnapshot';
+
+/** Keeps an extracted path below Windows' limit of 260 characters. */
+const MAX_NAME_LENGTH = 50;
+
+/** The number keeps the user's order, and makes equal names and Windows' reserved names distinct. */
+function formatPathSegment(number: number, name: string): string {
+  const segment = `${number} ${normalizeLine(takeCodePoints(name, MAX_NAME_LENGTH))}`;
+  // Windows cannot open a directory whose name ends with a dot or a space.
+  return toSafeFileName(segment).replace(/[. ]+$/, '');
+}
+
+function getMarkdownPath(page: NumberedPage): string {
+  const [firstLine = ''] = page.plainText.trimStart().split('\n', 1);
+  const fileStem = formatPathSegment(page.pageNumber, page.title || firstLine);
+  return `${MARKDOWN_DIRECTORY}/${formatPathSegment(page.tabNumber, page.tabName)}/${page.date}/${fileStem}.md`;
+}
+
+/** Writes each page that is not in Trash, with links to the files that `contentsPath` already holds. */
+export async function writeMarkdownCopies(
+  source: Queryable,
+  files: Files,
+  contentsPath: string,
+  options: OperationOptions,
+): Promise<void> {
+  async function describeAttachment(attachment: AttachmentRow): Promise<MarkdownAttachment> {
+    const path = getArchivedFilePath(attachment);
+    const sizeBytes = await files.getSizeBytes(files.getUri(`${contentsPath}/${path}`));
+    return {
+      name: attachment.name,
+      isImage: attachment.kind === 'photo' || attachment.kind === 'sketch',
+      url: sizeBytes === null ? null : `../../../${path}`,
+    };
+  }
+
+  const { page: pageCount } = await countContents(source);
+  let writtenCount = 0;
+  await readLivePages(source, async (pages) => {
+    const batchAttachments = await listAttachmentsOfPages(
+      source,
+      pages.map(({ id }) => id),
+    );
+    for (const page of pages) {
+      const attachments = await Promise.all(
+        batchAttachments.filter(({ pageId }) => pageId === page.id).map(describeAttachment),
+      );
+      await files.writeText(
+        `${contentsPath}/${getMarkdownPath(page)}`,
+        convertPageToMarkdown({ ...page, caption: `${page.tabName} · ${page.date}`, attachments }),
+      );
+      writtenCount += 1;
+      reportProgress(options, writtenCount / pageCount);
+    }
+  });
+}
