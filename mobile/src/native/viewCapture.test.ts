@@ -1,10 +1,10 @@
-import type { View } from 'react-native';
+import { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { viewCapture } from './viewCapture';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-const view = {} as View;
+const view = new View({});
 
 test('renders the layers of the view to a temporary PNG file', async () => {
   jest.mocked(captureRef).mockResolvedValue('file:///cache/a.png');

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ACCENTS, APP_ACCENT } from '../../../theme/palette';
+import { View } from 'react-native';
+import { ACCENTS } from '../../../theme/palette';
+import { createStylesHook, type Theme } from '../../../theme/theme';
 import { radius } from '../../../theme/tokens';
 import { CORNERS, moveFrame, scaleFrame, type Frame } from '../frames';
 import { PAPER_COLOUR } from '../tools';
 import { ItemBox, type ItemFrame, type Viewport } from './ItemBox';
 import type { CanvasItem } from './useMoveGestures';
 
-/** The paper is white in dark mode too, so the outline keeps its light colour. */
-const OUTLINE_COLOUR = ACCENTS[APP_ACCENT].light.accent;
 const OUTLINE_WIDTH = 2;
 const HANDLE_DIAMETER = 16;
 const MOVE_STEP = 50;
@@ -43,6 +42,7 @@ export function ItemOverlay({
   onFrameChange,
 }: ItemOverlayProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isPhoto = item.kind === 'photo';
   const actions = [...MOVE_ACTIONS, ...(isPhoto ? SCALE_ACTIONS : [])];
 
@@ -79,12 +79,18 @@ export function ItemOverlay({
   );
 }
 
-const styles = StyleSheet.create({
+/** The paper is white in dark mode too, so the outline needs the light variant of the accent. */
+function getLightAccent({ scheme, colors }: Theme): string {
+  const variants = Object.values(ACCENTS).find((accent) => accent[scheme].accent === colors.accent);
+  return variants?.light.accent ?? colors.accent;
+}
+
+const useStyles = createStylesHook((theme) => ({
   outline: {
     position: 'absolute',
     inset: -OUTLINE_WIDTH / 2,
     borderWidth: OUTLINE_WIDTH,
-    borderColor: OUTLINE_COLOUR,
+    borderColor: getLightAccent(theme),
   },
   labelOutline: { inset: -3 * OUTLINE_WIDTH, borderRadius: radius.small },
   handle: {
@@ -94,7 +100,7 @@ const styles = StyleSheet.create({
     margin: -HANDLE_DIAMETER / 2,
     backgroundColor: PAPER_COLOUR,
     borderWidth: OUTLINE_WIDTH,
-    borderColor: OUTLINE_COLOUR,
+    borderColor: getLightAccent(theme),
     borderRadius: radius.round,
   },
-});
+}));

@@ -9,7 +9,9 @@ import { radius } from '../../../theme/tokens';
 import type { ToolState } from '../editor/useToolState';
 import type { Size } from '../frames';
 import { estimateLabelSize, getImageFrame, setItemFrame } from '../items';
+import { isSketchEmpty } from '../sketchDoc';
 import type { SketchSession } from '../SketchSession';
+import { BlankHint } from './BlankHint';
 import { createDrawGesture } from './drawGesture';
 import type { ItemFrame } from './ItemBox';
 import { ItemOverlay } from './ItemOverlay';
@@ -95,6 +97,7 @@ export function SketchCanvas({
             onLabelLayout={(id, size) => setLabelSizes((sizes) => ({ ...sizes, [id]: size }))}
           />
         </View>
+        {isSketchEmpty(doc) && <BlankHint model={model} />}
         {items.map((item) => (
           <ItemOverlay
             key={item.id}

@@ -7,6 +7,7 @@ import { SketchPicture } from './SketchPicture';
 
 /** The same long edge as a photo's. */
 const IMAGE_HEIGHT_PX = 2048;
+const PHOTO_TIMEOUT_MS = 15_000;
 
 interface SketchCaptureProps {
   session: SketchSession;
@@ -32,8 +33,15 @@ export function SketchCapture({ session, onCapture, onFailure }: SketchCapturePr
     viewCapture.capturePng(picture).then(onCapture, () => onFailure('capture'));
   });
 
+  const reportTimeout = useEffectEvent(() => onFailure('capture'));
+
   useEffect(() => {
-    if (isReady && pictureRef.current) capturePicture(pictureRef.current);
+    if (isReady && pictureRef.current) {
+      capturePicture(pictureRef.current);
+      return undefined;
+    }
+    const timer = setTimeout(() => reportTimeout(), PHOTO_TIMEOUT_MS);
+    return () => clearTimeout(timer);
   }, [isReady]);
 
   return (

@@ -95,7 +95,8 @@ export function useMoveGestures({
   const pinch = Gesture.Pinch()
     .enabled(isEnabled)
     .onStart(() => {
-      const touchedItem = dragStart.get()?.item;
+      // The first finger may have moved the item since `dragStart` recorded its frame.
+      const touchedItem = items.find(({ id }) => id === dragStart.get()?.item.id);
       const photo = touchedItem?.kind === 'photo' ? touchedItem : selectedPhoto;
       const dragged = draggedItem.get();
       pinchedPhoto.set((dragged?.id === photo?.id ? dragged : photo) ?? null);

@@ -7,6 +7,9 @@ import { removeItem } from '../items';
 import { DOCUMENT_SIZE } from '../sketchDoc';
 import { SelectionBar } from './FloatingBars';
 
+/** A selection bar at the bottom edge could cover an item that starts below this. */
+const MAX_UNCOVERED_ITEM_Y = 0.75 * DOCUMENT_SIZE.height;
+
 function computeFittingScale({ width, height }: Size): number {
   return Math.min(
     (width - 2 * spacing.lg) / DOCUMENT_SIZE.width,
@@ -20,7 +23,8 @@ export function CanvasArea(
 ): ReactElement {
   const [scale, setScale] = useState(0);
   const { session, toolState, onEditLabel } = props;
-  const { selectedId, selectedLabel } = toolState;
+  const { selectedId, selectedImage, selectedLabel } = toolState;
+  const selectedItemY = (selectedLabel ?? selectedImage)?.y ?? 0;
   return (
     <View
       style={styles.area}
@@ -30,6 +34,7 @@ export function CanvasArea(
       {selectedId !== null && (
         <SelectionBar
           kind={selectedLabel ? 'label' : 'photo'}
+          edge={selectedItemY > MAX_UNCOVERED_ITEM_Y ? 'top' : 'bottom'}
           onEditLabel={onEditLabel}
           onRemove={() => session.model.applyEdit((doc) => removeItem(doc, selectedId))}
         />

@@ -11,16 +11,22 @@ import { radius, spacing } from '../../../theme/tokens';
 
 interface SelectionBarProps {
   kind: 'photo' | 'label';
+  edge: 'top' | 'bottom';
   onEditLabel: () => void;
   onRemove: () => void;
 }
 
 /** The actions of the selected item. */
-export function SelectionBar({ kind, onEditLabel, onRemove }: SelectionBarProps): ReactElement {
+export function SelectionBar({
+  kind,
+  edge,
+  onEditLabel,
+  onRemove,
+}: SelectionBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.bar, styles.selectionBar]}>
+    <View style={[styles.bar, styles[edge]]}>
       {kind === 'label' && (
         <IconButton
           icon={Pencil}
@@ -65,7 +71,8 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     borderRadius: radius.round,
     boxShadow: floatingShadow,
   },
-  selectionBar: { position: 'absolute', bottom: spacing.xs },
+  top: { position: 'absolute', top: spacing.md },
+  bottom: { position: 'absolute', bottom: spacing.xs },
   progressBar: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   overlay: {
     position: 'absolute',

@@ -85,7 +85,7 @@ export function SketchEditor({ target, initialSketch }: SketchEditorProps): Reac
             onEditLabel={() => setEditedLabel(toolState.selectedLabel)}
             onTooLarge={() => setErrorMessage(t('sketch.tooLarge'))}
           />
-          {(errorMessage !== null || hasDraftFailed) && (
+          {!isSaving && (errorMessage !== null || hasDraftFailed) && (
             <View style={styles.banner}>
               <Banner
                 message={errorMessage ?? t('sketch.draft.failed')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useObservable } from '../../../lib/observable';
 import { updateLabel } from '../items';
-import type { SketchLabel } from '../sketchDoc';
+import type { SketchImage, SketchLabel } from '../sketchDoc';
 import type { SketchModel } from '../SketchModel';
 import { DEFAULT_TOOL_STYLES, FONT_SIZES, WIDTH_NAMES, type Tool, type ToolStyle } from '../tools';
 
@@ -11,6 +11,7 @@ export interface ToolState {
   toolStyle: ToolStyle;
   penColour: string;
   selectedId: string | null;
+  selectedImage: SketchImage | undefined;
   selectedLabel: SketchLabel | undefined;
   selectTool: (tool: Tool) => void;
   /** Also selects the Move tool. */
@@ -63,6 +64,7 @@ export function useToolState(model: SketchModel): ToolState {
     toolStyle,
     penColour: toolStyles.pen.colour,
     selectedId: selectedLabel?.id ?? selectedImage?.attachmentId ?? null,
+    selectedImage,
     selectedLabel,
     selectTool,
     selectItem: (id) => setSelection({ tool: 'move', itemId: id }),

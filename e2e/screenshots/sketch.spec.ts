@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+import { test } from '../support/screenshotFixtures';
+
+/** A spinner would keep the image from becoming stable. */
+async function stopSpinners(page: Page) {
+  await page.addStyleTag({ content: '[role=progressbar] * { animation: none !important }' });
+}
+
+test('canvas', async ({ app, capture, page, sketch }) => {
+  await sketch.launchSampleSketch('Next walk');
+  await app.press('Edit');
+  await app.choose('Red');
+  await app.choose('Move');
+  await app.press('Photo 1');
+  await capture('sketch-canvas', app.getButton('Remove photo'));
+  await app.press('Lunch stop here');
+  await capture('sketch-label-selected', app.getButton('Edit label'));
+  await app.press('Edit label');
+  await capture('sketch-label-sheet', page.getByLabel('Label text'));
+  await sketch.submitLabel('Lunch stop here!');
+  await app.press('Close');
+  await capture('sketch-discard', app.getHeading('Discard changes?'));
+  await app.pressInSheet('Cancel');
+  await sketch.saveSketch();
+  await app.press(/Next walk\.png/);
+  await capture('sketch-viewer', app.getButton('Edit'));
+});
+
+test('blank canvas and photo sources', async ({ app, capture, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await sketch.startSketch();
+  await capture('sketch-blank', sketch.canvas);
+  await app.setControls({ deniedPhotoSource: 'camera' });
+  await app.press('Insert photo');
+  await capture('sketch-insert-photo', app.getButton('Take photo'));
+  await app.pressInSheet('Take photo');
+  await capture('sketch-camera-denied', app.getHeading('Camera access is off'));
+});
+
+test('while recording', async ({ app, audio, capture, page, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await audio.startRecordingFromMenu();
+  await app.press('Pause recording');
+  await sketch.startSketch();
+  await sketch.addLabel('A label that is too long for one line wraps at the edge of the paper');
+  await capture('sketch-recording', app.getButton('Edit label'));
+  await app.setControls({ isFileCopyBlocked: true });
+  await sketch.insertPhoto(await sketch.buildPhoto('#7593a8'));
+  await stopSpinners(page);
+  await capture('sketch-adding-photo', page.getByLabel('Adding the photo…'));
+});
+
+test('saving and drafts', async ({ app, capture, page, sketch }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.press('Whiteboard.jpg');
+  await app.press('Annotate');
+  await app.choose('Highlighter');
+  await sketch.drawLine(650);
+  await sketch.waitForDraftWrite();
+  await app.setControls({ isDiskFull: true });
+  await sketch.drawLine(920);
+  await capture('sketch-draft-failed', app.getButton('Retry'));
+  await app.press('Save');
+  await capture('sketch-save-failed', app.getButton('OK'));
+  await app.setControls({ isDiskFull: false, isFileCopyBlocked: true });
+  await app.press('Save');
+  await stopSpinners(page);
+  await capture('sketch-saving', page.getByLabel('Saving…'));
+  await page.reload();
+  await capture('sketch-recovered', app.getButton('Continue'));
+  await app.openCard('Work');
+  await app.openCard('Quarterly planning');
+  await page.getByText('Your unsaved sketch was kept.').waitFor({ state: 'hidden' });
+  await capture('sketch-draft-banner', page.getByText('Unsaved sketch', { exact: true }));
+});
+
+test('size limit', async ({ app, capture, page, sketch }) => {
+  await sketch.launchSampleSketch('Full sketch', 'fullSketch');
+  await app.press('Edit');
+  await sketch.drawLine();
+  await capture('sketch-full', page.getByText('This sketch is full.'));
+});
+
+test('damaged', async ({ app, capture, sketch }) => {
+  await sketch.launchSampleSketch('Damaged sketch');
+  await app.press('Edit');
+  await capture('sketch-damaged', app.getHeading('Can’t edit this sketch'));
+});
+
+test('not loaded', async ({ app, capture, sketch }) => {
+  await sketch.launchSampleSketch('Incomplete sketch');
+  await app.setControls({ failingSql: 'FROM sketchDocs' });
+  await app.press('Edit');
+  await capture('sketch-load-failed', app.getButton('Retry'));
+  await app.setControls({ failingSql: 'no query has this text' });
+  await app.press('Retry');
+  await capture('sketch-incomplete', app.getHeading('Not all here yet'));
+});
