@@ -1,3 +1,4 @@
+import { Image } from 'react-native';
 import { imageProcessor } from './imageProcessor';
 
 const mockContext = {
@@ -26,4 +27,11 @@ test('re-encodes a small image at its own size', async () => {
   expect(await encodeImage(640, 480)).toBe('file:///cache/out.jpg');
   expect(mockContext.resize).toHaveBeenLastCalledWith({ width: 640, height: 480 });
   expect(saveAsync).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+test('reads the size of an image from its URI', async () => {
+  const getSize = jest.spyOn(Image, 'getSize') as jest.SpyInstance;
+  getSize.mockResolvedValue({ width: 640, height: 480 });
+  expect(await imageProcessor.getImageSize('file:///a.jpg')).toEqual({ width: 640, height: 480 });
+  expect(getSize).toHaveBeenCalledWith('file:///a.jpg');
 });
