@@ -1,10 +1,4 @@
-import type { Page } from '@playwright/test';
 import { test } from '../support/screenshotFixtures';
-
-/** A spinner would keep the image from becoming stable. */
-async function stopSpinners(page: Page) {
-  await page.addStyleTag({ content: '[role=progressbar] * { animation: none !important }' });
-}
 
 test('canvas', async ({ app, capture, page, sketch }) => {
   await sketch.launchSampleSketch('Next walk');
@@ -46,7 +40,6 @@ test('while recording', async ({ app, audio, capture, page, sketch }) => {
   await capture('sketch-recording', app.getButton('Edit label'));
   await app.setControls({ isFileCopyBlocked: true });
   await sketch.insertPhoto(await sketch.buildPhoto('#7593a8'));
-  await stopSpinners(page);
   await capture('sketch-adding-photo', page.getByLabel('Adding the photo…'));
 });
 
@@ -64,7 +57,6 @@ test('saving and drafts', async ({ app, capture, page, sketch }) => {
   await capture('sketch-save-failed', app.getButton('OK'));
   await app.setControls({ isDiskFull: false, isFileCopyBlocked: true });
   await app.press('Save');
-  await stopSpinners(page);
   await capture('sketch-saving', page.getByLabel('Saving…'));
   await page.reload();
   await capture('sketch-recovered', app.getButton('Continue'));
@@ -85,6 +77,14 @@ test('damaged', async ({ app, capture, sketch }) => {
   await sketch.launchSampleSketch('Damaged sketch');
   await app.press('Edit');
   await capture('sketch-damaged', app.getHeading('Can’t edit this sketch'));
+});
+
+test('loading', async ({ app, capture, page, sketch }) => {
+  await sketch.launchSampleSketch('Next walk');
+  await app.getButton('Edit').waitFor();
+  await app.setControls({ blockedSql: 'FROM sketchDocs' });
+  await app.press('Edit');
+  await capture('sketch-loading', page.getByLabel('Loading'));
 });
 
 test('not loaded', async ({ app, capture, sketch }) => {

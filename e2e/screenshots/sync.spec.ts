@@ -64,7 +64,6 @@ test('first download', async ({ page, app, account, mockServer, capture }) => {
   await account.launch();
   await app.press('Sign in with email');
   await account.signIn(TEST_LOGIN.email);
-  await page.addStyleTag({ content: '[role=progressbar] * { animation: none !important }' });
   await capture('sync-first-download', page.getByText('You can start writing meanwhile.'));
 });
 

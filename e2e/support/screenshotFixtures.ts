@@ -17,6 +17,8 @@ export const test = appTest.extend<Fixtures>({
 
     await use(async (name, landmark) => {
       await expect(landmark).toBeVisible();
+      // A spinner would keep the image from becoming stable.
+      await page.addStyleTag({ content: '[role=progressbar] * { animation: none !important }' });
       const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`;
       let image = await page.screenshot();
       await expect

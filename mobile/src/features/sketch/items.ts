@@ -2,6 +2,8 @@
 import { moveFrame, type Frame, type Size } from './frames';
 import { DOCUMENT_SIZE, type SketchDoc, type SketchImage, type SketchLabel } from './sketchDoc';
 
+/** A longer label wraps. */
+export const MAX_LABEL_WIDTH = 880;
 export const LABEL_LINE_HEIGHT_EM = 1.25;
 /** Slightly above the mean of the label font, so that an estimated width is rarely too small. */
 const CHARACTER_WIDTH_EM = 0.62;
@@ -19,8 +21,8 @@ export function getImageFrame({ x, y, scale, aspectRatio }: SketchImage): Frame 
 export function estimateLabelSize({ text, fontSize }: LabelContent): Size {
   const textWidth = text.length * fontSize * CHARACTER_WIDTH_EM;
   return {
-    width: Math.min(textWidth, DOCUMENT_SIZE.width),
-    height: Math.ceil(textWidth / DOCUMENT_SIZE.width) * fontSize * LABEL_LINE_HEIGHT_EM,
+    width: Math.min(textWidth, MAX_LABEL_WIDTH),
+    height: Math.ceil(textWidth / MAX_LABEL_WIDTH) * fontSize * LABEL_LINE_HEIGHT_EM,
   };
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { BASE_COLORS } from '../../../theme/palette';
 import { fontFamily } from '../../../theme/tokens';
 import type { Size } from '../frames';
-import { estimateLabelSize, getImageFrame, LABEL_LINE_HEIGHT_EM } from '../items';
+import { estimateLabelSize, getImageFrame, LABEL_LINE_HEIGHT_EM, MAX_LABEL_WIDTH } from '../items';
 import { DOCUMENT_SIZE, type SketchDoc, type SketchLabel } from '../sketchDoc';
 import { PAPER_COLOUR } from '../tools';
 import { ItemBox, type Viewport } from './ItemBox';
@@ -43,7 +43,7 @@ export function SketchPicture({
   function renderLabel(label: SketchLabel): ReactElement {
     const { id, text, x, y, colour } = label;
     const fontSize = label.fontSize * scale;
-    const wrapWidth = (DOCUMENT_SIZE.width - x + WRAP_TOLERANCE) * scale;
+    const wrapWidth = Math.min(MAX_LABEL_WIDTH, DOCUMENT_SIZE.width - x + WRAP_TOLERANCE) * scale;
     return (
       <ItemBox
         key={id}
