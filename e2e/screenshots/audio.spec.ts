@@ -57,6 +57,8 @@ test('recorder failures', async ({ app, audio, capture, captureFrozen, page }) =
   await captureFrozen('audio-foreground-only', page.getByRole('alert'));
   await app.setControls({ freeBytes: 90_000_000 });
   await capture('audio-low-storage', page.getByText(/^Less than 100 MB/));
+  await app.press('Record audio');
+  await capture('audio-not-enough-storage', page.getByText(/^Recording needs more/));
 });
 
 test('recorder recovery', async ({ app, audio, capture, page }) => {

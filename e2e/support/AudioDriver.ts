@@ -24,6 +24,15 @@ export class AudioDriver {
     await this.waitUntilElapsed(1);
   }
 
+  /** Starts and ends on Tabs home of the sample notebook, in a narrow window. */
+  async startRecordingAndReturnHome() {
+    await this.app.openCard('Work');
+    await this.app.openCard('Vendor call');
+    await this.startRecording();
+    await this.app.press('Back');
+    await this.app.press('Back');
+  }
+
   /** Also works behind the Lock screen. */
   async waitUntilElapsed(durationSec: number) {
     const timer = this.app.page.getByRole('timer', { includeHidden: true }).last();

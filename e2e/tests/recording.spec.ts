@@ -116,15 +116,14 @@ test.describe('on a page', () => {
     await app.openCard('Vendor call');
     await expect(app.getButton('Recording 1')).toBeVisible();
   });
+});
 
-  test('deleting the Tab warns, then stops the recording', async ({ app, audio, page }) => {
-    await audio.startRecording();
-    await app.press('Back');
-    await app.press('Back');
+test('deleting the Tab warns, then stops the recording', async ({ app, audio, page }) => {
+    await app.launchSample();
+    await audio.startRecordingAndReturnHome();
     await app.press('Options for Work');
     await app.pressInSheet('Delete Tab');
     await expect(page.getByRole('dialog')).toContainText('The recording in progress will stop');
     await app.pressInSheet('Move to Trash');
     await expect(audio.bar).toBeHidden();
-  });
 });

@@ -46,7 +46,6 @@ export class Recorder {
   resumeRecording(): void {
     try {
       this.session.get()?.resume();
-      this.dismissNotice('microphoneUnavailable');
     } catch {
       this.notice.set('microphoneUnavailable');
     }
@@ -124,6 +123,7 @@ export class Recorder {
         this.services,
         (reason) => void this.stopSession(session, reason),
       );
+      session.state.subscribe(() => this.dismissNotice('microphoneUnavailable'));
       return session;
     } catch (error) {
       await capture.stop();

@@ -90,6 +90,14 @@ describe('interrupted', () => {
     expect(recorder.notice.get()).toBe('microphoneUnavailable');
   });
 
+  test('the end of the call clears the notice of a refused resume', async () => {
+    const { capture, recorder, advanceClockAndPoll } = await createInterruptedRecording();
+    recorder.notice.set('microphoneUnavailable');
+    capture.setState('recording');
+    advanceClockAndPoll(1);
+    expect(recorder.notice.get()).toBeNull();
+  });
+
   test('stop saves', async () => {
     const { recorder, listRows } = await createInterruptedRecording();
     await recorder.stopRecording();

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database';
 import type { DeviceServices } from '../../device/DeviceServices';
-import type { Capture } from '../../device/microphone';
+import type { Capture, Microphone } from '../../device/microphone';
 import { i18n } from '../../i18n/i18n';
 import { getTabColour } from '../../theme/palette';
 import type { AttachmentStorage } from '../attachments/attachmentStorage';
@@ -31,6 +31,10 @@ export interface RecordingStorage {
   deleteOrphanedFiles: () => Promise<void>;
 }
 
+interface StorageServices extends Pick<DeviceServices, 'clock' | 'files' | 'idGenerator'> {
+  microphone: Pick<Microphone, 'directoryPath'>;
+}
+
 /** As on the server, a page in Trash is restored, and a purged one is replaced in "Recovered". */
 async function ensureLivePage(
   database: Database,
@@ -50,9 +54,8 @@ async function ensureLivePage(
 export function createRecordingStorage(
   database: Database,
   attachmentStorage: AttachmentStorage,
-  services: Pick<DeviceServices, 'clock' | 'files' | 'idGenerator' | 'microphone'>,
+  { clock, files, idGenerator, microphone }: StorageServices,
 ): RecordingStorage {
-  const { clock, files, idGenerator, microphone } = services;
   return {
     async startCapture(pageId, capture) {
       const { path, mime, bytesPerSecond } = capture;
