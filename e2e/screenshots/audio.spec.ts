@@ -40,7 +40,8 @@ test('recorder', async ({ app, audio, capture, captureFrozen, editor, page }) =>
   await app.press('Launch jingle');
   await captureFrozen('audio-player-blocked', page.getByRole('alert'));
   await app.press('Back');
-  await app.press('Back');
+  // A tablet's editor has no Back button, so it opens another page.
+  await app.getButton('Back').or(app.getCard('Vendor call')).click();
   await captureFrozen('audio-compact', audio.bar);
   await app.setControls({ recordingOffsetMs: 180 * MINUTE_MS });
   await capture('audio-limit', page.getByRole('alert'));

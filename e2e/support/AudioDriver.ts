@@ -1,6 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
+const AUDIBLE_PEAK = 0.01;
+
 /** The steps of recording and playing. Chromium's fake microphone plays the sample melody. */
 export class AudioDriver {
   readonly bar: Locator;
@@ -69,9 +71,9 @@ export class AudioDriver {
     await this.app.openCard('Quarterly planning');
   }
 
-  /** Decodes the file that the player has open, and returns the peak amplitude of each whole second. */
-  decodePeaks() {
-    return this.element.evaluate(async ({ src }: HTMLAudioElement) => {
+  /** Decodes the file that the player has open, and counts its seconds that are not silent. */
+  async countAudibleSeconds() {
+    const peaks = await this.element.evaluate(async ({ src }: HTMLAudioElement) => {
       const sampleRate = 8000;
       const bytes = await (await fetch(src)).arrayBuffer();
       const audio = await new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(bytes);
@@ -80,5 +82,6 @@ export class AudioDriver {
         Math.max(...samples.subarray(second * sampleRate, (second + 1) * sampleRate)),
       );
     });
+    return peaks.filter((peak) => peak > AUDIBLE_PEAK).length;
   }
 }

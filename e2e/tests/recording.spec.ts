@@ -1,7 +1,5 @@
 import { expect, test } from '../support/fixtures';
 
-const AUDIBLE_PEAK = 0.01;
-
 test('acceptance 4: a recording continues while the device is locked', async ({
   app,
   attachments,
@@ -27,8 +25,7 @@ test('acceptance 4: a recording continues while the device is locked', async ({
   expect(await editor.readLines()).toEqual(['Before. During. After.']);
   await expect(attachments.strip.getByText(/^1:\d\d$/)).toHaveCount(1);
   await app.press('Recording 1');
-  const audibleSeconds = (await audio.decodePeaks()).filter((peak) => peak > AUDIBLE_PEAK);
-  expect(audibleSeconds.length).toBeGreaterThanOrEqual(60);
+  expect(await audio.countAudibleSeconds()).toBeGreaterThanOrEqual(60);
 });
 
 test.describe('on a page', () => {
@@ -75,7 +72,7 @@ test.describe('on a page', () => {
     await page.reload();
     await app.press('Open');
     await app.press('Recording 1');
-    expect(Math.max(...(await audio.decodePeaks()))).toBeGreaterThan(AUDIBLE_PEAK);
+    expect(await audio.countAudibleSeconds()).toBeGreaterThan(0);
   });
 
   test('Retry attaches a recording that a full disk ended', async ({ app, audio, page }) => {
@@ -126,4 +123,20 @@ test('deleting the Tab warns, then stops the recording', async ({ app, audio, pa
     await expect(page.getByRole('dialog')).toContainText('The recording in progress will stop');
     await app.pressInSheet('Move to Trash');
     await expect(audio.bar).toBeHidden();
+});
+
+test('a recording continues behind the Lock screen', async ({ app, audio, lock }) => {
+  await lock.launchWithPassword();
+  await app.openFromDrawer('Your Tabs');
+  await audio.startRecordingAndReturnHome();
+  await lock.leaveApp('06:00');
+  await expect(lock.heading).toBeVisible();
+  await audio.waitUntilElapsed(6 * 60 + 10);
+  await lock.unlockApp();
+
+  await app.press('Stop recording');
+  await app.openCard('Work');
+  await app.openCard('Vendor call');
+  await app.press('Recording 1');
+  expect(await audio.countAudibleSeconds()).toBeGreaterThanOrEqual(8);
 });
