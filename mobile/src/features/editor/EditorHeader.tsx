@@ -8,6 +8,7 @@ import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { useObservable } from '../../lib/observable';
+import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { RecordButton } from '../audio/RecordButton';
 import { useCalendar } from '../calendar/CalendarContext';
 import type { LocalDate } from '../calendar/localDate';
@@ -37,7 +38,8 @@ export function EditorHeader({
   const isTyping = useIsTyping(bridge);
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
   const { formatDate } = useCalendar();
-  const location = `${tabName} · ${formatDate(date, 'short')}`;
+  const isCompact = useIsCompactWindow();
+  const location = `${tabName} · ${formatDate(date, isCompact ? 'dayMonth' : 'short')}`;
 
   const menuButton = (
     <IconButton
@@ -76,7 +78,7 @@ export function EditorHeader({
       <Chip
         variant="tinted"
         // The typing actions leave room for the date only.
-        leading={!isTyping && <Dot />}
+        leading={!isTyping && !isCompact && <Dot />}
         label={isTyping ? formatDate(date, 'dayMonth') : location}
         aria-label={t('editor.location', { location })}
         onPress={() => onOpenSheet('move')}
