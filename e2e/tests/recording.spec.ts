@@ -116,13 +116,13 @@ test.describe('on a page', () => {
 });
 
 test('deleting the Tab warns, then stops the recording', async ({ app, audio, page }) => {
-    await app.launchSample();
-    await audio.startRecordingAndReturnHome();
-    await app.press('Options for Work');
-    await app.pressInSheet('Delete Tab');
-    await expect(page.getByRole('dialog')).toContainText('The recording in progress will stop');
-    await app.pressInSheet('Move to Trash');
-    await expect(audio.bar).toBeHidden();
+  await app.launchSample();
+  await audio.startRecordingAndReturnHome();
+  await app.press('Options for Work');
+  await app.pressInSheet('Delete Tab');
+  await expect(page.getByRole('dialog')).toContainText('The recording in progress will stop');
+  await app.pressInSheet('Move to Trash');
+  await expect(audio.bar).toBeHidden();
 });
 
 test('a recording continues behind the Lock screen', async ({ app, audio, lock }) => {
