@@ -8,6 +8,8 @@ test('the first Tab', async ({ app, page, capture }) => {
   await capture('tabs-form', page.getByRole('dialog'));
   await page.getByLabel('Tab name').fill('Renovation of the upstairs guest bedrooms');
   await capture('tabs-form-error', page.getByRole('alert'));
+  await page.keyboard.press('Escape');
+  await capture('tabs-form-discard', app.getButton('Discard'));
 });
 
 test('Tabs home', async ({ app, page, capture }) => {

@@ -55,3 +55,22 @@ test('Undo brings back a deleted Tab', async ({ app }) => {
   await app.press('Undo');
   await expect(app.getCard('Journal')).toBeVisible();
 });
+
+test.describe('a tap outside the Tab form with a typed name', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launchSample();
+    await app.press('Add Tab');
+    await page.getByLabel('Tab name').fill('Garden');
+    await app.getButton('Close').click({ position: { x: 20, y: 20 } });
+  });
+
+  test('keeps the name after Cancel', async ({ app, page }) => {
+    await app.pressInSheet('Cancel');
+    await expect(page.getByLabel('Tab name')).toHaveValue('Garden');
+  });
+
+  test('closes the form after Discard', async ({ app, page }) => {
+    await app.pressInSheet('Discard');
+    await expect(page.getByLabel('Tab name')).toBeHidden();
+  });
+});

@@ -12,6 +12,7 @@ import { durationMs } from '../theme/tokens';
 import type { SheetController } from './useSheet';
 
 const DISMISS_DISTANCE = 80;
+const EXIT_TIMING = { duration: durationMs.short, easing: Easing.in(Easing.quad) };
 
 interface SheetMotion {
   scrimStyle: AnimatedStyle<ViewStyle>;
@@ -30,7 +31,7 @@ export function useSheetMotion(sheet: SheetController, isCentered: boolean): She
     progress.set(
       isOpen
         ? withTiming(1, { duration: durationMs.medium, easing: Easing.out(Easing.cubic) })
-        : withTiming(0, { duration: durationMs.short, easing: Easing.in(Easing.quad) }),
+        : withTiming(0, EXIT_TIMING),
     );
   }, [isOpen, progress]);
 
@@ -47,7 +48,8 @@ export function useSheetMotion(sheet: SheetController, isCentered: boolean): She
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DISTANCE) sheet.close();
-      else dragOffset.set(withTiming(0, { duration: durationMs.short }));
+      // The offset always returns, because a form's `close` can leave the sheet open.
+      dragOffset.set(withTiming(0, EXIT_TIMING));
     });
 
   return { scrimStyle, panelStyle, dragGesture };

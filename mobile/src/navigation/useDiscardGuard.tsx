@@ -1,8 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from '../components/ConfirmDialog';
+import { DiscardDialog } from '../components/DiscardDialog';
 import { useStackNavigation } from './routes';
 
 interface DiscardGuard {
@@ -17,7 +16,6 @@ export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   onDiscard?: () => unknown,
 ): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -33,10 +31,7 @@ export function useDiscardGuard(
   }, [isLeaving, navigation]);
 
   const discardDialog = blockedAction && (
-    <ConfirmDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
+    <DiscardDialog
       onConfirm={() => {
         onDiscard?.();
         navigation.dispatch(blockedAction);

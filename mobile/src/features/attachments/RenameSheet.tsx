@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
 import { useSheet } from '../../components/useSheet';
 import { MAX_ATTACHMENT_NAME_LENGTH } from '../../db/limits';
@@ -46,8 +46,9 @@ export function RenameSheet({ attachment, onClosed }: RenameSheetProps): ReactEl
   }
 
   return (
-    <Sheet
+    <FormSheet
       sheet={sheet}
+      hasUnsavedChanges={stemInput !== savedStem}
       title={t('attachments.rename.action')}
       footer={<Button label={t('common.save')} onPress={() => void submitName()} />}
       onShow={() => inputRef.current?.focus()}
@@ -65,7 +66,7 @@ export function RenameSheet({ attachment, onClosed }: RenameSheetProps): ReactEl
           onSubmitEditing={() => void submitName()}
         />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useSheet } from '../../components/useSheet';
 import { MAX_TAB_NAME_LENGTH } from '../../db/limits';
@@ -72,8 +72,9 @@ export function TabFormSheet({ tab, onCreated, onClosed }: TabFormSheetProps): R
   );
   return (
     <TabAccent colour={colour}>
-      <Sheet
+      <FormSheet
         sheet={sheet}
+        hasUnsavedChanges={tab ? name !== tab.name || colour !== tab.colour : name !== ''}
         title={t(tab ? 'tabs.form.editTitle' : 'tabs.form.createTitle')}
         footer={footer}
         onShow={() => inputRef.current?.focus()}
@@ -93,7 +94,7 @@ export function TabFormSheet({ tab, onCreated, onClosed }: TabFormSheetProps): R
         </View>
         <SectionLabel>{t('tabs.form.colour')}</SectionLabel>
         <ColourPicker selectedColour={colour} onSelect={setColour} />
-      </Sheet>
+      </FormSheet>
     </TabAccent>
   );
 }
