@@ -64,3 +64,11 @@ test('dragging reorders the pages of a day', async ({ app, page }) => {
     'Quarterly planning',
   ]);
 });
+
+test('another day starts at the top of its list', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await app.launchSample('Work');
+  await app.getCard('2026').scrollIntoViewIfNeeded();
+  await app.press('Previous day');
+  await expect(app.getHeading('Thursday 7 Jan')).toBeInViewport();
+});

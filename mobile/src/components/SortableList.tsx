@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { RefreshControl, type FlatList, type RefreshControlProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,6 +19,8 @@ interface SortableListProps<Item> {
   pullToRefresh?: RefreshControlProps | undefined;
   /** The rendered range, in viewport heights. */
   windowSize?: number;
+  /** A new value scrolls to the top, which costs far less than remounting with a new `key`. */
+  scrollResetKey?: string;
 }
 
 /** A screen's virtualized list, whose rows reorder by long press and drag. */
@@ -31,6 +33,7 @@ export function SortableList<Item extends { id: string }>({
   emptyState,
   pullToRefresh,
   windowSize,
+  scrollResetKey,
 }: SortableListProps<Item>): ReactElement {
   const contentStyle = useListContentStyle();
   // Activating just after the long press leaves scrolling and swiping to their own gestures.
@@ -40,6 +43,11 @@ export function SortableList<Item extends { id: string }>({
   const visibleItems = optimistic?.base === items ? optimistic.reordered : items;
   // On Android, dragging a row down would also pull the refresh control.
   const [isDragging, setIsDragging] = useState(false);
+  const listRef = useRef<FlatList<Item>>(null);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const handleDragStart = useCallback(() => {
     'worklet';
@@ -61,6 +69,7 @@ export function SortableList<Item extends { id: string }>({
 
   return (
     <ReorderableList<Item>
+      ref={listRef}
       data={visibleItems}
       // The library rereads its data after a drop, when a row may no longer exist.
       keyExtractor={(item: Item | undefined, index) => item?.id ?? String(index)}

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/tokens';
 import { useCalendar } from './CalendarContext';
 import { listWeekDates } from './localDate';
 
-export function WeekdayInitials(): ReactElement {
+export const WeekdayInitials = memo(function WeekdayInitials(): ReactElement {
   const { today, firstWeekday, formatDate } = useCalendar();
   return (
     <View aria-hidden style={styles.row}>
@@ -22,7 +22,7 @@ export function WeekdayInitials(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

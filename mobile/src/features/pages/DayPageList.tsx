@@ -17,6 +17,7 @@ import { PageCard } from './PageCard';
 import { useListPagesByDateQuery, useReorderPageMutation } from './pagesApi';
 import type { PageLocation } from './pagesRepository';
 import { useAddPage } from './useAddPage';
+import { usePrefetchAdjacentDays } from './usePrefetchAdjacentDays';
 
 interface DayPageListProps {
   location: PageLocation;
@@ -35,6 +36,7 @@ export function DayPageList({
   const pullToRefresh = usePullToRefresh();
   const { today, formatDate, formatDistance } = useCalendar();
   const pagesQuery = useListPagesByDateQuery(location);
+  usePrefetchAdjacentDays(location);
   const addPage = useAddPage(location, onOpenPage);
   const [reorderPage] = useReorderPageMutation();
   const pages = pagesQuery.currentData;
@@ -58,7 +60,7 @@ export function DayPageList({
         style={styles.list}
       >
         <SortableList
-          key={`${location.tabId}/${location.date}`}
+          scrollResetKey={`${location.tabId}/${location.date}`}
           items={pages ?? []}
           header={headline}
           footer={

@@ -18,6 +18,7 @@ import {
 export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page', 'attachment'];
 
 export const {
+  usePrefetch,
   useListPagesOfEarlierYearsQuery,
   useFindPagePositionQuery,
   useListPagesByDateQuery,
