@@ -17,3 +17,8 @@ test.each([
   const ranges = [...findMatchRanges(text, parseTerms(query))];
   expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual(expected);
 });
+
+test('a match after many words has its offset in the whole text', () => {
+  const text = `${'word '.repeat(100)}budget`;
+  expect([...findMatchRanges(text, ['budget'])]).toEqual([{ start: 500, end: 506 }]);
+});

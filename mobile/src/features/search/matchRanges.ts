@@ -8,6 +8,13 @@ export interface TextRange {
 
 /** A character with what NFC may compose into it: marks, Hangul jamo and half-width voicing marks. */
 const CHARACTER_CLUSTERS = /\S[\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
+/** Normalization has a high cost for each call, so words are first tested a group at a time. */
+const WORD_GROUPS = /(?:\S+\s*){1,12}/g;
+
+function containsAnyTerm(text: string, terms: string[]): boolean {
+  const normalizedText = normalizeText(text);
+  return terms.some((term) => normalizedText.includes(term));
+}
 
 function findRangesInWord(word: string, wordOffset: number, terms: string[]): TextRange[] {
   // Normalization changes lengths, so each normalized code unit records the cluster it came from.
@@ -42,10 +49,10 @@ function mergeRanges(sortedRanges: TextRange[]): TextRange[] {
 
 /** Yields the ranges of `text` that match one of the normalized `terms`, in order and disjoint. */
 export function* findMatchRanges(text: string, terms: string[]): Generator<TextRange, undefined> {
-  for (const { 0: word, index } of text.matchAll(/\S+/g)) {
-    const normalizedWord = normalizeText(word);
-    if (terms.some((term) => normalizedWord.includes(term))) {
-      yield* findRangesInWord(word, index, terms);
+  for (const { 0: group, index: groupOffset } of text.matchAll(WORD_GROUPS)) {
+    if (!containsAnyTerm(group, terms)) continue;
+    for (const { 0: word, index } of group.matchAll(/\S+/g)) {
+      if (containsAnyTerm(word, terms)) yield* findRangesInWord(word, groupOffset + index, terms);
     }
   }
 }

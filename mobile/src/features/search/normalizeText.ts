@@ -28,11 +28,14 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 const CJK_CHARACTERS = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/g;
 const CJK_PADDING = '\u001f';
 
+const PRINTABLE_ASCII_TEXT = /^[\n -~]*$/;
+
 /**
  * Removes the differences that search ignores, from stored text and queries alike.
  * A CJK character can be a whole word, so each is padded to form a trigram of its own.
  */
 export function normalizeText(text: string): string {
+  if (PRINTABLE_ASCII_TEXT.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
