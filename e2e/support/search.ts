@@ -1,4 +1,5 @@
 import type { AppDriver } from './AppDriver';
+import { scrollToCard } from './scrolling';
 
 /** Opens Search from Tabs home and enters `query`. */
 export async function searchFor(app: AppDriver, query: string) {
@@ -6,9 +7,7 @@ export async function searchFor(app: AppDriver, query: string) {
   await app.page.getByRole('searchbox').fill(query);
 }
 
-/** Scrolls the virtualized results until the row `title` is rendered and in view. */
 export async function scrollToResult(app: AppDriver, title: string) {
   await app.page.getByLabel(/^Results for/).hover();
-  while (!(await app.getCard(title).isVisible())) await app.page.mouse.wheel(0, 300);
-  await app.getCard(title).scrollIntoViewIfNeeded();
+  await scrollToCard(app, title);
 }

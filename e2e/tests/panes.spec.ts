@@ -28,6 +28,29 @@ test.describe('on a tablet', () => {
     await expect(app.getCard('Vendor call')).toBeVisible();
   });
 
+  test('the list returns from another day when the editor steps', async ({ app, editor }) => {
+    await editor.frame.getByLabel('Next page').click();
+    await expect(editor.title).toHaveValue('Vendor call');
+    await app.press('Next day');
+    await editor.frame.getByLabel('Previous page').click();
+    await expect(app.getHeading('Friday 8 January')).toBeVisible();
+  });
+
+  test('a Tab in the drawer replaces the timeline of all Tabs', async ({ app, page }) => {
+    await app.press('Show timeline');
+    await page.getByRole('tab', { name: 'All' }).click();
+    await page.getByRole('link', { name: 'Journal' }).click();
+    await expect(page.getByRole('tab', { selected: true })).toHaveText('Journal');
+  });
+
+  test('deleting a page that hid the list ends the hiding', async ({ app }) => {
+    await app.press('Hide the page list');
+    await app.press('More actions');
+    await app.pressInSheet('Delete page');
+    await app.openCard('Vendor call');
+    await expect(app.getButton('Hide the page list')).toBeVisible();
+  });
+
   test('the editor can hide the list', async ({ app }) => {
     await app.press('Hide the page list');
     await expect(app.getCard('Vendor call')).toBeHidden();

@@ -31,6 +31,12 @@ test('a Tab chip limits the results to that Tab', async ({ app }) => {
   await expect(app.getCard('Tile samples')).toBeVisible();
 });
 
+test('Search opened from the last Tab shows that it is filtered', async ({ app, page }) => {
+  await app.launchSample('Reading');
+  await searchFor(app, '');
+  await expect(page.getByRole('radio', { name: 'Reading', checked: true })).toBeInViewport();
+});
+
 test('a Tab without results offers to search all Tabs', async ({ app }) => {
   await app.launchSample();
   await searchFor(app, 'glaze');

@@ -27,7 +27,9 @@ export function MovePageSheet({ page, onClosed }: MovePageSheetProps): ReactElem
   const sheet = useSheet(onClosed);
   const { data: tabs = [] } = useListTabsQuery();
   const [movePage] = useMovePageMutation();
-  const [tabId, setTabId] = useState(page.tabId);
+  const [chosenTabId, setChosenTabId] = useState(page.tabId);
+  // Sync can delete the chosen Tab while the sheet is open.
+  const tabId = tabs.some(({ id }) => id === chosenTabId) ? chosenTabId : page.tabId;
   const [date, setDate] = useState(page.date);
   const monthProps = useMonthPageCounts(tabId, page.date);
 
@@ -56,7 +58,12 @@ export function MovePageSheet({ page, onClosed }: MovePageSheetProps): ReactElem
       <Sheet sheet={sheet} title={t('pages.move.title')} footer={confirmButton}>
         <View role="radiogroup" aria-label={t('tabs.tab')} style={styles.tabs}>
           {tabs.map((tab) => (
-            <TabChip key={tab.id} tab={tab} isSelected={tab.id === tabId} onSelect={setTabId} />
+            <TabChip
+              key={tab.id}
+              tab={tab}
+              isSelected={tab.id === tabId}
+              onSelect={setChosenTabId}
+            />
           ))}
         </View>
         <CalendarPicker {...monthProps} selectedDate={date} onSelect={setDate} />

@@ -6,6 +6,7 @@ import {
   findNearestDateWithPages,
   findPageSummary,
   listPagesByDate,
+  listPagesOfEarlierYears,
 } from './pagesRepository';
 
 test('lists the pages of one Tab and day in creation order', async () => {
@@ -54,4 +55,18 @@ test.each([
   const { database, tabId, addPage } = await createNotebook();
   for (const date of dates) await addPage({ date });
   expect(await findNearestDateWithPages(database, { tabId, date: TODAY })).toBe(expected);
+});
+
+test.each([
+  [
+    TODAY,
+    ['2017-01-08', '2026-01-08', '2026-01-09', TODAY, '2028-01-08'],
+    ['2026-01-08', '2017-01-08'],
+  ],
+  ['2028-02-29', ['2024-02-29', '2027-02-28', '2027-03-01'], ['2024-02-29']],
+])('on %s, the earlier years among %j are %j', async (date, dates, expectedDates) => {
+  const { database, tabId, addPage } = await createNotebook();
+  for (const pageDate of dates) await addPage({ date: pageDate });
+  const pages = await listPagesOfEarlierYears(database, { tabId, date });
+  expect(pages.map((page) => page.date)).toEqual(expectedDates);
 });

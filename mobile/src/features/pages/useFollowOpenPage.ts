@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useFindPageSummaryQuery } from './pagesApi';
 import type { PageLocation } from './pagesRepository';
 
-/** Shows the open page's day whenever the editor steps or moves to another day. */
+/** Shows the open page's day whenever the editor steps to another page, or its page moves. */
 export function useFollowOpenPage(
   openPageId: string | undefined,
   onLocationChange: (location: PageLocation) => void,
@@ -13,5 +13,5 @@ export function useFollowOpenPage(
   const showLocation = useEffectEvent(onLocationChange);
   useEffect(() => {
     if (tabId && date) showLocation({ tabId, date });
-  }, [tabId, date]);
+  }, [openPageId, tabId, date]);
 }

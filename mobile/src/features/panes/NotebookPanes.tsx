@@ -35,6 +35,8 @@ export function NotebookPanes({
   const styles = useStyles();
   const isWide = useIsWideWindow();
   const [isExpanded, setIsExpanded] = useState(false);
+  // Otherwise, after a deletion, opening the next page would hide the list again.
+  if (isExpanded && !openPageId) setIsExpanded(false);
   const isListVisible = !openPageId || (isWide && !isExpanded);
 
   const editorButton = isWide ? (

@@ -19,6 +19,7 @@ interface SearchResultListProps {
   tabs: Tab[];
   isError: boolean;
   onLoadMore: () => void;
+  onRetry: () => unknown;
 }
 
 interface ListItem {
@@ -51,6 +52,7 @@ export const SearchResultList = memo(function SearchResultList({
   tabs,
   isError,
   onLoadMore,
+  onRetry,
 }: SearchResultListProps): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
@@ -66,7 +68,7 @@ export const SearchResultList = memo(function SearchResultList({
 
   const footer = (
     <View style={styles.footer}>
-      <QueryFallback query={{ isError, refetch: onLoadMore }} />
+      <QueryFallback query={{ isError, refetch: onRetry }} />
     </View>
   );
   return (

@@ -1,9 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
+import { useLoadMore } from '../../store/useLoadMore';
 import type { Tab } from '../tabs/tabsRepository';
 import type { SearchRequest } from './matchQuery';
 import { useSearchNotebookInfiniteQuery } from './searchApi';
@@ -25,13 +26,7 @@ export function SearchResults({
   const searchQuery = useSearchNotebookInfiniteQuery(request);
   // `data` holds the previous request's results until the new ones arrive.
   const batches = (searchQuery.isError ? searchQuery.currentData : searchQuery.data)?.pages;
-
-  // `fetchNextPage` changes with each keystroke, and the memoized list needs a stable function.
-  const fetchNextPageRef = useRef(searchQuery.fetchNextPage);
-  useEffect(() => {
-    fetchNextPageRef.current = searchQuery.fetchNextPage;
-  });
-  const loadMore = useCallback(() => void fetchNextPageRef.current(), []);
+  const loadMore = useLoadMore(searchQuery, batches?.at(-1)?.nextKey);
 
   if (!batches?.[0]) {
     return (
@@ -70,6 +65,7 @@ export function SearchResults({
       tabs={tabs}
       isError={searchQuery.isError}
       onLoadMore={loadMore}
+      onRetry={searchQuery.refetch}
     />
   );
 }

@@ -1,11 +1,12 @@
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { TabAccent } from '../../theme/TabAccent';
 import { createStylesHook } from '../../theme/theme';
 import { size, spacing } from '../../theme/tokens';
 import { IndexTab } from './IndexTab';
 import type { Tab } from './tabsRepository';
+import { useRevealSelectedTab } from './useRevealSelectedTab';
 
 /** How much of the earlier Tabs stays visible before the selected one. */
 const LEADING_SCROLL_MARGIN = 100;
@@ -18,15 +19,10 @@ interface TabBarProps {
 
 export function TabBar({ tabs, selectedTabId, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // A Tab grows when it is selected, so every selection causes a layout event.
-  function revealSelectedTab(tabId: string, { nativeEvent }: LayoutChangeEvent): void {
-    if (tabId !== selectedTabId) return;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - LEADING_SCROLL_MARGIN),
-    });
-  }
+  const { scrollViewRef, revealSelectedTab } = useRevealSelectedTab(
+    selectedTabId,
+    LEADING_SCROLL_MARGIN,
+  );
 
   return (
     <View style={styles.bar}>

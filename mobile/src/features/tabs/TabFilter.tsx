@@ -6,6 +6,10 @@ import { CONTENT_COLUMN } from '../../components/useListContentStyle';
 import { spacing } from '../../theme/tokens';
 import { TabChip } from './TabChip';
 import type { Tab } from './tabsRepository';
+import { useRevealSelectedTab } from './useRevealSelectedTab';
+
+/** About two chips, so that the first two Tabs leave "All Tabs" in view. */
+const LEADING_SCROLL_MARGIN = 200;
 
 interface TabFilterProps {
   tabs: Tab[];
@@ -21,8 +25,13 @@ export const TabFilter = memo(function TabFilter({
   onSelect,
 }: TabFilterProps): ReactElement {
   const { t } = useTranslation();
+  const { scrollViewRef, revealSelectedTab } = useRevealSelectedTab(
+    selectedTabId,
+    LEADING_SCROLL_MARGIN,
+  );
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('tabs.filter.label')}
@@ -37,9 +46,16 @@ export const TabFilter = memo(function TabFilter({
         label={t('tabs.filter.all')}
         variant={selectedTabId === null ? 'selected' : 'outlined'}
         onPress={() => onSelect(null)}
+        onLayout={(event) => revealSelectedTab(null, event)}
       />
       {tabs.map((tab) => (
-        <TabChip key={tab.id} tab={tab} isSelected={tab.id === selectedTabId} onSelect={onSelect} />
+        <TabChip
+          key={tab.id}
+          tab={tab}
+          isSelected={tab.id === selectedTabId}
+          onSelect={onSelect}
+          onLayout={(event) => revealSelectedTab(tab.id, event)}
+        />
       ))}
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryFallback';
 import { useListContentStyle } from '../../components/useListContentStyle';
+import { useLoadMore } from '../../store/useLoadMore';
 import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import type { LocalDate } from '../calendar/localDate';
@@ -24,15 +25,17 @@ import { useFindLaterStartDateQuery, useGetTimelineInfiniteQuery } from './timel
 import type { TimelineStart } from './timelineRepository';
 import { TimelineRow } from './TimelineRow';
 
-interface TimelineListProps extends Pick<PageListProps, 'tabs' | 'openPageId' | 'onOpenPage'> {
-  start: TimelineStart;
+interface TimelineListProps
+  extends TimelineStart, Pick<PageListProps, 'tabs' | 'openPageId' | 'onOpenPage'> {
   onStartDateChange: (date: LocalDate) => void;
   /** Receives the date of the first visible page. FlatList needs it to be a stable function. */
   onVisibleDateChange: (date: LocalDate | undefined) => void;
 }
 
-export function TimelineList({
-  start,
+/** Memoized, so that the header can follow the scroll position without rendering every row. */
+export const TimelineList = memo(function TimelineList({
+  tabId,
+  date,
   tabs,
   openPageId,
   onOpenPage,
@@ -42,9 +45,11 @@ export function TimelineList({
   const { t } = useTranslation();
   const pullToRefresh = usePullToRefresh();
   const contentStyle = useListContentStyle();
-  const timelineQuery = useGetTimelineInfiniteQuery(start);
-  const { currentData: laterDate } = useFindLaterStartDateQuery(start);
-  const pages = timelineQuery.currentData?.pages.flatMap((batch) => batch.pages);
+  const timelineQuery = useGetTimelineInfiniteQuery({ tabId, date });
+  const { currentData: laterDate } = useFindLaterStartDateQuery({ tabId, date });
+  const batches = timelineQuery.currentData?.pages;
+  const pages = batches?.flatMap((batch) => batch.pages);
+  const loadMore = useLoadMore(timelineQuery, batches?.at(-1)?.nextDate);
 
   const reportVisibleDate = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<PageSummary>[] }) =>
@@ -59,7 +64,7 @@ export function TimelineList({
         <TabAccent colour={tab?.colour}>
           <PageCard
             page={page}
-            tabName={start.tabId === null ? tab?.name : undefined}
+            tabName={tabId === null ? tab?.name : undefined}
             isOpen={page.id === openPageId}
             onOpen={onOpenPage}
           />
@@ -96,16 +101,17 @@ export function TimelineList({
       refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
       contentContainerStyle={contentStyle}
       windowSize={7}
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={laterButton}
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         pages && timelineQuery.hasNextPage ? <QueryFallback query={timelineQuery} /> : null
       }
-      onEndReached={() => void timelineQuery.fetchNextPage()}
+      onEndReached={loadMore}
       onViewableItemsChanged={reportVisibleDate}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   laterButton: { marginTop: spacing.sm, marginBottom: -spacing.md },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/FloatingButton';
 import { HeaderBar } from '../../components/HeaderBar';
@@ -24,6 +24,14 @@ export function TimelineView(props: PageListProps): ReactElement {
   // Part of the list's key, so that every jump scrolls to the top.
   const [jumpCount, setJumpCount] = useState(0);
 
+  // The permanent drawer can select another Tab while this view stays mounted.
+  const [previousTabId, setPreviousTabId] = useState(location.tabId);
+  if (location.tabId !== previousTabId) {
+    setPreviousTabId(location.tabId);
+    setShowsAllTabs(false);
+    setVisibleDate(undefined);
+  }
+
   const allTabsEntry = {
     id: ALL_TABS_ID,
     name: t('timeline.allTabs'),
@@ -33,16 +41,20 @@ export function TimelineView(props: PageListProps): ReactElement {
   const selectedEntry = tab ?? allTabsEntry;
 
   function selectTab(tabId: string): void {
+    if (tabId === selectedEntry.id) return;
     setShowsAllTabs(tabId === ALL_TABS_ID);
     setVisibleDate(undefined);
     if (tabId !== ALL_TABS_ID) onLocationChange({ ...location, tabId });
   }
 
-  function selectStartDate(date: LocalDate): void {
-    setVisibleDate(undefined);
-    setJumpCount(jumpCount + 1);
-    onLocationChange({ ...location, date });
-  }
+  const selectStartDate = useCallback(
+    (date: LocalDate) => {
+      setVisibleDate(undefined);
+      setJumpCount((count) => count + 1);
+      onLocationChange({ tabId: location.tabId, date });
+    },
+    [location.tabId, onLocationChange],
+  );
 
   return (
     <TabAccent colour={selectedEntry.colour}>
@@ -60,7 +72,8 @@ export function TimelineView(props: PageListProps): ReactElement {
       />
       <TimelineList
         key={`${selectedEntry.id}/${jumpCount}`}
-        start={{ tabId: tab?.id ?? null, date: location.date }}
+        tabId={tab?.id ?? null}
+        date={location.date}
         tabs={tabs}
         openPageId={props.openPageId}
         onOpenPage={onOpenPage}
