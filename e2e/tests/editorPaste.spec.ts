@@ -117,6 +117,20 @@ test('pasting an image keeps the selected text', async ({ editor, page }) => {
   await expect(editor.body).toHaveText('Kept');
 });
 
+test('pasting an image from a web page explains how to attach it', async ({ editor, page }) => {
+  await editor.paste({ 'text/html': '<img src="photo.png">' });
+  await expect(page.getByRole('alert')).toContainText('Use Add attachment');
+});
+
+test('pasting a screenshot explains how to attach it', async ({ editor, page }) => {
+  await editor.body.evaluate((element) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File(['png'], 'image.png', { type: 'image/png' }));
+    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
+  });
+  await expect(page.getByRole('alert')).toContainText('Use Add attachment');
+});
+
 test('pasting HTML without text inserts the plain text', async ({ editor }) => {
   await editor.paste({ 'text/html': '<img src="photo.png">', 'text/plain': 'Caption' });
   await expect(editor.body).toHaveText('Caption');

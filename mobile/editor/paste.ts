@@ -1,6 +1,7 @@
 // The schema has no links, numbered lists, tables or images. Pasting keeps their text.
 import { Fragment, Slice, type ResolvedPos } from '@tiptap/pm/model';
 import type { EditorView } from '@tiptap/pm/view';
+import { postEvent } from './messaging';
 import { convertBlocks } from './pastedBlocks';
 import { renameElement } from './pastedElements';
 import { convertInlines } from './pastedInlines';
@@ -32,11 +33,17 @@ export function parsePastedText(text: string, position: ResolvedPos): Slice {
   return Slice.maxOpen(Fragment.from(items));
 }
 
+function hasImageOrFile({ clipboardData }: ClipboardEvent): boolean {
+  if (!clipboardData) return false;
+  return clipboardData.files.length > 0 || /<img\b/i.test(clipboardData.getData('text/html'));
+}
+
 /** HTML without text, such as an image, would only delete the selection. Uses the plain text. */
 export function handleEmptyPaste(view: EditorView, event: ClipboardEvent, slice: Slice): boolean {
   if (slice.size > 0) return false;
   const text = event.clipboardData?.getData('text/plain');
   if (text) view.pasteText(text);
+  if (hasImageOrFile(event)) postEvent({ type: 'notice', notice: 'filePasted' });
   return true;
 }
 

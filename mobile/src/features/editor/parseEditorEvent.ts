@@ -41,7 +41,7 @@ const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pageRequested'), pageId: z.string() }),
   z.object({
     type: z.literal('notice'),
-    notice: z.enum(['bodyTooLarge', 'titleTooLong', 'titleOverflowed']),
+    notice: z.enum(['bodyTooLarge', 'filePasted', 'titleTooLong', 'titleOverflowed']),
   }),
 ]);
 

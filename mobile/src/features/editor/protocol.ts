@@ -69,7 +69,7 @@ export interface CommandState {
   canRedo: boolean;
 }
 
-export type EditorNotice = 'bodyTooLarge' | 'titleTooLong' | 'titleOverflowed';
+export type EditorNotice = 'bodyTooLarge' | 'filePasted' | 'titleTooLong' | 'titleOverflowed';
 
 export type EditorEvent =
   | { type: 'ready' }
