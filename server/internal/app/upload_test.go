@@ -8,6 +8,7 @@ import (
 	"strconv"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -122,6 +123,18 @@ func TestQuotaRefusesTheFileThatExceedsIt(t *testing.T) {
 	device.MustPush(attachment)
 
 	assertError(t, uploadContent(device, attachment, "1"), http.StatusRequestEntityTooLarge, api.ErrorCodeQuotaExceeded)
+}
+
+func TestQuotaRefusalWaitsForASlowBody(t *testing.T) {
+	const longerThanDiscardTimeout = 3 * time.Second
+	device, attachment := startDeviceWithAttachment(t, uploadBytes, testserver.Settings{"MEDIA_QUOTA_BYTES": "7"})
+	conn := openRawRequest(t, device, "PUT /media/"+attachment.ID,
+		fmt.Sprintf("Content-Length: %d\r\n\r\n%s", uploadBytes, strings.Repeat("a", uploadBytes/2)))
+	require.NoError(t, conn.SetReadDeadline(time.Now().Add(longerThanDiscardTimeout)))
+
+	_, err := conn.Read(make([]byte, 1))
+
+	assert.ErrorIs(t, err, os.ErrDeadlineExceeded)
 }
 
 func TestQuotaHoldsForOverlappingUploads(t *testing.T) {

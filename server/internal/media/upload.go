@@ -38,6 +38,7 @@ func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body 
 		return *attachment.RemoteKey, s.repeatUpload(ctx, attachment, body)
 	}
 	if err := s.checkLimits(db, attachment); err != nil {
+		_ = discardBody(body) // The refusal applies even if the body is truncated.
 		return "", err
 	}
 
@@ -69,8 +70,12 @@ func (s *Service) repeatUpload(ctx context.Context, attachment *model.Attachment
 	if !exists {
 		return s.writeObject(ctx, key, body, attachment.SizeBytes)
 	}
-	// Phones read the response only after they have sent the whole body.
-	_, err = io.Copy(io.Discard, body)
+	return discardBody(body)
+}
+
+// discardBody lets a phone receive the response, which it reads only after it has sent all of body.
+func discardBody(body io.Reader) error {
+	_, err := io.Copy(io.Discard, body)
 	return err
 }
 
