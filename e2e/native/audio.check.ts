@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 import { test } from 'node:test';
 import { androidManifest, infoPlist } from './nativeConfig';
+import { resolveAndroidModules } from './resolveAndroidModules';
 
 void test('iOS explains its use of the microphone', () => {
   assert.match(String(infoPlist.NSMicrophoneUsageDescription), /^Daybinder .* record/);
@@ -22,11 +21,7 @@ void test('Android records in a private foreground service of type microphone', 
 });
 
 void test('Android links the local audio modules', () => {
-  const modulesJson = execFileSync(
-    'npx',
-    ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
-    { cwd: path.join(__dirname, '../../mobile'), encoding: 'utf8' },
-  );
+  const modulesJson = resolveAndroidModules();
   assert.match(modulesJson, /app\.daybinder\.audiofocus\.AudioFocusModule/);
   assert.match(modulesJson, /app\.daybinder\.audioplayback\.AudioPlaybackModule/);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { androidManifest, infoPlist } from './nativeConfig';
+import { resolveAndroidModules } from './resolveAndroidModules';
 
 function listFilterData(actionName: string) {
   return androidManifest.application
@@ -29,4 +30,8 @@ void test('iOS offers "Open with" for any file', () => {
 
 void test('iOS hands over a copy, because the import deletes its source', () => {
   assert.equal(infoPlist.LSSupportsOpeningDocumentsInPlace, false);
+});
+
+void test('Android links the listener that lets a shared text file through', () => {
+  assert.match(resolveAndroidModules(), /app\.daybinder\.sharetype\.ShareTypePackage/);
 });

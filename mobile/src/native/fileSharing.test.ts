@@ -22,6 +22,11 @@ test('shares a copy that has the display name', async () => {
   });
 });
 
+test('encodes brackets, which Android rejects in a URI', async () => {
+  await createFileSharing().shareFile({ ...createOutgoingFile(), name: 'Scan[1].csv' });
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Scan%5B1%5D\.csv$/);
+});
+
 test('gives the system viewer a decoded path', async () => {
   await createFileSharing().openInSystemViewer(createOutgoingFile());
   expect(mockActionViewIntent).toHaveBeenCalledWith(

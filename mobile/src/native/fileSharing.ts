@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { FileSharing, OutgoingFile } from '../device/fileSharing';
 import { toSafeFileName } from '../lib/fileName';
-import { files } from './files';
+import { files, joinUri } from './files';
 import { hasErrorCode } from './hasErrorCode';
 
 const OUTGOING_DIRECTORY = 'outgoing';
@@ -16,7 +16,7 @@ const NO_VIEWER_ERROR_CODES = ['ENOAPP', 'EINVAL'];
 async function createNamedCopy({ uri, name }: OutgoingFile): Promise<string> {
   const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY, randomUUID());
   directory.create({ intermediates: true });
-  const copy = new File(directory, toSafeFileName(name));
+  const copy = new File(joinUri(directory, toSafeFileName(name)));
   await new File(uri).copy(copy);
   return copy.uri;
 }

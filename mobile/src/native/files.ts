@@ -18,12 +18,16 @@ function readSizeBytes(uri: string): number | null {
   }
 }
 
-function getUri(path: string): string {
+export function joinUri(directory: Directory, path: string): string {
   // Paths.join leaves these characters unencoded, and Android's java.net.URI rejects them.
-  return Paths.join(Paths.document, path).replace(/[[\]^|]/g, encodeURIComponent);
+  return Paths.join(directory, path).replace(/[[\]^|]/g, encodeURIComponent);
 }
 
-function prepareDestination(path: string): File {
+function getUri(path: string): string {
+  return joinUri(Paths.document, path);
+}
+
+export function prepareDestination(path: string): File {
   // File.parentDirectory would undo the encoding of getUri.
   const directory = new Directory(getUri(path.slice(0, path.lastIndexOf('/') + 1)));
   directory.create({ intermediates: true, idempotent: true });
