@@ -31,6 +31,7 @@ export interface ServerStackOptions {
 
 export interface ServerStack extends StackUrls {
   databaseUrl: string;
+  mediaDirectory: string;
   /** Stops both processes and deletes the database, the job queue and the media. */
   stop: Cleanup;
 }
@@ -74,19 +75,20 @@ export async function startServerStack(options: ServerStackOptions = {}): Promis
 
     const listenAddress = `127.0.0.1:${options.apiPort ?? (await findFreePort())}`;
     const apiUrl = `http://${listenAddress}`;
+    const mediaDirectory = path.join(directory, 'media');
     const server = startProcess(executable, [], {
       ...settings,
       DATABASE_URL: databaseUrl,
       REDIS_NAMESPACE: name,
       SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
-      MEDIA_BUCKET_URL: pathToFileURL(path.join(directory, 'media')).href,
+      MEDIA_BUCKET_URL: pathToFileURL(mediaDirectory).href,
       LISTEN_ADDR: listenAddress,
       LOG_LEVEL: 'warn',
       ...options.settings,
     });
     cleanups.push(server.stop);
     await server.waitUntilReady(`${apiUrl}/readyz`);
-    return { apiUrl, inboxUrl, databaseUrl, stop };
+    return { apiUrl, inboxUrl, databaseUrl, mediaDirectory, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -7,6 +7,7 @@ import { audioPlayer } from './audioPlayer';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { fileSharing } from './fileSharing';
+import { fileTransfer } from './fileTransfer';
 import { hashing } from './hashing';
 import { imageProcessor } from './imageProcessor';
 import { lifecycle } from './lifecycle';
@@ -43,6 +44,7 @@ export function createPreviewServices(): DeviceServices {
     EditorHost,
     files,
     fileSharing,
+    fileTransfer,
     haptics: { playImpact: () => undefined },
     hashing,
     idGenerator: { generateId: () => crypto.randomUUID() },

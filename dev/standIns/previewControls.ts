@@ -31,6 +31,8 @@ export interface PreviewControls {
   isCallActive?: boolean;
   /** Added to the duration of a recording in progress. */
   recordingOffsetMs?: number;
+  /** Uploads and downloads of larger files stay at this progress until they are aborted. */
+  heldTransferBytes?: number;
   /** The connection is not Wi-Fi. */
   isCellular?: boolean;
   /** Overrides the API's address. It is read at launch. */

@@ -7,6 +7,7 @@ import { startServerStack, type ServerStack } from '../../dev/server/startServer
 import type { PushRequest, PushResponse } from '../../mobile/src/api/generated/schema';
 import { AccountDriver } from './AccountDriver';
 import { AppDriver } from './AppDriver';
+import { AttachmentDriver } from './AttachmentDriver';
 import { EditorDriver } from './EditorDriver';
 import { test as appTest, expect } from './fixtures';
 
@@ -14,6 +15,7 @@ export interface Device {
   context: BrowserContext;
   page: Page;
   app: AppDriver;
+  attachments: AttachmentDriver;
   editor: EditorDriver;
   account: AccountDriver;
 }
@@ -71,6 +73,7 @@ export const test = appTest.extend<Fixtures, { serverStack: ServerStack }>({
         context,
         page,
         app,
+        attachments: new AttachmentDriver(app),
         editor: new EditorDriver(page),
         account: new AccountDriver(app, server),
       };

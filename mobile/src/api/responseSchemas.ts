@@ -6,6 +6,7 @@ import type {
   ErrorResponse,
   PullResponse,
   PushResponse,
+  UploadResponse,
   VerifyResponse,
 } from './generated/schema';
 
@@ -108,6 +109,8 @@ export const verifyResponseSchema: z.ZodMiniType<VerifyResponse> = z.object({
   token: text,
   user: z.object({ id: text, email: text, createdAt: text }),
 });
+
+export const uploadResponseSchema: z.ZodMiniType<UploadResponse> = z.object({ remoteKey: text });
 
 export const cursorEventSchema: z.ZodMiniType<CursorEvent> = z.object({ cursor: text });
 

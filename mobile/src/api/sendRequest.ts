@@ -19,17 +19,27 @@ export interface ApiRequest extends Pick<AxiosRequestConfig, 'data' | 'params'> 
   url: keyof paths;
 }
 
+type HttpResponse = Pick<AxiosResponse<unknown>, 'status' | 'data' | 'headers'>;
+
 /** Resolves to a body that matches `responseSchema`, or rejects with an ApiError. */
 export async function sendRequest<Body>(
   connection: Connection,
   request: ApiRequest,
   responseSchema: z.ZodMiniType<Body>,
 ): Promise<Body> {
-  const response = await fetchResponse(connection, request);
+  return parseResponse(request.url, await fetchResponse(connection, request), responseSchema);
+}
+
+/** Returns a body that matches `responseSchema`, or throws an ApiError. */
+export function parseResponse<Body>(
+  url: keyof paths,
+  response: HttpResponse,
+  responseSchema: z.ZodMiniType<Body>,
+): Body {
   if (response.status >= 300) throw convertErrorResponse(response);
   const body = responseSchema.safeParse(response.data);
   if (!body.success) {
-    throw new ApiError('network', `response of ${request.url} does not match its schema`);
+    throw new ApiError('network', `response of ${url} does not match its schema`);
   }
   return body.data;
 }
@@ -37,7 +47,7 @@ export async function sendRequest<Body>(
 async function fetchResponse(
   { serverUrl, token, signal }: Connection,
   request: ApiRequest,
-): Promise<AxiosResponse<unknown>> {
+): Promise<HttpResponse> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer: ReturnType<typeof setTimeout> | null = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
@@ -75,7 +85,7 @@ async function fetchResponse(
   }
 }
 
-function convertErrorResponse({ status, data, headers }: AxiosResponse<unknown>): ApiError {
+function convertErrorResponse({ status, data, headers }: HttpResponse): ApiError {
   const error = errorResponseSchema.safeParse(data).data?.error;
   if (error) {
     return new ApiError(error.code, error.message, Number(headers['retry-after']) || undefined);

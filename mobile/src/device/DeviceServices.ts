@@ -9,6 +9,7 @@ import type { CrashReporting } from './crashReporting';
 import type { EditorHostProps } from './editorHost';
 import type { Files } from './files';
 import type { FileSharing } from './fileSharing';
+import type { FileTransfer } from './fileTransfer';
 import type { Haptics } from './haptics';
 import type { Hashing } from './hashing';
 import type { IdGenerator } from './idGenerator';
@@ -43,6 +44,7 @@ export interface DeviceServices {
   EditorHost: ComponentType<EditorHostProps>;
   files: Files;
   fileSharing: FileSharing;
+  fileTransfer: FileTransfer;
   haptics: Haptics;
   hashing: Hashing;
   idGenerator: IdGenerator;

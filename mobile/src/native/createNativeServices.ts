@@ -9,6 +9,7 @@ import { audioPlayer } from './audioPlayer';
 import { EditorHost } from './EditorHost';
 import { files } from './files';
 import { createFileSharing } from './fileSharing';
+import { fileTransfer } from './fileTransfer';
 import { haptics } from './haptics';
 import { hashing } from './hashing';
 import { imageProcessor } from './imageProcessor';
@@ -43,6 +44,7 @@ export function createNativeServices(): DeviceServices {
     EditorHost,
     files,
     fileSharing: createFileSharing(),
+    fileTransfer,
     haptics,
     hashing,
     idGenerator: { generateId: randomUUID },

@@ -3,6 +3,7 @@ import type { PickerResult } from '../../src/device/pickers';
 import type { SharedContent } from '../../src/device/shareIntents';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeFiles } from './files';
+import { createFakeFileTransfer } from './fileTransfer';
 
 export const ENCODED_JPEG_BYTES = 512;
 const CAPTURE_URI = 'file:///cache/capture.png';
@@ -23,6 +24,7 @@ export function createFakeFileServices() {
       shareFile: jest.fn(() => Promise.resolve()),
       openInSystemViewer: jest.fn(() => Promise.resolve(true)),
     },
+    fileTransfer: createFakeFileTransfer(files),
     imageProcessor: {
       encodeJpeg: jest.fn((sourceUri: string) => {
         const jpegUri = `${sourceUri}.encoded.jpg`;

@@ -5,6 +5,7 @@ import { createSyncTables } from './004-sync';
 import { createOpenTasksIndex } from './005-tasks';
 import { createPendingRecordingsTable } from './006-recordings';
 import { createSketchDraftsTable } from './007-sketchDrafts';
+import { addMediaTransferState } from './008-media';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   createOpenTasksIndex,
   createPendingRecordingsTable,
   createSketchDraftsTable,
+  addMediaTransferState,
 ];

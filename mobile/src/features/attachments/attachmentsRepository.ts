@@ -24,6 +24,14 @@ export const ATTACHMENT_SUMMARY_SQL = `
   (SELECT localUri ${FROM_PAGE_ATTACHMENTS} AND kind IN ('photo', 'sketch') AND localUri IS NOT NULL
    ORDER BY attachments.createdAt, attachments.id LIMIT 1) AS thumbnailPath`;
 
+export async function findAttachment(
+  source: Queryable,
+  id: string | null,
+): Promise<Attachment | null> {
+  const [row] = await source.query<Attachment>('SELECT * FROM attachments WHERE id = ?', [id]);
+  return row ?? null;
+}
+
 export function listAttachments(source: Queryable, pageId: string): Promise<Attachment[]> {
   return source.query('SELECT * FROM liveAttachments WHERE pageId = ? ORDER BY createdAt, id', [
     pageId,

@@ -4,6 +4,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import { createObservable } from '../../lib/observable';
 import { createTimer } from '../../lib/timer';
 import { classifyCopyError, measureAttachableFile } from '../attachments/attachFailure';
+import { findAttachment } from '../attachments/attachmentsRepository';
 import { getAttachmentPath, type AttachmentStorage } from '../attachments/attachmentStorage';
 import { encodePhoto } from '../attachments/encodePhoto';
 import { restoreLineage } from '../trash/trashRepository';
@@ -19,12 +20,7 @@ import { addImage } from './items';
 import type { LoadedSketch } from './loadSketch';
 import { remapImageIds, serializeSketchDoc } from './sketchDoc';
 import { SketchModel } from './SketchModel';
-import {
-  findAttachment,
-  insertSketchContent,
-  PHOTO_MIME,
-  type PhotoFile,
-} from './sketchRepository';
+import { insertSketchContent, PHOTO_MIME, type PhotoFile } from './sketchRepository';
 
 /** The longest time from an edit to the write of the draft. */
 export const DRAFT_DELAY_MS = 1000;

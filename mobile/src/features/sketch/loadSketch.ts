@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/database';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Files } from '../../device/files';
-import type { Attachment } from '../attachments/attachmentsRepository';
+import { findAttachment, type Attachment } from '../attachments/attachmentsRepository';
 import {
   findDraft,
   type PhotoPaths,
@@ -10,7 +10,7 @@ import {
 } from './draftsRepository';
 import { addImage } from './items';
 import { EMPTY_SKETCH_DOC, parseSketchDoc, type SketchDoc } from './sketchDoc';
-import { findAttachment, findSavedSketch } from './sketchRepository';
+import { findSavedSketch } from './sketchRepository';
 
 type StoredOrigin = 'draft' | 'sketch';
 

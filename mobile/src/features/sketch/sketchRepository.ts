@@ -13,14 +13,6 @@ export interface PhotoFile {
   sizeBytes: number;
 }
 
-export async function findAttachment(
-  source: Queryable,
-  id: string | null,
-): Promise<Attachment | null> {
-  const [row] = await source.query<Attachment>('SELECT * FROM attachments WHERE id = ?', [id]);
-  return row ?? null;
-}
-
 /** Returns a saved SketchDoc, with the paths of those of its photos that have one. */
 export async function findSavedSketch(source: Queryable, id: string): Promise<SketchDraft | null> {
   const [columns] = await source.query<SketchDocColumns>(
