@@ -7,6 +7,7 @@ import type { Recorder } from '../features/audio/Recorder';
 import type { Account } from '../features/auth/account';
 import type { EditorSessions } from '../features/editor/editorSessions';
 import type { Lock } from '../features/lock/Lock';
+import type { Media } from '../features/media/startMedia';
 import type { Reminders } from '../features/reminders/startReminders';
 import type { Sync } from '../features/sync/startSync';
 import { createRequiredContext } from '../lib/createRequiredContext';
@@ -21,6 +22,7 @@ export interface Runtime {
   editorSessions: EditorSessions;
   fileImporter: FileImporter;
   lock: Lock;
+  media: Media;
   recorder: Recorder;
   reminders: Reminders;
   screenRequests: ScreenRequests;

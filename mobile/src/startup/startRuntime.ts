@@ -14,6 +14,7 @@ import { startCrashReports } from '../features/crashReports/startCrashReports';
 import { createEditorSessions } from '../features/editor/editorSessions';
 import { exemptSystemDialogs } from '../features/lock/exemptSystemDialogs';
 import { startLock } from '../features/lock/startLock';
+import { startMedia } from '../features/media/startMedia';
 import { startNewPageAction } from '../features/pages/startNewPageAction';
 import { startReminders } from '../features/reminders/startReminders';
 import { startSearchIndexer } from '../features/search/searchIndexer';
@@ -53,11 +54,13 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
   );
   void announceDrafts(database, toasts, screenRequests);
   const sync = startSync(database, services, account);
+  const media = startMedia({ account, attachmentStorage, database, services, sync });
 
   const stopFunctions = [
     stopLock,
     startCrashReports(account.state, services.crashReporting),
     sync.stop,
+    media.stop,
     account.subscribeToWipes(() => void recorder.reset()),
     services.lifecycle.subscribe(() => void editorSessions.saveAll()),
     startFileCleanup(database, attachmentStorage),
@@ -74,6 +77,7 @@ export async function startRuntime(deviceServices: DeviceServices): Promise<Runt
     editorSessions,
     fileImporter,
     lock,
+    media,
     recorder,
     reminders,
     screenRequests,

@@ -10,6 +10,8 @@ export interface AttachmentSummary {
   attachmentCount: number;
   /** The total of the page's recordings. Null if it has none. */
   recordingDurationSec: number | null;
+  /** The first photo or sketch. */
+  firstImageId: string | null;
   /** The first photo or sketch that is on this device. */
   thumbnailPath: string | null;
 }
@@ -21,6 +23,8 @@ const FROM_PAGE_ATTACHMENTS = `FROM attachments WHERE attachments.pageId = liveP
 export const ATTACHMENT_SUMMARY_SQL = `
   (SELECT count(*) ${FROM_PAGE_ATTACHMENTS} AND kind <> 'audio') AS attachmentCount,
   (SELECT sum(durationSec) ${FROM_PAGE_ATTACHMENTS} AND kind = 'audio') AS recordingDurationSec,
+  (SELECT attachments.id ${FROM_PAGE_ATTACHMENTS} AND kind IN ('photo', 'sketch')
+   ORDER BY attachments.createdAt, attachments.id LIMIT 1) AS firstImageId,
   (SELECT localUri ${FROM_PAGE_ATTACHMENTS} AND kind IN ('photo', 'sketch') AND localUri IS NOT NULL
    ORDER BY attachments.createdAt, attachments.id LIMIT 1) AS thumbnailPath`;
 

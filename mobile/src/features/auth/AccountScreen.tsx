@@ -10,6 +10,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { ScreenProps } from '../../navigation/routes';
 import { TopLevelHeader } from '../../navigation/TopLevelHeader';
+import { FileDetails } from '../media/FileDetails';
 import { RejectedChanges } from '../sync/RejectedChanges';
 import { useGetSyncSummaryQuery } from '../sync/syncApi';
 import { SyncDetails } from '../sync/SyncDetails';
@@ -33,6 +34,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             <AccountCard />
             <RejectedChanges />
             <SyncDetails summary={summary} />
+            <FileDetails />
             <SectionLabel>{t('auth.account.title')}</SectionLabel>
             <RowGroup>
               {account.status === 'expired' && (

@@ -9,6 +9,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
 import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
+import { useRetryUploads } from '../media/useRetryUploads';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { useSyncNow } from '../sync/useSyncNow';
 import { describeFailure } from './describeFailure';
@@ -23,8 +24,14 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
   const { account, toasts } = useRuntime();
   const { canSync, isSyncing, syncNow } = useSyncNow();
   const navigation = useStackNavigation();
+  const retryUploads = useRetryUploads();
   const sheet = useSheet(onClosed);
   const hasUnsyncedChanges = unsyncedCount > 0;
+
+  function syncAllChanges(): void {
+    retryUploads(null);
+    syncNow();
+  }
 
   function signOut(): void {
     account
@@ -38,7 +45,7 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
         <Button
           label={t(isSyncing ? 'sync.syncing' : 'auth.signOut.syncFirst')}
           disabled={isSyncing}
-          onPress={syncNow}
+          onPress={syncAllChanges}
         />
       )}
       {hasUnsyncedChanges && (

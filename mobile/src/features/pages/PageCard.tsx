@@ -54,7 +54,9 @@ export function PageCard({
           )}
           <PageCardDetails page={page} />
         </View>
-        {page.thumbnailPath !== null && <PageThumbnail path={page.thumbnailPath} />}
+        {page.firstImageId !== null && (
+          <PageThumbnail firstImageId={page.firstImageId} path={page.thumbnailPath} />
+        )}
       </Touchable>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import type { ReactElement } from 'react';
@@ -8,6 +9,8 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { TabAccent } from '../../theme/TabAccent';
+import { DownloadState } from '../media/DownloadState';
+import { useFindDownloadablePhotoQuery } from '../media/mediaApi';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { DeletedItemState } from '../trash/DeletedItemState';
@@ -22,6 +25,7 @@ export function SketchScreen({ route, navigation }: ScreenProps<'Sketch'>): Reac
   const [discardDraft] = useDiscardSketchDraftMutation();
   const { data: page } = useFindPageSummaryQuery(target.pageId);
   const tab = useListTabsQuery().data?.find(({ id }) => id === page?.tabId);
+  const photoQuery = useFindDownloadablePhotoQuery(target.attachmentId ?? skipToken);
   const backButton = <Button label={t('sketch.goBack')} onPress={() => navigation.goBack()} />;
 
   function renderFallback(): ReactElement {
@@ -29,6 +33,8 @@ export function SketchScreen({ route, navigation }: ScreenProps<'Sketch'>): Reac
       case 'deleted':
         return <DeletedItemState title={t('attachments.viewer.deleted')} />;
       case 'incomplete':
+        if (photoQuery.data)
+          return <DownloadState key={photoQuery.data.id} attachment={photoQuery.data} />;
         return (
           <EmptyState
             icon={CloudDownload}

@@ -1,6 +1,7 @@
 // What the screens read about sync.
 import type { Database, Queryable } from '../../db/database';
 import type { Entity, Timestamp } from '../../db/entities';
+import { IS_UPLOAD_FAILED_SQL, IS_UPLOAD_QUEUED_SQL } from '../media/mediaRepository';
 import type { RejectionCode } from './pushOutbox';
 
 export interface SyncSummary {
@@ -11,6 +12,8 @@ export interface SyncSummary {
   /** Those rows and the files that are not uploaded: what a sign-out would lose. */
   unsyncedCount: number;
   rejectedCount: number;
+  queuedUploadCount: number;
+  failedUploadCount: number;
   /** Counted during the first download only. */
   storedPageCount: number;
 }
@@ -31,6 +34,8 @@ export async function getSyncSummary(source: Queryable): Promise<SyncSummary> {
           SELECT id FROM outbox UNION
           SELECT id FROM attachments WHERE remoteKey IS NULL AND localUri IS NOT NULL)) AS unsyncedCount,
        (SELECT count(*) FROM outbox WHERE rejectionCode IS NOT NULL) AS rejectedCount,
+       (SELECT count(*) FROM attachments WHERE ${IS_UPLOAD_QUEUED_SQL}) AS queuedUploadCount,
+       (SELECT count(*) FROM attachments WHERE ${IS_UPLOAD_FAILED_SQL}) AS failedUploadCount,
        iif(lastPulledAt IS NULL, (SELECT count(*) FROM syncState CROSS JOIN pages), 0) AS storedPageCount
      FROM (SELECT max(lastPulledAt) AS lastPulledAt FROM syncState)`,
   );

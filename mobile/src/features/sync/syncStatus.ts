@@ -14,6 +14,8 @@ export type SyncStatusName =
   | 'failed'
   | 'uploading'
   | 'downloading'
+  | 'uploadingFiles'
+  | 'uploadFailed'
   | 'synced';
 
 export interface SyncStatus {
@@ -39,7 +41,7 @@ function formatAge(time: Timestamp, now: Date): string {
 export function describeSyncStatus(
   accountStatus: AccountState['status'],
   outcome: CycleOutcome | null,
-  { rejectedCount, pendingCount, lastPulledAt }: SyncSummary,
+  { rejectedCount, pendingCount, lastPulledAt, queuedUploadCount, failedUploadCount }: SyncSummary,
   now: Date,
 ): SyncStatus {
   const buildStatus = (name: SyncStatusName, values = {}): SyncStatus => ({
@@ -53,5 +55,7 @@ export function describeSyncStatus(
   }
   if (pendingCount > 0) return buildStatus('uploading', { count: pendingCount });
   if (lastPulledAt === null) return buildStatus('downloading');
+  if (queuedUploadCount > 0) return buildStatus('uploadingFiles', { count: queuedUploadCount });
+  if (failedUploadCount > 0) return buildStatus('uploadFailed', { count: failedUploadCount });
   return buildStatus('synced', { age: formatAge(lastPulledAt, now) });
 }

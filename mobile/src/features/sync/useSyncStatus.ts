@@ -31,6 +31,8 @@ const STATUS_STYLES: Record<StatusName, StatusStyle> = {
   unreachable: { icon: CloudOff, color: 'secondary' },
   uploading: { icon: CloudUpload, color: 'secondary' },
   downloading: { icon: CloudDownload, color: 'secondary' },
+  uploadingFiles: { icon: CloudUpload, color: 'secondary' },
+  uploadFailed: { icon: CloudAlert, color: 'danger' },
   synced: { icon: CloudCheck, color: 'secondary' },
 };
 

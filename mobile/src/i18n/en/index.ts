@@ -8,6 +8,7 @@ export { default as common } from './common.json';
 export { default as editor } from './editor.json';
 export { default as lock } from './lock.json';
 export { default as mail } from './mail.json';
+export { default as media } from './media.json';
 export { default as pages } from './pages.json';
 export { default as reminders } from './reminders.json';
 export { default as search } from './search.json';

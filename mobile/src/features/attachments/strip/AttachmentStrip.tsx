@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { size, spacing } from '../../../theme/tokens';
+import { FailedUploadsBanner } from '../../media/FailedUploadsBanner';
 import { DraftBanners } from '../../sketch/DraftBanners';
 import { useListAttachmentsQuery } from '../attachmentsApi';
 import type { Attachment } from '../attachmentsRepository';
@@ -31,6 +32,7 @@ export function AttachmentStrip({ pageId, isCollapsed }: AttachmentStripProps): 
       style={[styles.strip, isCollapsed && styles.collapsed]}
     >
       <DraftBanners pageId={pageId} />
+      <FailedUploadsBanner pageId={pageId} style={styles.banner} />
       <ImportStatus pageId={pageId} />
       <View style={styles.row}>
         <AddAttachmentButton pageId={pageId} isLabelled={attachments?.length === 0} />
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   collapsed: { display: 'none' },
+  banner: { marginHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.lg },
   error: { flex: 1, marginRight: spacing.lg },
 });

@@ -1,26 +1,24 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../components/Icon';
+import { MissingFileIcon } from '../../media/MissingFileIcon';
+import { UploadBadge } from '../../media/UploadBadge';
 import { formatFileSize } from '../fileType';
 import { FileTypeIcon } from '../FileTypeIcon';
 import { LabelledTile } from './LabelledTile';
 import type { TileProps } from './tileProps';
 
-export function FileTile({ attachment, uri, touchableProps }: TileProps): ReactElement {
+export function FileTile({ attachment, status, touchableProps }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const isOnDevice = uri !== null;
+  const { id, mime, name, sizeBytes } = attachment;
+  const isMissing = status === 'missing' || status === 'downloading';
   return (
     <LabelledTile
       leading={
-        isOnDevice ? (
-          <FileTypeIcon mime={attachment.mime} />
-        ) : (
-          <Icon icon={CloudOff} color="secondary" />
-        )
+        isMissing ? <MissingFileIcon attachment={attachment} /> : <FileTypeIcon mime={mime} />
       }
-      title={attachment.name}
-      detail={isOnDevice ? formatFileSize(attachment.sizeBytes) : t('attachments.missing.title')}
+      title={name}
+      detail={isMissing ? t(`media.tileDetail.${status}`) : formatFileSize(sizeBytes)}
+      detailTrailing={<UploadBadge attachmentId={id} status={status} />}
       {...touchableProps}
     />
   );

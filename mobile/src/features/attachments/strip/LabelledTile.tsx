@@ -11,6 +11,7 @@ interface LabelledTileProps extends TouchableProps {
   leading: ReactNode;
   title: string;
   detail: string;
+  detailTrailing?: ReactNode;
 }
 
 /** The layout of a tile that has no picture. */
@@ -18,6 +19,7 @@ export function LabelledTile({
   leading,
   title,
   detail,
+  detailTrailing,
   ...props
 }: LabelledTileProps): ReactElement {
   const styles = useStyles();
@@ -28,9 +30,12 @@ export function LabelledTile({
         <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {detail}
-        </Text>
+        <View style={styles.detail}>
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.text}>
+            {detail}
+          </Text>
+          {detailTrailing}
+        </View>
       </View>
     </Touchable>
   );
@@ -48,4 +53,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.thumbnail,
   },
   text: { flexShrink: 1 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

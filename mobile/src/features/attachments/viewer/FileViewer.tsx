@@ -5,11 +5,11 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { getTabColour } from '../../../theme/palette';
 import { TabAccent } from '../../../theme/TabAccent';
 import { RecordingPlayer } from '../../audio/player/RecordingPlayer';
+import { MissingFileState } from '../../media/MissingFileState';
 import type { Attachment } from '../attachmentsRepository';
 import { formatTypeAndSize, getFileType } from '../fileType';
 import { toOutgoingFile } from '../toOutgoingFile';
 import { useFileUri } from '../useFileUri';
-import { MissingFileState } from './MissingFileState';
 import { PdfContent } from './PdfContent';
 import { SystemViewerButton } from './SystemViewerButton';
 import { ViewerFrame } from './ViewerFrame';
@@ -28,7 +28,7 @@ function FileContent({ attachment, shouldAutoplay }: FileViewerProps): ReactElem
   if (uri === null) {
     return (
       <ScreenScrollView>
-        <MissingFileState />
+        <MissingFileState attachment={attachment} />
       </ScreenScrollView>
     );
   }

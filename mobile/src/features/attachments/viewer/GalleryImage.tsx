@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { EmptyState } from '../../../components/EmptyState';
+import { MissingFileState } from '../../media/MissingFileState';
 import type { Attachment } from '../attachmentsRepository';
 import { useFileUri } from '../useFileUri';
-import { MissingFileState } from './MissingFileState';
 
 export function GalleryImage({ image }: { image: Attachment }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function GalleryImage({ image }: { image: Attachment }): ReactElement {
   const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
-  if (uri === null) return <MissingFileState />;
+  if (uri === null) return <MissingFileState attachment={image} />;
   if (uri === failedUri) {
     return (
       <EmptyState

@@ -68,7 +68,8 @@ export function ImageViewer({
       maxScale={MAX_ZOOM_SCALE}
       gap={spacing.lg}
       tapOnEdgeToItem={false}
-      onTap={() => setAreBarsHidden((areHidden) => !areHidden)}
+      // A press on the button of a missing image is a tap too.
+      onTap={() => setAreBarsHidden((areHidden) => !areHidden && visibleImage.localUri !== null)}
       onIndexChange={(nextIndex) => onVisibleIdChange(ids[nextIndex] ?? visibleImage.id)}
     />
   );

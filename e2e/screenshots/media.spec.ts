@@ -1,0 +1,69 @@
+import { mergeTests } from '@playwright/test';
+import { launchWithRemoteFiles } from '../support/mediaSteps';
+import { test as screenshotTest } from '../support/screenshotFixtures';
+import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
+
+const test = mergeTests(screenshotTest, syncTest);
+
+test('uploads', async ({ app, account, capture, context, mockServer, page }) => {
+  await account.launch({ sample: 'default', controls: { heldTransferBytes: 1500 } });
+  await account.openAccount();
+  await account.signIn(TEST_LOGIN.email);
+  await app.openCard('Work');
+  await app.openCard('Quarterly planning');
+  await capture('media-uploading', app.getButton('Forecast.pdf, uploading'));
+
+  await context.setOffline(true);
+  await capture('media-upload-queued', app.getButton('Forecast.pdf, waiting to upload'));
+  await app.setControls({ heldTransferBytes: Infinity });
+  mockServer.setFault({ status: 413, pathPrefix: '/media' });
+  await context.setOffline(false);
+  await capture('media-upload-failed', app.getButton('Launch jingle, upload failed'));
+  await page.reload();
+  await account.openAccount();
+  await capture('media-account-failed', app.getButton('Retry'));
+});
+
+test('downloads', async ({ app, account, capture, context, mockServer, page }) => {
+  await launchWithRemoteFiles(page, account);
+  await account.openAccount();
+  await capture('media-account', page.getByText('On this device', { exact: true }));
+  await app.press('Back');
+  await app.openCard('Work');
+  await capture('media-card', app.getCard('Quarterly planning'));
+  await app.openCard('Quarterly planning');
+
+  await app.setControls({ heldTransferBytes: 12_000 });
+  await app.press('Whiteboard.jpg, not on this device');
+  await capture('media-photo-downloading', page.getByText(/^[1-9]\d*% of/));
+  await app.press('Back');
+  await capture('media-strip-downloading', app.getButton('Whiteboard.jpg, downloading'));
+  await app.setControls({ heldTransferBytes: 200_000 });
+  await app.press('Launch jingle, not on this device');
+  await capture('media-downloading', page.getByText(/^[1-9]\d*% of/));
+  await app.press('Cancel');
+  await capture('media-download-cancelled', app.getButton('Download'));
+
+  await app.setControls({ isDiskFull: true });
+  await app.press('Download');
+  await capture('media-download-disk-full', app.getHeading('Not enough storage'));
+  await app.setControls({ isDiskFull: false });
+  mockServer.setFault({ status: 500, pathPrefix: '/media' });
+  await app.press('Retry');
+  await capture('media-download-failed', app.getHeading('Couldn’t download this'));
+  await page.route('**/media/*', (route) => route.fulfill({ status: 404 }));
+  await app.press('Retry');
+  await capture('media-download-unavailable', app.getHeading('Not available'));
+  await page.route('**/media/*', (route) => route.abort());
+  await app.press('Retry');
+  await capture('media-download-unreachable', app.getHeading('Can’t reach the server'));
+  await context.setOffline(true);
+  await app.press('Retry');
+  await capture('media-download-offline', app.getHeading('You’re offline'));
+
+  mockServer.setFault({ status: 401 });
+  await context.setOffline(false);
+  await app.press('Continue offline');
+  await app.press('Retry');
+  await capture('media-download-signed-out', app.getHeading('Sign in to download'));
+});
