@@ -19,11 +19,11 @@ export function useDownload(id: string): Download {
     });
   }, [failure, id, media]);
 
-  // A reconnect or a sign-in retries, unless the user has cancelled.
+  // A change of the connection or the session retries, unless the user has cancelled.
   useEffect(
     () =>
-      sync.lastOutcome.subscribe((outcome) => {
-        if (outcome === 'succeeded' && failure !== 'cancelled') setFailure(null);
+      sync.lastOutcome.subscribe(() => {
+        if (failure !== 'cancelled') setFailure(null);
       }),
     [failure, sync],
   );
