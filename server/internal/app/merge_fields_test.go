@@ -146,3 +146,13 @@ func TestMutationWithNoEffectMakesItsSenderPullTheWinner(t *testing.T) {
 
 	assert.Contains(t, device.PullSince(cursor).Tabs, tab.ID)
 }
+
+func TestUpdateOfOtherFieldsKeepsTheNotes(t *testing.T) {
+	device, tab, _ := startDeviceWithPage(t)
+	task := overrideFields(buildTask(tab), fields{"notes": "original"})
+	device.MustPush(task)
+
+	device.MustPush(buildUpdate(task, 1, fields{"title": "Renamed"}))
+
+	assert.Equal(t, "original", device.PullAll().Tasks[task.ID].Notes)
+}

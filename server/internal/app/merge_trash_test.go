@@ -111,6 +111,17 @@ func TestPurgeIncludesTheAttachmentsOfAPageMovedInTheSamePush(t *testing.T) {
 	assert.Contains(t, device.PullAll().Tombstones, attachment.Key())
 }
 
+func TestPurgeSparesAPageMovedOutInTheSamePush(t *testing.T) {
+	device, tab, page := startDeviceWithPage(t)
+	otherTab := buildTab()
+
+	device.MustPush(otherTab, buildUpdate(page, 1, fields{"tabId": otherTab.ID}), buildDelete(tab, 2), buildPurge(tab))
+
+	state := device.PullAll()
+	assert.NotContains(t, state.Tabs, tab.ID)
+	assert.Contains(t, state.Pages, page.ID)
+}
+
 func TestPurgeDeletesTheMedia(t *testing.T) {
 	device, _, page := startDeviceWithPage(t)
 	attachment, _ := attachFile(t, device, page, "purged")

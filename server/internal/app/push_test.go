@@ -131,3 +131,19 @@ func TestPushBodyIsLimitedTo16MB(t *testing.T) {
 		assert.Equal(t, expectedStatus, device.Send(http.MethodPost, "/sync/push", hideLength(strings.NewReader(body))).Status, "chunked")
 	}
 }
+
+func TestPushThatReplacesMoreThan32MBOfStoredTextIsRefused(t *testing.T) {
+	device, tab, _ := startDeviceWithPage(t)
+	edits := make([]mutation, 7)
+	for index := range edits {
+		page := buildPage(tab, "long")
+		device.MustPush(page)
+		edits[index] = buildEdit(page, 1, "long", "short")
+	}
+	require.NoError(t, device.Server.DB.Exec("UPDATE pages SET body_json = repeat('a', 5 << 20)").Error)
+
+	response := device.Post("/sync/push", fields{"mutations": edits})
+
+	assertError(t, response, http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
+	device.MustPush(edits[:4]...)
+}

@@ -80,6 +80,7 @@ func (n *Notebook) modifyRow(mutation Mutation) *api.Rejection {
 		n.purgeRow(row, purge)
 	} else {
 		n.updateRow(row, mutation)
+		n.indexRow(row) // A move changes the parent.
 	}
 	return nil
 }

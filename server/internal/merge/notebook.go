@@ -11,8 +11,8 @@ import (
 // Notebook is the part of one account's rows that a batch of mutations can read or write.
 //
 // Before Apply, the caller adds the row or tombstone of each Mutation.ReferencedKeys and the
-// ancestors of those rows. For a batch with a purge it also adds the descendants of the mutated
-// rows, and for a batch with a purge or a tombstone, the live Tabs named RecoveredTabName.
+// ancestors of those rows. For a batch with a purge it also adds the descendants of the purged rows
+// and updated pages, and for a batch with a purge or a tombstone, the live Tabs named RecoveredTabName.
 type Notebook struct {
 	Rows       map[model.Key]model.Row
 	Tombstones map[model.Key]*model.Tombstone
@@ -24,6 +24,8 @@ type Notebook struct {
 	userID    string
 	now       time.Time
 	isChanged map[model.Key]bool
+	// childKeys maps a row to its current and former children, so that a purge visits only its subtree.
+	childKeys map[model.Key][]model.Key
 	// recoveryPageKeys maps a purged parent to the page that receives its new attachments.
 	recoveryPageKeys map[model.Key]model.Key
 }
@@ -37,7 +39,20 @@ func NewNotebook(userID string, now time.Time) *Notebook {
 		// The app echoes timestamps in milliseconds, so the rows created here must not be finer.
 		now:              now.Truncate(time.Millisecond),
 		isChanged:        map[model.Key]bool{},
+		childKeys:        map[model.Key][]model.Key{},
 		recoveryPageKeys: map[model.Key]model.Key{},
+	}
+}
+
+// AddRow adds a stored row.
+func (n *Notebook) AddRow(row model.Row) {
+	n.Rows[row.Key()] = row
+	n.indexRow(row)
+}
+
+func (n *Notebook) indexRow(row model.Row) {
+	for _, parentKey := range row.ParentKeys() {
+		n.childKeys[parentKey] = append(n.childKeys[parentKey], row.Key())
 	}
 }
 
@@ -58,7 +73,7 @@ func (n *Notebook) markChanged(key model.Key) {
 // insertRow adds a live row and restores its ancestors from Trash.
 func (n *Notebook) insertRow(row model.Row) {
 	row.Meta().UserID = n.userID
-	n.Rows[row.Key()] = row
+	n.AddRow(row)
 	n.restoreRow(row)
 	n.markChanged(row.Key())
 }

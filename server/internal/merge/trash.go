@@ -71,19 +71,26 @@ func (n *Notebook) purgeRow(root model.Row, purge api.Purge) {
 
 // listSubtrees returns the rows with rootKeys and their descendants.
 func (n *Notebook) listSubtrees(rootKeys ...model.Key) []model.Row {
-	rootKeySet := make(map[model.Key]bool, len(rootKeys))
-	for _, key := range rootKeys {
-		rootKeySet[key] = true
-	}
-	isRoot := func(row model.Row) bool { return rootKeySet[row.Key()] }
-
 	var rows []model.Row
-	for _, row := range n.Rows {
-		if slices.ContainsFunc(n.listLineage(row), isRoot) {
-			rows = append(rows, row)
+	isListed := map[model.Key]bool{}
+	for queue := slices.Clone(rootKeys); len(queue) > 0; queue = queue[1:] {
+		if key := queue[0]; !isListed[key] {
+			isListed[key] = true
+			rows = append(rows, n.Rows[key])
+			queue = append(queue, n.listChildKeys(key)...)
 		}
 	}
 	return rows
+}
+
+func (n *Notebook) listChildKeys(parentKey model.Key) []model.Key {
+	var keys []model.Key
+	for _, key := range n.childKeys[parentKey] {
+		if child := n.Rows[key]; child != nil && slices.Contains(child.ParentKeys(), parentKey) {
+			keys = append(keys, key)
+		}
+	}
+	return keys
 }
 
 func (n *Notebook) eraseRow(row model.Row) {

@@ -1,7 +1,6 @@
 package replication
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/go-json-experiment/json"
@@ -65,21 +64,17 @@ var payloadDecoders = map[api.Entity]map[string]payloadDecoder{
 
 var coupledTaskFields = [][2]string{{"status", "completedAt"}, {"dueAt", "allDay"}, {"recurRule", "recurInterval"}}
 
-var errTooManyMutations = apierr.New(api.ErrorCodePayloadTooLarge,
-	"mutations must have at most %d elements", MaxPushMutations)
-
 // DecodePush parses the body of a push. It fails only if the request as a whole is malformed or too
 // large; an invalid mutation becomes an Entry with Err set.
 func DecodePush(body []byte) ([]Entry, error) {
+	if err := checkStructure(body); err != nil {
+		return nil, err
+	}
 	var request struct {
 		Mutations []rawMutation `json:"mutations"`
 	}
 	// Invalid text is detected later, field by field, so that it rejects only its own mutation.
-	err := json.Unmarshal(body, &request, jsontext.AllowInvalidUTF8(true), limitMutationCount())
-	if errors.Is(err, errTooManyMutations) {
-		return nil, errTooManyMutations
-	}
-	if err != nil {
+	if err := json.Unmarshal(body, &request, jsontext.AllowInvalidUTF8(true)); err != nil {
 		return nil, apierr.New(api.ErrorCodeBadRequest, "%v", api.DescribeJSONError(err))
 	}
 	if request.Mutations == nil {
@@ -89,21 +84,10 @@ func DecodePush(body []byte) ([]Entry, error) {
 	entries := make([]Entry, len(request.Mutations))
 	for index, raw := range request.Mutations {
 		mutation, err := decodeMutation(raw)
-		entries[index] = Entry{MutationID: raw.MutationID, Mutation: mutation, Err: err}
+		// The response repeats the id, which is of any length if it is invalid.
+		entries[index] = Entry{MutationID: fmt.Sprintf("%.80s", raw.MutationID), Mutation: mutation, Err: err}
 	}
 	return entries, nil
-}
-
-// limitMutationCount stops the decoder at the first excess element, before it allocates millions.
-func limitMutationCount() json.Options {
-	mutationCount := 0
-	return json.WithUnmarshalers(json.UnmarshalFromFunc(func(*jsontext.Decoder, *rawMutation) error {
-		mutationCount++
-		if mutationCount > MaxPushMutations {
-			return errTooManyMutations
-		}
-		return errors.ErrUnsupported // Continues with the default decoding.
-	}))
 }
 
 func decodeMutation(raw rawMutation) (merge.Mutation, error) {

@@ -7,11 +7,20 @@ import (
 	"gorm.io/gorm"
 
 	"daybinder/server/internal/api"
+	"daybinder/server/internal/apierr"
 	"daybinder/server/internal/merge"
 	"daybinder/server/internal/model"
 )
 
 const matchIDsSQL = "id = ANY(?::uuid[])"
+
+const (
+	// maxReplacedBytes bounds the stored text that one push loads. The size of the request does not,
+	// because a short update can replace a long body.
+	maxReplacedBytes = 32 << 20
+	// maxRowTextBytes is the limit of bodyJson plus that of plainText.
+	maxRowTextBytes = 10 << 20
+)
 
 // loader fills a merge.Notebook. The number of queries depends on the depth of the hierarchy, not
 // on the number of mutations.
@@ -31,43 +40,83 @@ func scopeToUser(tx *gorm.DB, userID string) *gorm.DB {
 
 // loadForMutations adds everything that merge.Notebook requires for the mutations.
 func (l loader) loadForMutations(mutations []merge.Mutation) error {
-	var referencedKeys, mutatedKeys []model.Key
-	var editedPageIDs uuidArray
+	var referencedKeys, textUpdateKeys, subtreeRootKeys []model.Key
 	hasPurge := false
 	for _, mutation := range mutations {
 		referencedKeys = append(referencedKeys, mutation.ReferencedKeys()...)
-		mutatedKeys = append(mutatedKeys, mutation.Key)
-		switch mutation.Payload.(type) {
+		switch payload := mutation.Payload.(type) {
 		case api.PageBodyUpdate:
-			editedPageIDs = append(editedPageIDs, mutation.Key.ID)
+			textUpdateKeys = append(textUpdateKeys, mutation.Key)
+		case api.TaskUpdate:
+			if payload.Notes != nil {
+				textUpdateKeys = append(textUpdateKeys, mutation.Key)
+			}
+		case api.PageUpdate:
+			// The update can move the page, with its attachments, under a Tab that the batch purges.
+			subtreeRootKeys = append(subtreeRootKeys, mutation.Key)
 		case api.Purge:
+			subtreeRootKeys = append(subtreeRootKeys, mutation.Key)
 			hasPurge = true
 		}
 	}
 
-	// Only a body update needs the stored body, for a Conflict copy.
-	if len(editedPageIDs) > 0 {
-		pages, err := l.loadRows(pageTable, l.userRows.Where(matchIDsSQL, editedPageIDs))
-		if err != nil {
-			return err
-		}
-		referencedKeys = append(referencedKeys, listParentKeys(pages)...)
+	// Only an update of a large column needs the complete row.
+	completeRows, err := l.loadCompleteRows(textUpdateKeys)
+	if err != nil {
+		return err
 	}
+	referencedKeys = append(referencedKeys, listParentKeys(completeRows)...)
 	if err := l.loadWithAncestors(referencedKeys); err != nil {
 		return err
 	}
 	if err := l.loadTombstones(referencedKeys); err != nil {
 		return err
 	}
-	// An earlier mutation of the batch can move its row under the purged one.
 	if hasPurge {
-		if err := l.loadDescendants(mutatedKeys); err != nil {
+		if err := l.loadDescendants(subtreeRootKeys); err != nil {
 			return err
 		}
 	}
 	if hasPurge || len(l.notebook.Tombstones) > 0 {
 		_, err := l.loadPartialRows(tabTable, "name = ? AND deleted_at IS NULL", merge.RecoveredTabName)
 		return err
+	}
+	return nil
+}
+
+func (l loader) loadCompleteRows(keys []model.Key) ([]model.Row, error) {
+	var allRows []model.Row
+	idsByEntity := groupIDsByEntity(keys)
+	for _, table := range tables {
+		ids := idsByEntity[table.entity]
+		if len(ids) == 0 {
+			continue
+		}
+		if err := l.checkStoredBytes(table, ids); err != nil {
+			return nil, err
+		}
+		rows, err := l.loadRows(table, l.userRows.Where(matchIDsSQL, ids))
+		if err != nil {
+			return nil, err
+		}
+		allRows = append(allRows, rows...)
+	}
+	return allRows, nil
+}
+
+// checkStoredBytes returns payload_too_large, which makes the app halve its batch.
+func (l loader) checkStoredBytes(table table, ids uuidArray) error {
+	if len(ids)*maxRowTextBytes <= maxReplacedBytes {
+		return nil
+	}
+	var storedBytes int64
+	err := l.userRows.Table(table.name).Where(matchIDsSQL, ids).Select("coalesce(sum(" + table.sizeSQL + "), 0)").Scan(&storedBytes).Error
+	if err != nil {
+		return fmt.Errorf("measure %s: %w", table.name, err)
+	}
+	if storedBytes > maxReplacedBytes {
+		return apierr.New(api.ErrorCodePayloadTooLarge, "mutations must replace at most %d bytes of stored %s, got %d",
+			maxReplacedBytes, table.name, storedBytes)
 	}
 	return nil
 }
@@ -143,7 +192,7 @@ func (l loader) loadRows(table table, query *gorm.DB) ([]model.Row, error) {
 	}
 	for _, row := range rows {
 		if !l.notebook.Contains(row.Key()) {
-			l.notebook.Rows[row.Key()] = row
+			l.notebook.AddRow(row)
 		}
 	}
 	return rows, nil

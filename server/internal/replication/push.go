@@ -3,6 +3,8 @@ package replication
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -24,7 +26,7 @@ func (s *Service) Push(ctx context.Context, userID string, entries []Entry) ([]a
 
 	results := make([]api.MutationResult, len(entries))
 	err := s.accounts.Write(ctx, userID, func(tx *gorm.DB, user *account.User) error {
-		isApplied, err := findAppliedMutations(tx, userID, mutationIDs)
+		unappliedIDs, err := recordMutationIDs(tx, userID, mutationIDs)
 		if err != nil {
 			return err
 		}
@@ -33,20 +35,18 @@ func (s *Service) Push(ctx context.Context, userID string, entries []Entry) ([]a
 			return err
 		}
 
-		var acceptedIDs uuidArray
 		for index, entry := range entries {
-			results[index] = applyEntry(notebook, entry, isApplied[entry.MutationID])
+			results[index] = applyEntry(notebook, entry, !unappliedIDs[entry.MutationID])
 			if results[index].Status == api.MutationResultStatusAccepted {
-				isApplied[entry.MutationID] = true
-				acceptedIDs = append(acceptedIDs, entry.MutationID)
+				delete(unappliedIDs, entry.MutationID)
 			}
 		}
 
-		if err := saveNotebook(tx, user, notebook); err != nil {
+		// The ids that remain were rejected, and the app may retry them.
+		if err := deleteMutationIDs(tx, userID, slices.Collect(maps.Keys(unappliedIDs))); err != nil {
 			return err
 		}
-		return tx.Exec("INSERT INTO applied_mutations (user_id, id) SELECT ?, unnest(?::uuid[])",
-			userID, acceptedIDs).Error
+		return saveNotebook(tx, user, notebook)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("push %d mutations: %w", len(entries), err)
@@ -70,15 +70,24 @@ func applyEntry(notebook *merge.Notebook, entry Entry, isDuplicate bool) api.Mut
 	return result
 }
 
-func findAppliedMutations(tx *gorm.DB, userID string, mutationIDs uuidArray) (map[string]bool, error) {
-	var appliedIDs []string
-	err := scopeToUser(tx, userID).Table("applied_mutations").Where(matchIDsSQL, mutationIDs).Pluck("id", &appliedIDs).Error
+// recordMutationIDs inserts the ids into applied_mutations, and returns those that were not there.
+func recordMutationIDs(tx *gorm.DB, userID string, mutationIDs uuidArray) (map[string]bool, error) {
+	var insertedIDs []string
+	err := tx.Raw("INSERT INTO applied_mutations (user_id, id) SELECT ?, unnest(?::uuid[]) ON CONFLICT DO NOTHING RETURNING id",
+		userID, mutationIDs).Scan(&insertedIDs).Error
 	if err != nil {
-		return nil, fmt.Errorf("load applied_mutations: %w", err)
+		return nil, fmt.Errorf("record mutation ids: %w", err)
 	}
-	isApplied := make(map[string]bool, len(mutationIDs))
-	for _, id := range appliedIDs {
-		isApplied[id] = true
+	isInserted := make(map[string]bool, len(insertedIDs))
+	for _, id := range insertedIDs {
+		isInserted[id] = true
 	}
-	return isApplied, nil
+	return isInserted, nil
+}
+
+func deleteMutationIDs(tx *gorm.DB, userID string, mutationIDs uuidArray) error {
+	if len(mutationIDs) == 0 {
+		return nil
+	}
+	return tx.Exec("DELETE FROM applied_mutations WHERE user_id = ? AND "+matchIDsSQL, userID, mutationIDs).Error
 }

@@ -44,6 +44,7 @@ var (
 		entity:        api.EntityTask,
 		name:          "tasks",
 		parentColumns: map[api.Entity]string{api.EntityTab: "tab_id"},
+		largeColumns:  []string{"notes"},
 		sizeSQL:       "octet_length(notes)",
 	}
 	attachmentTable = table{

@@ -1,0 +1,1 @@
+ALTER TABLE tasks ALTER notes DROP DEFAULT;
