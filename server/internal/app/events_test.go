@@ -1,13 +1,17 @@
 package app_test
 
 import (
+	"bufio"
+	"io"
 	"net/http"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"daybinder/server/internal/api"
+	"daybinder/server/internal/testserver"
 )
 
 func TestEventsStartWithTheCurrentCursor(t *testing.T) {
@@ -70,6 +74,25 @@ func TestEventsCloseWhenTheTokenIsRevoked(t *testing.T) {
 			assert.Equal(t, 4401, stream.ReceiveCloseCode())
 		})
 	}
+}
+
+func TestPongsDoNotKeepARefusedSocketOpen(t *testing.T) {
+	// Each frame has the masking key 0, which leaves its payload unchanged.
+	const emptyTokenFrame, pongFrame = "\x81\x82\x00\x00\x00\x00{}", "\x8a\x80\x00\x00\x00\x00"
+	conn := openRawRequest(t, startServer(t).NewClient(""), "GET /sync/events", "Connection: Upgrade\r\nUpgrade: websocket\r\n"+
+		"Sec-WebSocket-Version: 13\r\nSec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==\r\n\r\n")
+	statusLine, err := bufio.NewReader(conn).ReadString('\n')
+	require.NoError(t, err)
+	require.Contains(t, statusLine, "101")
+	require.NoError(t, conn.SetDeadline(time.Time{}))
+
+	_, err = io.WriteString(conn, emptyTokenFrame)
+
+	require.NoError(t, err)
+	testserver.WaitUntil(t, func() bool {
+		_, err := io.WriteString(conn, pongFrame)
+		return err != nil
+	})
 }
 
 func TestEventsRequireAnUpgrade(t *testing.T) {

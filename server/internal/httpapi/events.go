@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"net"
+	"sync"
 	"time"
 
 	"github.com/go-json-experiment/json"
@@ -44,15 +45,14 @@ func (s *Server) serveSocket(conn *websocket.Conn) {
 		return
 	}
 
-	disconnected := make(chan struct{})
-	go func() {
-		defer close(disconnected)
-		discardMessages(conn)
-	}()
-	sendClose(conn, s.sendCursors(conn, token, disconnected))
+	connected, markDisconnected := context.WithCancel(context.Background())
+	defer markDisconnected()
+	var reader sync.WaitGroup
+	reader.Go(func() { monitorPeer(conn, markDisconnected) })
+	sendClose(conn, s.sendCursors(conn, token, connected.Done()))
 	// Fiber reuses conn once this function returns, so the reader must end first.
 	_ = conn.NetConn().SetReadDeadline(time.Now().Add(time.Second))
-	<-disconnected
+	reader.Wait()
 }
 
 func readToken(conn *websocket.Conn) (string, error) {
@@ -65,16 +65,26 @@ func readToken(conn *websocket.Conn) (string, error) {
 		return "", err
 	}
 	var message api.EventsAuthentication
-	err = json.Unmarshal(data, &message)
-	return message.Token, err
+	if err := json.Unmarshal(data, &message); err != nil {
+		return "", err
+	}
+	return message.Token, conn.SetReadDeadline(time.Time{})
 }
 
-// discardMessages processes control frames until the peer closes or stops answering pings.
-func discardMessages(conn *websocket.Conn) {
-	extendDeadline := func(string) error { return conn.SetReadDeadline(time.Now().Add(pongTimeout)) }
-	conn.SetPongHandler(extendDeadline)
-	for err := extendDeadline(""); err == nil; {
-		_, _, err = conn.ReadMessage()
+// monitorPeer reads until an error, and calls markDisconnected then or after pongTimeout without a
+// pong. It leaves the read deadline to its caller, so that pongs cannot keep a closed socket open.
+func monitorPeer(conn *websocket.Conn, markDisconnected func()) {
+	defer markDisconnected()
+	pongTimer := time.AfterFunc(pongTimeout, markDisconnected)
+	defer pongTimer.Stop()
+	conn.SetPongHandler(func(string) error {
+		pongTimer.Reset(pongTimeout)
+		return nil
+	})
+	for {
+		if _, _, err := conn.ReadMessage(); err != nil {
+			return
+		}
 	}
 }
 
@@ -106,7 +116,7 @@ func (s *Server) sendCursors(conn *websocket.Conn, token string, disconnected <-
 		case <-heartbeat.C:
 			// JavaScript cannot observe pings, so the app detects a dead connection by missing cursors.
 			sentCursor = ""
-			// A failed ping needs no handling: without a pong, the read deadline expires.
+			// A failed ping needs no handling: without a pong, pongTimeout expires.
 			_ = conn.WriteControl(websocket.PingMessage, nil, time.Now().Add(socketWriteTimeout))
 		case <-disconnected:
 			return websocket.CloseNormalClosure
