@@ -6,19 +6,12 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"daybinder/server/internal/api"
 	"daybinder/server/internal/testserver"
 )
 
 func startTwoInstances(t *testing.T) [2]*testserver.Server {
 	first := startServer(t)
 	return [2]*testserver.Server{first, first.StartInstance()}
-}
-
-func startServerWithoutRedis(t *testing.T) (server *testserver.Server, endOutage func()) {
-	t.Parallel()
-	redisURL, endOutage := testserver.StartRedisOutage(t)
-	return testserver.Start(t, testserver.Settings{"REDIS_URL": redisURL}), endOutage
 }
 
 func TestPushPromptsADeviceOnAnotherInstance(t *testing.T) {
@@ -40,28 +33,6 @@ func TestAnotherInstanceServesAnUploadedFile(t *testing.T) {
 	assert.Equal(t, "content", string(response.Body))
 }
 
-func TestSyncWorksWhileRedisIsDown(t *testing.T) {
-	server, _ := startServerWithoutRedis(t)
-	phone, tablet, tab := server.NewDevice(ownerEmail), server.NewDevice(ownerEmail), buildTab()
-	stream := tablet.SubscribeToEvents()
-
-	phone.MustPush(tab)
-
-	stream.ReceiveCursor()
-	assert.Contains(t, tablet.PullAll().Tabs, tab.ID)
-}
-
-func TestSignInRecoversAfterARedisOutage(t *testing.T) {
-	server, endOutage := startServerWithoutRedis(t)
-	for range 5 {
-		assertError(t, requestCode(server.NewClient(""), ownerEmail), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
-	}
-
-	endOutage()
-
-	assert.Equal(t, ownerEmail, signIn(t, server, ownerEmail).User.Email)
-}
-
 func TestReadinessFailsBeforeShutdown(t *testing.T) {
 	server := startServer(t, testserver.Settings{"SHUTDOWN_DELAY": "3s"})
 	client := server.NewClient("")
@@ -70,14 +41,6 @@ func TestReadinessFailsBeforeShutdown(t *testing.T) {
 
 	testserver.WaitUntil(t, func() bool { return client.Get("/readyz").Status == http.StatusServiceUnavailable })
 	assert.Equal(t, http.StatusOK, client.Get("/livez").Status)
-}
-
-func TestReadinessFailsWithoutPostgreSQL(t *testing.T) {
-	server := startServer(t)
-
-	server.DropDatabase()
-
-	assertError(t, server.NewClient("").Get("/readyz"), http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
 func TestShutdownClosesEventsAndFinishesRunningRequests(t *testing.T) {

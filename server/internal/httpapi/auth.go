@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"context"
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
 
@@ -10,6 +12,9 @@ import (
 	"daybinder/server/internal/media"
 	"daybinder/server/internal/replication"
 )
+
+// mediaDeletionTimeout keeps DELETE /account within the app's timeout of 15 s, whatever the file count.
+const mediaDeletionTimeout = 5 * time.Second
 
 // RequestSignInCode handles POST /auth/email/request.
 func (s *Server) RequestSignInCode(c *fiber.Ctx) error {
@@ -62,6 +67,8 @@ func (s *Server) DeleteAccount(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(ctx, mediaDeletionTimeout)
+	defer cancel()
 	if err := s.services.Media.RunAccountDeletion(ctx, session.UserID); err != nil {
 		s.logger.WarnContext(ctx, "media deletion is left to the scheduled job", "user_id", session.UserID, "error", err)
 	}

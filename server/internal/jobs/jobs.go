@@ -94,16 +94,18 @@ func (q *Queue) Start(handlers Handlers) error {
 	scheduledJobs := []struct {
 		taskType string
 		cronSpec string
-		run      func(ctx context.Context) error
+		// timeout is below the interval, so that slow runs never occupy the workers that send codes.
+		timeout time.Duration
+		run     func(ctx context.Context) error
 	}{
-		{TypePruneAuth, "@hourly", handlers.PruneAuth},
-		{TypeExpireTrash, "@hourly", handlers.ExpireTrash},
-		{TypeDeleteMedia, "* * * * *", handlers.DeleteMedia},
+		{TypePruneAuth, "@hourly", 30 * time.Minute, handlers.PruneAuth},
+		{TypeExpireTrash, "@hourly", 30 * time.Minute, handlers.ExpireTrash},
+		{TypeDeleteMedia, "* * * * *", 50 * time.Second, handlers.DeleteMedia},
 	}
 	for _, job := range scheduledJobs {
 		mux.HandleFunc(job.taskType, func(ctx context.Context, _ *asynq.Task) error { return job.run(ctx) })
 		// The next scheduled run is the retry.
-		task := asynq.NewTask(job.taskType, nil, asynq.Queue(q.name), asynq.MaxRetry(0))
+		task := asynq.NewTask(job.taskType, nil, asynq.Queue(q.name), asynq.MaxRetry(0), asynq.Timeout(job.timeout))
 		if _, err := q.scheduler.Register(job.cronSpec, task); err != nil {
 			return fmt.Errorf("schedule %s: %w", job.taskType, err)
 		}

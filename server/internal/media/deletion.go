@@ -55,6 +55,9 @@ func (s *Service) RunDueDeletions(ctx context.Context) error {
 	}
 	failures := make([]error, len(deletions))
 	for index, due := range deletions {
+		if ctx.Err() != nil {
+			break
+		}
 		failures[index] = s.runDeletion(ctx, due)
 	}
 	return errors.Join(failures...)

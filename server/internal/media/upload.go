@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"os"
 	"time"
 
 	"github.com/google/uuid"
@@ -100,16 +101,25 @@ func (s *Service) checkLimits(db *gorm.DB, attachment *model.Attachment) error {
 func (s *Service) writeObject(ctx context.Context, key string, body io.Reader, expectedBytes int64) error {
 	ctx, abortWrite := context.WithCancel(ctx)
 	defer abortWrite()
+	var file *os.File // Stays nil unless the bucket is a directory.
 	writer, err := s.bucket.NewWriter(ctx, key, &blob.WriterOptions{
 		ContentType:    "application/octet-stream",
 		BufferSize:     s3PartBytes,
 		MaxConcurrency: 1,
+		BeforeWrite: func(as func(any) bool) error {
+			as(&file)
+			return nil
+		},
 	})
 	if err != nil {
 		return fmt.Errorf("create object %s: %w", key, err)
 	}
 
 	byteCount, err := io.Copy(writer, io.LimitReader(body, expectedBytes+1))
+	if err == nil && file != nil {
+		// fileblob does not flush, so a power failure could truncate an acknowledged file.
+		err = file.Sync()
+	}
 	switch {
 	case err != nil:
 		err = fmt.Errorf("write object %s: %w", key, err)

@@ -45,23 +45,34 @@ func (s *Server) NewClient(token string) *Client {
 // Send makes a request. A body whose length net/http cannot determine is sent chunked.
 func (c *Client) Send(method, path string, body io.Reader) Response {
 	c.t.Helper()
+	response, err := c.TrySend(method, path, body)
+	require.NoError(c.t, err)
+	return response
+}
+
+// TrySend is Send for a connection that may fail.
+func (c *Client) TrySend(method, path string, body io.Reader) (Response, error) {
+	c.t.Helper()
 	request, err := http.NewRequestWithContext(c.t.Context(), method, "http://"+c.Server.Address+path, body)
 	require.NoError(c.t, err)
 	request.Header = c.Header.Clone()
 	result, err := c.Server.httpClient.Do(request)
-	require.NoError(c.t, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer func() { _ = result.Body.Close() }()
 
 	response := Response{Status: result.StatusCode, Header: result.Header}
-	response.Body, err = io.ReadAll(result.Body)
-	require.NoError(c.t, err)
+	if response.Body, err = io.ReadAll(result.Body); err != nil {
+		return Response{}, err
+	}
 	if !c.SkipValidation {
 		require.NoError(c.t, validateResponse(request, response))
 	}
 	if response.Status >= http.StatusBadRequest {
 		response.Error = DecodeJSON[api.ErrorResponse](c.t, response.Body).Error
 	}
-	return response
+	return response, nil
 }
 
 // Get makes a GET request.

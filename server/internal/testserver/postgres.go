@@ -14,7 +14,7 @@ import (
 )
 
 // createDatabase returns the URL of a new database that the test's cleanup drops.
-func createDatabase(t testing.TB) (databaseURL string, dropDatabase func()) {
+func createDatabase(t testing.TB) string {
 	location, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://127.0.0.1:5432"))
 	require.NoError(t, err)
 	location.Path = "postgres"
@@ -22,10 +22,9 @@ func createDatabase(t testing.TB) (databaseURL string, dropDatabase func()) {
 
 	name := generateName()
 	runSQL(t, maintenanceURL, "CREATE DATABASE "+name)
-	dropDatabase = func() { runSQL(t, maintenanceURL, "DROP DATABASE IF EXISTS "+name+" WITH (FORCE)") }
-	t.Cleanup(dropDatabase)
+	t.Cleanup(func() { runSQL(t, maintenanceURL, "DROP DATABASE "+name+" WITH (FORCE)") })
 	location.Path = name
-	return location.String(), dropDatabase
+	return location.String()
 }
 
 func runSQL(t testing.TB, databaseURL, statement string) {

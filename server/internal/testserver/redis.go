@@ -3,11 +3,7 @@ package testserver
 import (
 	"cmp"
 	"context"
-	"io"
-	"net"
-	"net/url"
 	"os"
-	"sync/atomic"
 	"testing"
 	"time"
 
@@ -30,38 +26,11 @@ func (d *Deployment) RunJob(taskType string) {
 	})
 }
 
-// StartRedisOutage returns the URL of a proxy to Redis that drops every connection until endOutage
-// is called.
-func StartRedisOutage(t testing.TB) (proxyURL string, endOutage func()) {
-	location, err := url.Parse(getRedisURL())
-	require.NoError(t, err)
-	redisAddress := connectRedis(t).Options().Addr
-	listener := listenOnLoopback(t)
-	t.Cleanup(func() { assert.NoError(t, listener.Close()) })
-
-	var isAvailable atomic.Bool
-	go func() {
-		for conn, err := listener.Accept(); err == nil; conn, err = listener.Accept() {
-			if isAvailable.Load() {
-				go forwardConnection(t.Context(), conn, redisAddress)
-			} else {
-				_ = conn.Close()
-			}
-		}
-	}()
-	location.Host = listener.Addr().String()
-	return location.String(), func() { isAvailable.Store(true) }
-}
-
-func forwardConnection(ctx context.Context, client net.Conn, address string) {
-	defer func() { _ = client.Close() }()
-	upstream, err := new(net.Dialer).DialContext(ctx, "tcp", address)
-	if err != nil {
-		return
-	}
-	go func() { _, _ = io.Copy(client, upstream) }()
-	_, _ = io.Copy(upstream, client)
-	_ = upstream.Close()
+// WaitForSubscribedInstances waits until instanceCount instances are subscribed to the events channel.
+func (d *Deployment) WaitForSubscribedInstances(instanceCount int64) {
+	d.t.Helper()
+	client, channel := connectRedis(d.t), d.settings.RedisNamespace+":events"
+	WaitUntil(d.t, func() bool { return client.PubSubNumSub(d.t.Context(), channel).Val()[channel] == instanceCount })
 }
 
 func getRedisURL() string { return cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379") }

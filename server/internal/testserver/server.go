@@ -37,10 +37,9 @@ type Deployment struct {
 	DB             *gorm.DB
 	Inbox          *Inbox
 	MediaDirectory string
-	// DropDatabase makes every later query fail.
-	DropDatabase func()
 
 	t           testing.TB
+	environment Settings
 	settings    config.Config
 	clockOffset atomic.Int64
 	log         logBuffer
@@ -50,7 +49,8 @@ type Deployment struct {
 type Server struct {
 	*Deployment
 	Address string
-	// Stop shuts the instance down gracefully and waits for it. The test's cleanup calls it too.
+	// Stop ends the instance and waits for it: gracefully after StartInstance, and with SIGKILL after
+	// StartProcess. The test's cleanup calls it too.
 	Stop func()
 
 	httpClient *http.Client
@@ -59,10 +59,22 @@ type Server struct {
 // Start starts an instance of a new deployment.
 func Start(t testing.TB, overrides ...Settings) *Server {
 	t.Helper()
-	databaseURL, dropDatabase := createDatabase(t)
-	deployment := &Deployment{t: t, Inbox: startInbox(t), MediaDirectory: t.TempDir(), DropDatabase: dropDatabase}
-	environment := Settings{
-		"DATABASE_URL":     databaseURL,
+	return newDeployment(t, overrides...).startFirstInstance()
+}
+
+// StartWithProxy is Start with a Proxy in front of the service whose URL is in variable.
+func StartWithProxy(t testing.TB, variable string) (*Server, *Proxy) {
+	t.Helper()
+	deployment := newDeployment(t)
+	proxy := startProxy(t, deployment.environment[variable])
+	deployment.environment[variable] = proxy.url
+	return deployment.startFirstInstance(), proxy
+}
+
+func newDeployment(t testing.TB, overrides ...Settings) *Deployment {
+	deployment := &Deployment{t: t, Inbox: startInbox(t), MediaDirectory: t.TempDir()}
+	deployment.environment = Settings{
+		"DATABASE_URL":     createDatabase(t),
 		"REDIS_URL":        getRedisURL(),
 		"REDIS_NAMESPACE":  createRedisNamespace(t),
 		"JWT_SECRET":       uuid.NewString(),
@@ -71,16 +83,20 @@ func Start(t testing.TB, overrides ...Settings) *Server {
 		"MEDIA_BUCKET_URL": "file://" + deployment.MediaDirectory,
 	}
 	for _, override := range overrides {
-		maps.Copy(environment, override)
+		maps.Copy(deployment.environment, override)
 	}
-	var err error
-	deployment.settings, err = config.Load(environment)
-	require.NoError(t, err)
+	return deployment
+}
 
-	server := deployment.StartInstance()
-	deployment.DB, err = database.Open(deployment.settings.DatabaseURL)
-	require.NoError(t, err)
-	t.Cleanup(func() { database.Close(deployment.DB) })
+func (d *Deployment) startFirstInstance() *Server {
+	var err error
+	d.settings, err = config.Load(d.environment)
+	require.NoError(d.t, err)
+
+	server := d.StartInstance()
+	d.DB, err = database.Open(d.settings.DatabaseURL)
+	require.NoError(d.t, err)
+	d.t.Cleanup(func() { database.Close(d.DB) })
 	return server
 }
 
@@ -133,11 +149,7 @@ func (d *Deployment) CountRows(table string) int {
 }
 
 // ReadLog returns what the instances have logged.
-func (d *Deployment) ReadLog() string {
-	d.log.mutex.Lock()
-	defer d.log.mutex.Unlock()
-	return d.log.buffer.String()
-}
+func (d *Deployment) ReadLog() string { return d.log.String() }
 
 // WaitUntil fails the test unless condition becomes true within Timeout.
 func WaitUntil(t testing.TB, condition func() bool) {
@@ -154,6 +166,12 @@ func (l *logBuffer) Write(data []byte) (int, error) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	return l.buffer.Write(data)
+}
+
+func (l *logBuffer) String() string {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	return l.buffer.String()
 }
 
 func listenOnLoopback(t testing.TB) net.Listener {
