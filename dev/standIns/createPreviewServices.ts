@@ -19,6 +19,7 @@ import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { installPreviewControls } from './previewControls';
+import { printing } from './printing';
 import { quickActions } from './quickActions';
 import { secureStorage } from './secureStorage';
 import { createServer } from './server';
@@ -59,6 +60,7 @@ export function createPreviewServices(): DeviceServices {
     notifications: createNotifications(),
     PdfView,
     pickers,
+    printing,
     quickActions,
     screenPrivacy: { setEnabled: () => Promise.resolve() },
     secureStorage,

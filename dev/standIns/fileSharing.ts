@@ -11,6 +11,12 @@ export const fileSharing: FileSharing = {
     downloadFile(file);
     return Promise.resolve();
   },
+  shareTextFile: ({ text, name, mime }) =>
+    fileSharing.shareFile({
+      uri: URL.createObjectURL(new Blob([text], { type: mime })),
+      name,
+      mime,
+    }),
   openInSystemViewer(file) {
     const hasViewer = !window.preview.isSystemViewerMissing;
     if (hasViewer) downloadFile(file);

@@ -73,6 +73,10 @@ export const files: Files = {
   },
   writeText: (path, text) => writeBlob(path, new Blob([text])),
   readText: async (path) => (await readBlob(files.getUri(path))).text(),
+  async readBase64(uri) {
+    const bytes = new Uint8Array(await (await readBlob(uri)).arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  },
   async deleteDirectory(directoryPath) {
     for (const path of await files.listFiles(directoryPath)) await files.deleteFile(path);
   },

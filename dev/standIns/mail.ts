@@ -6,7 +6,7 @@ function showMessage(heading: string, message: MailMessage): Promise<void> {
     heading,
     ...recipients.map((recipient) => `To: ${recipient}`),
     `Subject: ${subject}`,
-    ...attachments.map((uri) => `Attachment: ${uri}`),
+    ...attachments.map(({ name }) => `Attachment: ${name}`),
     '',
     body,
   ];

@@ -9,6 +9,8 @@ export interface PreviewControls {
   freeBytes?: number;
   /** File copies never finish. */
   isFileCopyBlocked?: boolean;
+  /** Rendering a PDF waits while this is true. */
+  isPdfRenderBlocked?: boolean;
   /** The permission for this source of photos is refused. */
   deniedPhotoSource?: 'camera' | 'library';
   /** No installed app can show a file. */
@@ -23,6 +25,8 @@ export interface PreviewControls {
   hasNoBiometrics?: boolean;
   /** Email falls back to the share sheet. */
   hasNoMailAccount?: boolean;
+  /** Android's "Alarms & reminders" permission is off. */
+  areExactAlarmsDenied?: boolean;
   /** The default is `granted`. */
   notificationPermission?: NotificationPermission;
   /** The default is the browser's own permission. */

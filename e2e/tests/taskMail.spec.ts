@@ -1,12 +1,5 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-
-/** The preview shows a message in a browser dialog. */
-async function waitForMessage(page: Page) {
-  const dialog = await page.waitForEvent('dialog');
-  await dialog.dismiss();
-  return dialog.message();
-}
+import { waitForMessage } from '../support/mail';
 
 test('acceptance 12: sharing a task opens the composer with its title and due date', async ({
   app,

@@ -1,4 +1,5 @@
-// Bundles mobile/editor into one self-contained HTML string that the app imports.
+// Bundles mobile/editor into one self-contained HTML string that the app imports. Print
+// shares its font rules, so they are a separate export.
 import { build } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
@@ -52,12 +53,14 @@ async function buildEditor(): Promise<void> {
     "style-src 'unsafe-inline'",
     'font-src data:',
   ].join('; ');
-  const html = `<!doctype html><html lang="en"><head>
+  const htmlBeforeFonts = `<!doctype html><html lang="en"><head>
     <meta charset="utf-8">
     <meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy}">
     <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
     <title>Daybinder</title>
-    <style>${FONT_FACES.flatMap(buildFontFaceRules).join('')}${styles}</style>
+    <style>`;
+  const fontFaceCss = FONT_FACES.flatMap(buildFontFaceRules).join('');
+  const htmlAfterFonts = `${styles}</style>
     </head><body><main>
     <header>
       <p id="caption"></p>
@@ -70,7 +73,9 @@ async function buildEditor(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(
     path.join(OUTPUT_DIRECTORY, 'editorHtml.ts'),
-    `export const EDITOR_HTML: string = ${JSON.stringify(html)};\n`,
+    `export const FONT_FACE_CSS: string = ${JSON.stringify(fontFaceCss)};
+    export const EDITOR_HTML: string =
+      ${JSON.stringify(htmlBeforeFonts)} + FONT_FACE_CSS + ${JSON.stringify(htmlAfterFonts)};\n`,
   );
 }
 

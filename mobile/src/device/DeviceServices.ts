@@ -22,6 +22,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfViewProps } from './pdfView';
 import type { Pickers } from './pickers';
+import type { Printing } from './printing';
 import type { QuickActions } from './quickActions';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStorage } from './secureStorage';
@@ -58,6 +59,7 @@ export interface DeviceServices {
   notifications: Notifications;
   PdfView: ComponentType<PdfViewProps>;
   pickers: Pickers;
+  printing: Printing;
   quickActions: QuickActions;
   screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;

@@ -7,7 +7,7 @@ export interface SourceFile {
 
 /**
  * A `path` is relative to the document directory and can be stored. A `uri` is absolute and valid
- * until the app restarts. Only `readText` reads a file's bytes into JavaScript.
+ * until the app restarts. Only `readText` and `readBase64` read a file into JavaScript.
  */
 export interface Files {
   getUri: (path: string) => string;
@@ -23,6 +23,7 @@ export interface Files {
   /** Writes UTF-8, creates missing directories, and replaces an existing file. */
   writeText: (path: string, text: string) => Promise<void>;
   readText: (path: string) => Promise<string>;
+  readBase64: (uri: string) => Promise<string>;
   /** Also deletes the contents. Has no effect if the directory is missing. */
   deleteDirectory: (directoryPath: string) => Promise<void>;
   /** Has no effect if the file is missing. */

@@ -1,11 +1,12 @@
+import type { OutgoingFile } from './fileSharing';
+
 export interface MailMessage {
   recipients?: string[];
   /** One line. */
   subject: string;
   /** Plain text. */
   body: string;
-  /** `file:` URIs inside the app's directories. */
-  attachments?: string[];
+  attachments?: OutgoingFile[];
 }
 
 export interface Mail {

@@ -22,6 +22,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
+import { createPrinting } from './printing';
 import { createQuickActions } from './quickActions';
 import { screenPrivacy } from './screenPrivacy';
 import { secureStorage } from './secureStorage';
@@ -58,6 +59,7 @@ export function createNativeServices(): DeviceServices {
     notifications: createNotifications(),
     PdfView,
     pickers,
+    printing: createPrinting(),
     quickActions: createQuickActions(),
     screenPrivacy,
     secureStorage,

@@ -39,3 +39,13 @@ test('reports that no app can show the file', async () => {
   mockActionViewIntent.mockRejectedValueOnce(Object.assign(new Error(), { code: 'ENOAPP' }));
   expect(await createFileSharing().openInSystemViewer(createOutgoingFile())).toBe(false);
 });
+
+test('shares text as a file', async () => {
+  await createFileSharing().shareTextFile({
+    text: '# Plan',
+    name: 'Plan.md',
+    mime: 'text/markdown',
+  });
+  const [uri = ''] = jest.mocked(shareAsync).mock.lastCall ?? [];
+  expect(await new File(uri).text()).toBe('# Plan');
+});

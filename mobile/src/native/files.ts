@@ -59,6 +59,7 @@ export const files: Files = {
     await writeAsStringAsync(prepareDestination(path).uri, text);
   },
   readText: async (path) => new File(getUri(path)).text(),
+  readBase64: async (uri) => new File(uri).base64(),
   deleteDirectory: deletePath,
   deleteFile: deletePath,
   discardTemporaryFile(uri) {

@@ -3,6 +3,7 @@ import type { PickerResult } from '../../src/device/pickers';
 import type { SharedContent } from '../../src/device/shareIntents';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeFiles } from './files';
+import { createFakePrinting } from './printing';
 import { createFakeFileTransfer } from './fileTransfer';
 
 export const ENCODED_JPEG_BYTES = 512;
@@ -22,6 +23,7 @@ export function createFakeFileServices() {
     files,
     fileSharing: {
       shareFile: jest.fn(() => Promise.resolve()),
+      shareTextFile: jest.fn(() => Promise.resolve()),
       openInSystemViewer: jest.fn(() => Promise.resolve(true)),
     },
     fileTransfer: createFakeFileTransfer(files),
@@ -41,6 +43,7 @@ export function createFakeFileServices() {
       pickSingleFile: jest.fn(() => Promise.resolve<SourceFile | null>(null)),
       recoverPendingPhotos: jest.fn(() => Promise.resolve<SourceFile[]>([])),
     },
+    printing: createFakePrinting(),
     shareIntents: createEmitter<SharedContent>(),
     viewCapture: {
       capturePng() {

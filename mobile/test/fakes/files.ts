@@ -41,6 +41,7 @@ export function createFakeFiles() {
         ? Promise.reject(new Error(`ENOENT: ${path}`))
         : Promise.resolve(text);
     },
+    readBase64: (uri) => Promise.resolve(Buffer.alloc(sizesByUri.get(uri) ?? 0).toString('base64')),
     async deleteDirectory(directoryPath) {
       for (const path of await files.listFiles(directoryPath)) await files.deleteFile(path);
     },

@@ -3,6 +3,8 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Mic from 'lucide-react-native/icons/mic';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +13,23 @@ import { useObservable } from '../../lib/observable';
 import { useStackNavigation } from '../../navigation/routes';
 import { DeleteWhileRecordingDialog } from '../audio/DeleteWhileRecordingDialog';
 import { useRecordingSession } from '../audio/useRecordingSession';
+import { useCalendar } from '../calendar/CalendarContext';
+import { ExportSheets, type ExportSheetName } from '../export/ExportSheets';
 import { MovePageSheet } from '../pages/MovePageSheet';
 import type { PageSummary } from '../pages/pagesRepository';
+import type { Tab } from '../tabs/tabsRepository';
 import { listHeadings } from './body';
 import type { EditorBridge } from './EditorBridge';
 import { OutlineSheet } from './OutlineSheet';
 import { ShortcutsSheet } from './ShortcutsSheet';
 
-export type EditorSheetName = 'menu' | 'outline' | 'move' | 'shortcuts' | 'deleteWhileRecording';
+export type EditorSheetName =
+  'menu' | 'outline' | 'move' | 'shortcuts' | 'deleteWhileRecording' | ExportSheetName;
 
 interface EditorSheetsProps {
   bridge: EditorBridge;
   page: PageSummary;
+  tab: Tab;
   openSheet: EditorSheetName;
   onOpenSheet: (name: EditorSheetName) => void;
   onClosed: () => void;
@@ -33,6 +40,7 @@ interface EditorSheetsProps {
 export function EditorSheets({
   bridge,
   page,
+  tab,
   openSheet,
   onOpenSheet,
   onClosed,
@@ -41,6 +49,7 @@ export function EditorSheets({
 }: EditorSheetsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { formatDate } = useCalendar();
   const isEditable = useObservable(bridge.documentStatus) === 'editable';
   const recordingSession = useRecordingSession();
   const isRecordingHere = recordingSession?.recording.pageId === page.id;
@@ -58,6 +67,8 @@ export function EditorSheets({
       onPress: () => navigation.navigate('NewTask', { tabId: page.tabId, pageId: page.id }),
     },
     { icon: FolderInput, label: t('pages.move.action'), onPress: () => onOpenSheet('move') },
+    { icon: Share, label: t('export.share'), onPress: () => onOpenSheet('share') },
+    { icon: Printer, label: t('export.targets.print'), onPress: () => onOpenSheet('print') },
     { icon: Keyboard, label: t('editor.shortcuts.title'), onPress: () => onOpenSheet('shortcuts') },
     {
       icon: Trash,
@@ -86,5 +97,16 @@ export function EditorSheets({
       return <DeleteWhileRecordingDialog onDeletePage={onDeletePage} onClosed={onClosed} />;
     case 'shortcuts':
       return <ShortcutsSheet onClosed={onClosed} />;
+    default: {
+      const formattedDate = formatDate(page.date, 'full');
+      return (
+        <ExportSheets
+          page={{ ...bridge.session.getContent(), id: page.id, tab, formattedDate }}
+          openSheet={openSheet}
+          onOpenSheet={onOpenSheet}
+          onClosed={onClosed}
+        />
+      );
+    }
   }
 }

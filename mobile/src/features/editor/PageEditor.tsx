@@ -98,6 +98,7 @@ export function PageEditor({
             key={openSheet}
             bridge={bridge}
             page={page}
+            tab={tab}
             openSheet={openSheet}
             onOpenSheet={showSheet}
             onClosed={() => setOpenSheet(null)}

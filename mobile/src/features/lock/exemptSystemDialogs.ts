@@ -24,7 +24,11 @@ export function exemptSystemDialogs(
 
   return {
     ...services,
-    fileSharing: exemptMethods(services.fileSharing, ['shareFile', 'openInSystemViewer']),
+    fileSharing: exemptMethods(services.fileSharing, [
+      'shareFile',
+      'shareTextFile',
+      'openInSystemViewer',
+    ]),
     mail: exemptMethods(services.mail, ['composeMessage', 'shareText']),
     microphone: exemptMethods(services.microphone, ['requestPermission']),
     notifications: exemptMethods(services.notifications, ['requestPermission']),
@@ -34,5 +38,6 @@ export function exemptSystemDialogs(
       'pickFiles',
       'pickSingleFile',
     ]),
+    printing: exemptMethods(services.printing, ['printPdf']),
   };
 }

@@ -9,6 +9,7 @@ import { AboutSection } from '../about/AboutSection';
 import { AccountCard } from '../auth/AccountCard';
 import { useOpenAccount } from '../auth/useOpenAccount';
 import { BackupSection } from '../backup/BackupSection';
+import { NotesServiceRow } from '../export/NotesServiceRow';
 import { LockSection } from '../lock/settings/LockSection';
 import { TrashSettingsRow } from '../trash/TrashSettingsRow';
 import { AppearanceRow } from './AppearanceRow';
@@ -22,7 +23,9 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView>
         <AccountCard onPress={openAccount} />
         <LockSection />
-        <BackupSection />
+        <BackupSection>
+          <NotesServiceRow />
+        </BackupSection>
         <SectionLabel>{t('settings.general')}</SectionLabel>
         <RowGroup>
           <AppearanceRow />

@@ -18,6 +18,8 @@ export interface Settings {
   /** The page that last opened the camera or the photo library. */
   lastPickerPageId: string | null;
   lastTabId: string | null;
+  /** The email-in address of the connected notes service. */
+  notesServiceAddress: string | null;
   /** Null means every Tab. */
   taskFilterTabId: string | null;
   taskSort: TaskSort;
@@ -33,6 +35,7 @@ const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
   lastPickerPageId: null,
   lastTabId: null,
+  notesServiceAddress: null,
   taskFilterTabId: null,
   taskSort: 'due',
 };

@@ -6,6 +6,7 @@ export { default as backup } from './backup.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as editor } from './editor.json';
+export { default as export } from './export.json';
 export { default as lock } from './lock.json';
 export { default as mail } from './mail.json';
 export { default as media } from './media.json';
