@@ -47,6 +47,8 @@ export function createNotifications(): Notifications {
       }
       return getPermission();
     },
+    canScheduleExactAlarms: () => !window.preview.areExactAlarmsDenied,
+    openExactAlarmSettings: () => window.alert('Alarms & reminders'),
     listScheduledIds: () => Promise.resolve([...pendingById.keys()]),
     scheduleNotification: (notification) =>
       Promise.resolve(void pendingById.set(notification.id, notification)),

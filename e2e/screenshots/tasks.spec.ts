@@ -1,4 +1,10 @@
-import { test } from '../support/screenshotFixtures';
+import { mergeTests } from '@playwright/test';
+import { AccountDriver } from '../support/AccountDriver';
+import { AppDriver } from '../support/AppDriver';
+import { test as screenshotTest } from '../support/screenshotFixtures';
+import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
+
+const test = mergeTests(screenshotTest, syncTest);
 
 const LIST_SQL = 'tasksJson';
 
@@ -76,6 +82,46 @@ test('refused notifications', async ({ app, tasks, capture }) => {
   await app.press('Turn on');
   await app.openCard('Send revised budget');
   await capture('task-reminders-denied', app.getButton('Open Settings'));
+});
+
+test('exact alarms that are not allowed', async ({ app, tasks, capture }) => {
+  await tasks.launch({ controls: { areExactAlarmsDenied: true } });
+  await app.openCard('Send revised budget');
+  await app.getButton('Allow').scrollIntoViewIfNeeded();
+  await capture('task-reminders-inexact', app.getButton('Allow'));
+});
+
+test('the reminder of a deleted task', async ({ app, tasks, page, capture }) => {
+  await tasks.launch({ time: '2027-01-08T15:57:00Z' });
+  await app.openCard('Send revised budget');
+  await page.clock.fastForward('04:00');
+  await app.getButton(/^Reminder/).waitFor();
+  await app.press('Delete task');
+  await app.getButton('Undo').waitFor();
+  await app.press(/^Reminder/);
+  await capture('task-deleted', app.getHeading('This task was deleted'));
+});
+
+test('a task that another device deletes', async ({
+  app,
+  account,
+  browser,
+  mockServer,
+  page,
+  capture,
+}) => {
+  await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
+  const otherApp = new AppDriver(await browser.newPage());
+  const server = { url: mockServer.url, readCode: () => Promise.resolve(TEST_LOGIN.code) };
+  await new AccountDriver(otherApp, server).launchSignedIn(TEST_LOGIN.email);
+  for (const device of [app, otherApp]) {
+    await device.press(/pending/);
+    await device.openCard('File expenses');
+  }
+  await otherApp.press('Delete task');
+  await otherApp.press('Delete all future');
+  await capture('task-deleted-elsewhere', page.getByText('deleted on another device'));
+  await otherApp.page.close();
 });
 
 test('a long task title', async ({ app, tasks, capture }) => {

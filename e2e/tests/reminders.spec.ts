@@ -24,3 +24,16 @@ test('refusing the prompt at the first due date offers the system settings', asy
   await app.press('Open Settings');
   await expect.poll(() => prompts).toEqual(['Allow notifications?', 'System settings']);
 });
+
+test('a task with a due date offers exact alarms until they are allowed', async ({
+  app,
+  tasks,
+}) => {
+  await tasks.launch({ controls: { areExactAlarmsDenied: true } });
+  await app.openCard('Send revised budget');
+  await app.press('Allow');
+  await app.setLifecycleState('background');
+  await app.setControls({ areExactAlarmsDenied: false });
+  await app.setLifecycleState('active');
+  await expect(app.getButton('Allow')).toBeHidden();
+});

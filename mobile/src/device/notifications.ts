@@ -13,6 +13,9 @@ export interface Notifications {
   getPermission: () => Promise<NotificationPermission>;
   /** Prompts only if the permission is `requestable`. */
   requestPermission: () => Promise<NotificationPermission>;
+  /** False while Android may delay notifications. A change affects only those scheduled later. */
+  canScheduleExactAlarms: () => boolean;
+  openExactAlarmSettings: () => void;
   listScheduledIds: () => Promise<string[]>;
   /** Replaces a scheduled notification that has the same `id`. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;

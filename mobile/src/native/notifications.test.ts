@@ -7,8 +7,10 @@ import {
   type NotificationPermissionsStatus,
   type NotificationResponse,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createNotifications } from './notifications';
 
+jest.mock('expo', () => ({ requireNativeModule: () => ({ canScheduleExactAlarms: () => false }) }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   PermissionStatus: { GRANTED: 'granted', UNDETERMINED: 'undetermined', DENIED: 'denied' },
@@ -58,4 +60,14 @@ test('reports the tap that launched the app', () => {
   const listener = jest.fn();
   createNotifications().subscribeToTaps(listener);
   expect(listener).toHaveBeenCalledWith('task-1');
+});
+
+test('Android reports that exact alarms are not allowed', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  expect(createNotifications().canScheduleExactAlarms()).toBe(false);
+});
+
+test('iOS always schedules exactly', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  expect(createNotifications().canScheduleExactAlarms()).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -15,10 +16,14 @@ import {
   type NotificationPermissionsStatus,
   type NotificationResponse,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NotificationPermission, Notifications } from '../device/notifications';
 import { i18n } from '../i18n/i18n';
 
 const CHANNEL_ID = 'reminders';
+
+/** modules/exact-alarms, for Android only. */
+type ExactAlarms = Pick<Notifications, 'canScheduleExactAlarms' | 'openExactAlarmSettings'>;
 
 function toPermission({
   status,
@@ -45,10 +50,14 @@ export function createNotifications(): Notifications {
     name: i18n.t('reminders.channelName'),
     importance: AndroidImportance.HIGH,
   });
+  const exactAlarms =
+    Platform.OS === 'android' ? requireNativeModule<ExactAlarms>('ExactAlarms') : null;
 
   return {
     getPermission: async () => toPermission(await getPermissionsAsync()),
     requestPermission: async () => toPermission(await requestPermissionsAsync()),
+    canScheduleExactAlarms: () => exactAlarms?.canScheduleExactAlarms() ?? true,
+    openExactAlarmSettings: () => exactAlarms?.openExactAlarmSettings(),
     async listScheduledIds() {
       const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);

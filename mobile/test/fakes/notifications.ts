@@ -9,6 +9,7 @@ export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
   /** The user's answer to the system prompt. */
   promptResult: NotificationPermission;
+  allowsExactAlarms: boolean;
   scheduledById: Map<string, LocalNotification>;
   emitTap: (id: string) => void;
 }
@@ -19,6 +20,7 @@ export function createFakeNotifications(): FakeNotifications {
   const fake: FakeNotifications = {
     permission: 'granted',
     promptResult: 'granted',
+    allowsExactAlarms: true,
     scheduledById,
     emitTap: taps.emit,
     getPermission: () => Promise.resolve(fake.permission),
@@ -26,6 +28,8 @@ export function createFakeNotifications(): FakeNotifications {
       if (fake.permission === 'requestable') fake.permission = fake.promptResult;
       return fake.getPermission();
     },
+    canScheduleExactAlarms: () => fake.allowsExactAlarms,
+    openExactAlarmSettings: jest.fn(),
     listScheduledIds: () => Promise.resolve([...scheduledById.keys()]),
     scheduleNotification(notification) {
       scheduledById.set(notification.id, notification);

@@ -121,3 +121,30 @@ describe('with 61 daily tasks', () => {
     expect(await listTitles()).toContain('Day 61');
   });
 });
+
+test('allowing exact alarms schedules the reminders again', async () => {
+  const { services, notifications, addTask, listScheduled } = await startNotebook();
+  notifications.allowsExactAlarms = false;
+  await addTask(AFTERNOON);
+  await listScheduled();
+  const scheduleNotification = jest.spyOn(notifications, 'scheduleNotification');
+  notifications.allowsExactAlarms = true;
+  services.lifecycle.emit('active');
+  await listScheduled();
+  expect(scheduleNotification).toHaveBeenCalledTimes(1);
+});
+
+test('a reminder that the system delays stays scheduled after its due time', async () => {
+  const { services, listScheduled } = await startWithScheduledTask();
+  services.clock.setNow('2027-01-08T16:05');
+  services.lifecycle.emit('active');
+  expect(await listScheduled()).toHaveLength(1);
+});
+
+test('a delivered reminder is not scheduled again', async () => {
+  const { services, database, id, notifications, listScheduled } = await startWithScheduledTask();
+  services.clock.setNow('2027-01-08T16:05');
+  notifications.scheduledById.delete(id);
+  await updateTask(database, { id, title: 'Call Ana' });
+  expect(await listScheduled()).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { ChangeTag, Database } from '../../db/database';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { LocalNotification, NotificationPermission } from '../../device/notifications';
@@ -11,9 +12,14 @@ import { listUpcomingReminders } from './remindersRepository';
 
 const RECONCILED_TAGS: ChangeTag[] = ['tab', 'task', 'settings'];
 
+/** How long after its trigger time Android may deliver an inexact alarm. */
+const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
+
 export interface Reminders {
   /** Null until the system has reported it. */
   permission: Observable<NotificationPermission | null>;
+  /** False while reminders can arrive late. */
+  hasExactAlarms: Observable<boolean>;
   requestPermission: () => Promise<void>;
   /** Resolves once the reconciliations that are already queued have finished. */
   stop: () => Promise<void>;
@@ -36,14 +42,15 @@ export function startReminders(
   hasPassword: Observable<boolean>,
 ): Reminders {
   const permission = createObservable<NotificationPermission | null>(null);
+  const hasExactAlarms = createObservable(true);
   // Empty at startup, so that everything is scheduled again: a force stop on Android cancels
   // the alarms but leaves them listed.
   const scheduledJsonById = new Map<string, string>();
   const enqueueOperation = createSerialQueue();
 
-  async function listExpectedNotifications(): Promise<LocalNotification[]> {
+  async function listNotificationsAfter(timeMs: number): Promise<LocalNotification[]> {
     const formatTime = createTimeFormatter(localization.getRegionalFormat());
-    const reminders = await listUpcomingReminders(database, clock.getNow());
+    const reminders = await listUpcomingReminders(database, new Date(timeMs));
     const taskNotifications = reminders.map(({ id, title, allDay, triggerAtMs }) => ({
       id,
       title: hasPassword.get() ? i18n.t('lock.neutralReminder') : title,
@@ -52,14 +59,26 @@ export function startReminders(
         : i18n.t('reminders.dueAt', { time: formatTime(new Date(triggerAtMs)) }),
       triggerAtMs,
     }));
-    return [...taskNotifications, ...(await listBackupReminders(database, clock.getNow()))];
+    return [...taskNotifications, ...(await listBackupReminders(database, new Date(timeMs)))];
+  }
+
+  /** Lists the notifications that are due and unchanged, which the system may still deliver. */
+  async function listDelayedNotifications(nowMs: number): Promise<LocalNotification[]> {
+    return (await listNotificationsAfter(nowMs - MAX_DELIVERY_DELAY_MS)).filter(
+      (notification) =>
+        notification.triggerAtMs <= nowMs &&
+        scheduledJsonById.get(notification.id) === JSON.stringify(notification),
+    );
   }
 
   async function reconcileNotifications(): Promise<void> {
     permission.set(await notifications.getPermission());
-    const expected = permission.get() === 'granted' ? await listExpectedNotifications() : [];
+    hasExactAlarms.set(notifications.canScheduleExactAlarms());
+    const nowMs = clock.getNow().getTime();
+    const expected = permission.get() === 'granted' ? await listNotificationsAfter(nowMs) : [];
+    const retained = [...expected, ...(await listDelayedNotifications(nowMs))];
     for (const id of await notifications.listScheduledIds()) {
-      if (expected.some((notification) => notification.id === id)) continue;
+      if (retained.some((notification) => notification.id === id)) continue;
       await notifications.cancelNotification(id);
       scheduledJsonById.delete(id);
     }
@@ -81,6 +100,8 @@ export function startReminders(
     database.subscribeToCommits((tags) => {
       if (tags.some((tag) => RECONCILED_TAGS.includes(tag))) enqueueReconciliation();
     }),
+    // An inexact alarm stays inexact until it is scheduled again.
+    hasExactAlarms.subscribe(() => scheduledJsonById.clear()),
     hasPassword.subscribe(enqueueReconciliation),
     lifecycle.subscribe((state) => {
       if (state === 'active') enqueueReconciliation();
@@ -96,6 +117,7 @@ export function startReminders(
 
   return {
     permission,
+    hasExactAlarms,
     async requestPermission() {
       await notifications.requestPermission();
       enqueueReconciliation();

@@ -7,6 +7,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useCalendar } from '../calendar/CalendarContext';
 import { useCurrentMinute } from '../calendar/useCurrentMinute';
 import type { PageLocation } from '../pages/pagesRepository';
+import { useUpdateSettingsMutation } from '../settings/settingsApi';
 import { TaskListItem } from './TaskListItem';
 import { useListTasksDueOnQuery } from './tasksApi';
 
@@ -19,12 +20,19 @@ export function DueThisDay({ location }: { location: PageLocation }): ReactEleme
   const navigation = useStackNavigation();
   const { today } = useCalendar();
   const now = useCurrentMinute();
+  const [updateSettings] = useUpdateSettingsMutation();
   const { tabId, date } = location;
   const { currentData: tasks = [] } = useListTasksDueOnQuery({
     tabId,
     date,
     includesEarlierDates: date === today,
   });
+
+  async function openTasksOfTab(): Promise<void> {
+    await updateSettings({ taskFilterTabId: tabId });
+    navigation.navigate('Tasks');
+  }
+
   if (tasks.length === 0) return null;
   return (
     <>
@@ -37,7 +45,7 @@ export function DueThisDay({ location }: { location: PageLocation }): ReactEleme
           <ListRow
             color="accent"
             label={t('tasks.showMore', { count: tasks.length - MAX_VISIBLE_TASKS })}
-            onPress={() => navigation.navigate('Tasks')}
+            onPress={() => void openTasksOfTab()}
           />
         )}
       </RowGroup>

@@ -12,6 +12,7 @@ import { useRuntime } from '../../../startup/runtime';
 import { spacing } from '../../../theme/tokens';
 import { useCalendar } from '../../calendar/CalendarContext';
 import type { LocalDate } from '../../calendar/localDate';
+import { ExactAlarmBanner } from '../../reminders/ExactAlarmBanner';
 import { ReminderPermissionBanner } from '../../reminders/ReminderPermissionBanner';
 import { describeDueDate, describeRecurrence } from '../describeTask';
 import {
@@ -78,6 +79,7 @@ export function ScheduleFields({ fields, onChange }: TaskFieldsProps): ReactElem
       </RowGroup>
       <NextOccurrence task={fields} />
       {dueDate !== null && <ReminderPermissionBanner />}
+      {dueDate !== null && <ExactAlarmBanner />}
       {openSheet === 'date' && (
         <DueDateSheet selectedDate={dueDate} onSelect={selectDate} onClosed={clearSheet} />
       )}
