@@ -42,7 +42,7 @@ test.describe('a formatted page with attachments', () => {
     const printed = await printPage(app);
     await expect(printed.getByRole('banner')).toHaveText(/Work\s+Friday,? 8 January 2027/);
     await expect(printed.getByRole('heading', { level: 1 })).toHaveText('Quarterly planning');
-    await expect(printed.getByRole('mark')).toHaveText('the second week of March');
+    await expect(printed.locator('mark')).toHaveText('the second week of March');
     await expect(printed.getByRole('img', { name: 'Whiteboard.jpg' })).toBeVisible();
   });
 
