@@ -1,5 +1,16 @@
 import { chooseInPageMenu, printPage } from '../support/export';
 import { test } from '../support/screenshotFixtures';
+import { searchFor } from '../support/search';
+
+const SECTION_HTML = `<h1>Morning pages</h1>
+  <p>07:10 Three sides before breakfast, <mark>with the phone in another room</mark>. The <b>first
+  side is always grumbling</b>, the second is lists, and by the third there is <i>usually</i>
+  something worth keeping. Zoë says that <u>six weeks</u> makes a habit.</p>
+  <ul><li>Keep the notebook by the kettle<ul><li>And a pen that works</li></ul></li>
+  <li>No rereading until March</li></ul>
+  <h2>This week</h2>
+  <ul data-type="taskList"><li data-type="taskItem" data-checked="true">Buy ink</li>
+  <li data-type="taskItem" data-checked="false">Ring Dad on Sunday</li></ul>`;
 
 test('sharing a page', async ({ app, page, capture }) => {
   await app.launchSample('Work', 'Quarterly planning');
@@ -40,8 +51,18 @@ test('the notes service', async ({ app, page, capture }) => {
   await capture('notes-service-connected', app.getButton('Disconnect'));
 });
 
-test('a printed page', async ({ app }, { project }) => {
+test('a printed page', async ({ app, attachments, editor }, { project }) => {
   test.skip(project.name !== 'screenshots-light', 'The PDF is the same on every device.');
-  await app.launchSample('Work', 'Quarterly planning');
+  await app.launchSample();
+  await searchFor(app, 'Morning pages');
+  await app.press(/Three things to keep/);
+  await attachments.pickFiles(
+    ['docs/images/overview.png', 'mobile/assets/icon.png'],
+    'Choose photos',
+  );
+  await app.getButton(/^icon/).waitFor();
+  await editor.body.press('Control+End');
+  await editor.body.press('Enter');
+  await editor.paste({ 'text/html': SECTION_HTML.repeat(4) });
   await (await printPage(app)).pdf({ path: 'screenshots/print.pdf', preferCSSPageSize: true });
 });

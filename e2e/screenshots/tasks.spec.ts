@@ -1,6 +1,5 @@
 import { mergeTests } from '@playwright/test';
-import { AccountDriver } from '../support/AccountDriver';
-import { AppDriver } from '../support/AppDriver';
+import { deleteOpenTaskRemotely } from '../support/remoteTaskDeletion';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
 
@@ -102,26 +101,9 @@ test('the reminder of a deleted task', async ({ app, tasks, page, capture }) => 
   await capture('task-deleted', app.getHeading('This task was deleted'));
 });
 
-test('a task that another device deletes', async ({
-  app,
-  account,
-  browser,
-  mockServer,
-  page,
-  capture,
-}) => {
-  await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
-  const otherApp = new AppDriver(await browser.newPage());
-  const server = { url: mockServer.url, readCode: () => Promise.resolve(TEST_LOGIN.code) };
-  await new AccountDriver(otherApp, server).launchSignedIn(TEST_LOGIN.email);
-  for (const device of [app, otherApp]) {
-    await device.press(/pending/);
-    await device.openCard('File expenses');
-  }
-  await otherApp.press('Delete task');
-  await otherApp.press('Delete all future');
+test('a task that another device deletes', async ({ app, browser, mockServer, page, capture }) => {
+  await deleteOpenTaskRemotely(app, browser, mockServer.url);
   await capture('task-deleted-elsewhere', page.getByText('deleted on another device'));
-  await otherApp.page.close();
 });
 
 test('a long task title', async ({ app, tasks, capture }) => {
