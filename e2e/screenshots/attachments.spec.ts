@@ -83,3 +83,9 @@ test('Files that are not on the device', async ({ app, capture, editor }) => {
   await app.press('Warehouse.jpg, not on this device');
   await capture('viewer-photo-missing', app.getHeading('Not on this device'));
 });
+
+test('A pasted image', async ({ app, capture, editor, page }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await editor.paste({ 'text/html': '<img src="photo.png">' });
+  await capture('attachments-pasted', page.getByRole('alert'));
+});

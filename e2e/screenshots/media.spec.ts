@@ -11,6 +11,9 @@ test('uploads', async ({ app, account, capture, context, mockServer, page }) => 
   await account.signIn(TEST_LOGIN.email);
   await app.openCard('Work');
   await app.openCard('Quarterly planning');
+  await app
+    .getButton('Forecast.pdf, uploading')
+    .evaluate((tile) => tile.scrollIntoView({ block: 'nearest' }));
   await capture('media-uploading', app.getButton('Forecast.pdf, uploading'));
 
   await context.setOffline(true);

@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { EmptyState } from '../../../components/EmptyState';
-import { MissingFileState } from '../../media/MissingFileState';
 import type { Attachment } from '../attachmentsRepository';
 import { useFileUri } from '../useFileUri';
 
-export function GalleryImage({ image }: { image: Attachment }): ReactElement {
+export function GalleryImage({ image }: { image: Attachment }): ReactElement | null {
   const { t } = useTranslation();
   const uri = useFileUri(image.localUri);
   const windowSize = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(windowSize.width / windowSize.height);
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
-  if (uri === null) return <MissingFileState attachment={image} />;
+  if (uri === null) return null;
   if (uri === failedUri) {
     return (
       <EmptyState

@@ -4,13 +4,16 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../../components/IconButton';
 import { APP_ACCENT } from '../../../theme/palette';
 import { getTheme, ThemeContext } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
+import { MissingFileState } from '../../media/MissingFileState';
 import type { Attachment } from '../attachmentsRepository';
 import { formatFileSize } from '../fileType';
+import { useFileUri } from '../useFileUri';
 import { GalleryImage } from './GalleryImage';
 import { ViewerFrame } from './ViewerFrame';
 
@@ -34,6 +37,7 @@ export function ImageViewer({
   const isFocused = useIsFocused();
   const galleryRef = useRef<GalleryRefType>(null);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
+  const isMissing = useFileUri(visibleImage.localUri) === null;
   const ids = images.map(({ id }) => id);
   const index = ids.indexOf(visibleImage.id);
   const position = t('attachments.viewer.position', { number: index + 1, total: ids.length });
@@ -68,8 +72,7 @@ export function ImageViewer({
       maxScale={MAX_ZOOM_SCALE}
       gap={spacing.lg}
       tapOnEdgeToItem={false}
-      // A press on the button of a missing image is a tap too.
-      onTap={() => setAreBarsHidden((areHidden) => !areHidden && visibleImage.localUri !== null)}
+      onTap={() => setAreBarsHidden((areHidden) => !areHidden)}
       onIndexChange={(nextIndex) => onVisibleIdChange(ids[nextIndex] ?? visibleImage.id)}
     />
   );
@@ -82,7 +85,16 @@ export function ImageViewer({
         headerTrailing={ids.length > 1 && stepButtons}
         backdrop={gallery}
         areBarsHidden={areBarsHidden}
-      />
+      >
+        {/* Not a gallery item, because the gallery's gesture layer would cover its buttons. */}
+        {isMissing && (
+          <View style={styles.missingFile}>
+            <MissingFileState key={visibleImage.id} attachment={visibleImage} />
+          </View>
+        )}
+      </ViewerFrame>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ missingFile: { marginVertical: 'auto' } });
