@@ -9,6 +9,9 @@ import { Screen } from '../../../components/Screen';
 import { BackButton } from '../../../navigation/BackButton';
 import { size, spacing } from '../../../theme/tokens';
 
+/** Keeps the buttons near the content on a tablet. */
+const MAX_COLUMN_HEIGHT = 840;
+
 interface BackupLayoutProps extends PropsWithChildren {
   icon: LucideIcon;
   title: string;
@@ -36,17 +39,14 @@ export function BackupLayout({
   return (
     <Screen>
       <HeaderBar leading={<BackButton />} />
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.column, styles.content]}
-      >
-        <View>
-          <EmptyState icon={icon} title={title} message={message} />
-        </View>
-        <View style={styles.cards}>{children}</View>
-      </ScrollView>
-      <View style={[styles.column, styles.actions, { paddingBottom: insets.bottom + spacing.md }]}>
-        {actions}
+      <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View>
+            <EmptyState icon={icon} title={title} message={message} />
+          </View>
+          <View style={styles.cards}>{children}</View>
+        </ScrollView>
+        <View style={styles.actions}>{actions}</View>
       </View>
     </Screen>
   );
@@ -54,12 +54,13 @@ export function BackupLayout({
 
 const styles = StyleSheet.create({
   column: {
-    alignSelf: 'center',
+    flex: 1,
+    margin: 'auto',
     width: '100%',
     maxWidth: size.dialogWidth + 2 * spacing.lg,
-    paddingHorizontal: spacing.lg,
+    maxHeight: MAX_COLUMN_HEIGHT,
   },
-  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.lg },
-  cards: { gap: spacing.md },
-  actions: { gap: spacing.sm, paddingTop: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  cards: { gap: spacing.md, paddingBottom: spacing.lg },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });
