@@ -1,6 +1,9 @@
 import { useRuntime } from '../../../startup/runtime';
+import { scaleProgress } from '../operation';
 import { useBackupOperation, type OperationState } from '../useBackupOperation';
 import { exportBackup, type ExportedBackup } from './exportBackup';
+
+const DOWNLOAD_PROGRESS_SHARE = 0.25;
 
 export interface BackupExport {
   state: OperationState<ExportedBackup>;
@@ -15,7 +18,9 @@ export function useBackupExport(): BackupExport {
   function startExport(): void {
     void runOperation(async (options) => {
       await runtime.editorSessions.saveAll();
-      return exportBackup(runtime, options);
+      // The export names the files that are still missing afterwards.
+      await runtime.media.downloadMissingFiles(scaleProgress(options, 0, DOWNLOAD_PROGRESS_SHARE));
+      return exportBackup(runtime, scaleProgress(options, DOWNLOAD_PROGRESS_SHARE, 1));
     });
   }
 
