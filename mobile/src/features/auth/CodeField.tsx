@@ -45,7 +45,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactE
         value={code}
         inputMode="numeric"
         autoComplete="one-time-code"
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(extractCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}
