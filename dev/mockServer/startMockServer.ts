@@ -18,6 +18,7 @@ const FAULT_CODES = {
   500: 'internal',
 } satisfies Record<number, ErrorCode>;
 const CLOSE_UNAUTHORIZED = 4401;
+const HEARTBEAT_INTERVAL_MS = 25_000;
 const CORS_HEADERS = {
   'Access-Control-Allow-Origin': '*',
   'Access-Control-Allow-Methods': '*',
@@ -102,7 +103,11 @@ function streamCursors(state: MockState, socket: WebSocket): void {
     const sendCursor = (): void =>
       socket.send(JSON.stringify({ cursor: account.getCursor() } satisfies CursorEvent));
     account.cursorListeners.add(sendCursor);
-    socket.on('close', () => account.cursorListeners.delete(sendCursor));
+    const heartbeatTimer = setInterval(sendCursor, HEARTBEAT_INTERVAL_MS);
+    socket.on('close', () => {
+      clearInterval(heartbeatTimer);
+      account.cursorListeners.delete(sendCursor);
+    });
     sendCursor();
   });
 }
