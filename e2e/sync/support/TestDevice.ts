@@ -9,6 +9,7 @@ import {
   type Account,
   type LocalNotesChoice,
 } from '../../../mobile/src/features/auth/account';
+import { resolveLocalNotesAction } from '../../../mobile/src/features/auth/localNotes';
 import {
   createEditorSessions,
   type EditorSessions,
@@ -54,8 +55,10 @@ export class TestDevice {
     this.editorSessions = createEditorSessions(this.database);
   }
 
-  signIn(session: VerifyResponse, localNotes: LocalNotesChoice = 'upload') {
-    return this.account.signIn(session, localNotes);
+  async signIn(session: VerifyResponse, choice: LocalNotesChoice = 'upload') {
+    const client = createApiClient({ serverUrl: this.services.server.url, token: session.token });
+    const action = await resolveLocalNotesAction(this.database, client, session.user.id, choice);
+    await this.account.signIn(session, action);
   }
 
   /** Runs one cycle. `intercept` replaces requests, to delay them or make them fail. */

@@ -14,10 +14,12 @@ import { loadAccountState, saveSession, type AccountState } from './accountState
 
 /** What a sign-in does with notes that do not belong to the account. */
 export type LocalNotesChoice = 'upload' | 'erase';
+/** `merge` is an upload to an account that may hold the same pages with other bodies. */
+export type LocalNotesAction = LocalNotesChoice | 'merge';
 
 export interface Account {
   state: Observable<AccountState>;
-  signIn: (session: VerifyResponse, localNotes: LocalNotesChoice) => Promise<void>;
+  signIn: (session: VerifyResponse, localNotes: LocalNotesAction) => Promise<void>;
   /** Reports a 401. The notes and the outbox stay. Ignored unless `token` is the current one. */
   expireToken: (token: string) => void;
   /**
@@ -40,13 +42,13 @@ export async function openAccount(
   const createClient = (token: string): ApiClient =>
     createApiClient({ serverUrl: server.url, token });
 
-  async function signIn(session: VerifyResponse, localNotes: LocalNotesChoice): Promise<void> {
+  async function signIn(session: VerifyResponse, localNotes: LocalNotesAction): Promise<void> {
     const owner = { userId: session.user.id, email: session.user.email };
     await saveSession(secureStorage, session);
     await database.runTransaction(async (transaction) => {
       if ((await findSyncState(transaction))?.userId === owner.userId) return;
       if (localNotes === 'erase') await deleteAllRows(transaction, ['settings']);
-      await assignAccount(transaction, owner);
+      await assignAccount(transaction, owner, { includesBodyUpdates: localNotes === 'merge' });
       await writeSettings(transaction, { hasSeenWelcome: true, hasUnsyncedRestore: false });
     });
     state.set({ status: 'signedIn', ...owner, token: session.token });

@@ -7,7 +7,11 @@ import { useServices } from '../../device/ServicesContext';
 import { useRuntime } from '../../startup/runtime';
 import type { LocalNotesChoice } from './account';
 import { describeFailure } from './describeFailure';
-import { findLocalNotesQuestion, type LocalNotesQuestion } from './localNotes';
+import {
+  findLocalNotesQuestion,
+  resolveLocalNotesAction,
+  type LocalNotesQuestion,
+} from './localNotes';
 import { CODE_LENGTH, inferCodeRefusal, type CodeRefusal } from './signInCode';
 
 type VerificationState =
@@ -63,7 +67,11 @@ export function useCodeVerification(email: string, onSignedIn: () => void): Code
     const sessionApi = createApiClient({ serverUrl: server.url, token: session.token });
     const question = await findLocalNotesQuestion(database, sessionApi, session.user.id);
     const answer = (choice: LocalNotesChoice): void =>
-      runStep(() => account.signIn(session, choice).then(onSignedIn));
+      runStep(async () => {
+        const action = await resolveLocalNotesAction(database, sessionApi, session.user.id, choice);
+        await account.signIn(session, action);
+        onSignedIn();
+      });
     if (question) setState({ status: 'asking', question, answer });
     else answer('upload');
   }

@@ -100,8 +100,11 @@ export async function enqueueBodyUpdate(
      RETURNING baseBodyHash`,
     [pageId, baseBodyJson],
   );
-  const baseBodyHash =
-    replacedEntry?.baseBodyHash ?? (await transaction.computeSha256(baseBodyJson));
+  // An empty base, from enqueueEveryRow, would make this edit conflict with its own predecessor.
+  const keepsBase = replacedEntry !== undefined && replacedEntry.baseBodyHash !== '';
+  const baseBodyHash = keepsBase
+    ? replacedEntry.baseBodyHash
+    : await transaction.computeSha256(baseBodyJson);
   const payload = { ...convertToPayload(fields), baseBodyHash };
   await enqueueMutations(transaction, [{ entity: 'page', id: pageId, op: 'update', payload }]);
 }

@@ -18,7 +18,11 @@ type Owner = Pick<SyncState, 'userId' | 'email'>;
 const RECOVERED_TAB_NAME = 'Recovered';
 
 /** Gives the database to `owner`, and enqueues every row for upload. */
-export async function assignAccount(transaction: Transaction, owner: Owner): Promise<void> {
+export async function assignAccount(
+  transaction: Transaction,
+  owner: Owner,
+  options?: { includesBodyUpdates: boolean },
+): Promise<void> {
   await detachFromServer(transaction);
   const hiddenRows = await transaction.query<RowReference>(
     'DELETE FROM hiddenRows RETURNING entity, id',
@@ -27,7 +31,7 @@ export async function assignAccount(transaction: Transaction, owner: Owner): Pro
   // The new account may hold rows with ids that the previous one erased.
   await transaction.query('DELETE FROM erasedRows');
   await insertSyncState(transaction, owner);
-  await enqueueEveryRow(transaction);
+  await enqueueEveryRow(transaction, options);
 }
 
 /** Handles `cursor_invalid`: the server's database was restored, and may lack any row or edit. */
