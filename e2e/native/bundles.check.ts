@@ -5,6 +5,7 @@ import { before, test } from 'node:test';
 import { runExpo } from './runExpo';
 
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
+const MAX_BYTECODE_BYTES = 9_000_000;
 const DEVELOPMENT_SOURCE =
   /^\/(dev|e2e|mobile\/test)\/|node_modules\/(react-native-web|react-dom|@sqlite\.org)\//;
 
@@ -20,6 +21,15 @@ before(() => runExpo('export', '--platform', 'ios', '--platform', 'android', '--
 for (const platform of ['ios', 'android']) {
   void test(`the ${platform} bundle is Hermes bytecode`, () => {
     assert.equal(readBundleFile(platform, '.hbc').toString('hex', 0, 8), HERMES_MAGIC_NUMBER);
+  });
+
+  void test(`the ${platform} bytecode is under 9 MB`, (context) => {
+    const { length } = readBundleFile(platform, '.hbc');
+    context.diagnostic(`${platform} bytecode: ${length} bytes`);
+    assert.ok(
+      length < MAX_BYTECODE_BYTES,
+      `expected under ${MAX_BYTECODE_BYTES} bytes, got ${length}`,
+    );
   });
 
   void test(`the ${platform} bundle has the app's sources and no development source`, () => {
