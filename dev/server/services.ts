@@ -62,12 +62,16 @@ function runMaintenanceSql(databaseUrl: string, sql: string): Promise<void> {
   return runSql(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
-/** Runs `sql` on a connection of its own. */
-export async function runSql(databaseUrl: string, sql: string): Promise<void> {
+export function createPostgresClient(databaseUrl: string): Client {
   const url = new URL(databaseUrl);
   // The Go driver defaults to the operating system's user; node-postgres only reads $USER.
   url.username ||= process.env.PGUSER ?? userInfo().username;
-  const client = new Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
+  return new Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
+}
+
+/** Runs `sql` on a connection of its own. */
+export async function runSql(databaseUrl: string, sql: string): Promise<void> {
+  const client = createPostgresClient(databaseUrl);
   await client.connect();
   try {
     await client.query(sql);
