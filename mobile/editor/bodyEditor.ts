@@ -5,6 +5,7 @@ import type { EditorLabels } from '../src/features/editor/protocol';
 import { computeBlockSplice } from './blockSplice';
 import { interceptCheckboxChanges } from './checkboxes';
 import { CommandShortcuts, getCommandState } from './commands';
+import { DepthLimit } from './depthLimit';
 import { bodyElement } from './elements';
 import { postEvent } from './messaging';
 import {
@@ -59,6 +60,7 @@ export function createBodyEditor(content: JSONContent, labels: EditorLabels): Ed
       Placeholder.configure({ placeholder: labels.bodyPlaceholder }),
       CommandShortcuts,
       SizeLimit,
+      DepthLimit,
     ],
     // The rules for marks would remove the asterisks of `2 * 3 * 4`.
     enableInputRules: ['heading', 'bulletList', 'taskItem'],

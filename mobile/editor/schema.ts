@@ -9,6 +9,8 @@ import { BulletList, ListItem, TaskItem, TaskList } from '@tiptap/extension-list
 import { Paragraph } from '@tiptap/extension-paragraph';
 import { Text } from '@tiptap/extension-text';
 import { Underline } from '@tiptap/extension-underline';
+import { isNodeList } from '../src/features/editor/body';
+import { parseUntrustedJson } from '../src/lib/untrustedJson';
 
 /** These nodes and marks define the stored format of `bodyJson`. */
 export const SCHEMA_EXTENSIONS = [
@@ -30,7 +32,8 @@ export const SCHEMA_EXTENSIONS = [
 /** Returns null if `bodyJson` does not match the schema. Tiptap would load it as a blank page. */
 export function parseBody(bodyJson: string): JSONContent | null {
   try {
-    const content = JSON.parse(bodyJson) as JSONContent;
+    const content = parseUntrustedJson(bodyJson) as JSONContent;
+    if (!isNodeList(content.content)) return null;
     getSchema(SCHEMA_EXTENSIONS).nodeFromJSON(content).check();
     return content.type === Document.name ? content : null;
   } catch {

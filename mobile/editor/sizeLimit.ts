@@ -2,11 +2,10 @@ import { Extension } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { Plugin } from '@tiptap/pm/state';
 import { MAX_BODY_BYTES } from '../src/db/limits';
-import { serializeBody } from '../src/features/editor/body';
+import { isTextOverLimit, serializeBody } from '../src/features/editor/body';
 import { postEvent } from './messaging';
 
 const ENVELOPE_BYTES = serializeBody([]).bodyJson.length;
-const MIN_BYTES_PER_LINE = JSON.stringify({ type: 'paragraph' }).length;
 
 const encoder = new TextEncoder();
 const byteCountsByBlock = new WeakMap<Node, number>();
@@ -21,13 +20,6 @@ function measureBodyBytes(document: Node): number {
     totalBytes += byteCount;
   }
   return totalBytes;
-}
-
-/** A lower bound that refuses a huge paste without parsing it. */
-function isTextOverLimit(text: string): boolean {
-  return (
-    text.length > MAX_BODY_BYTES || text.split('\n').length * MIN_BYTES_PER_LINE > MAX_BODY_BYTES
-  );
 }
 
 /** Refuses any edit that would take the body past its limit. */

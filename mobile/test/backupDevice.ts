@@ -14,12 +14,12 @@ import { stageBackup } from '../src/features/backup/restore/stageBackup';
 import { deleteStagedFiles } from '../src/features/backup/staging';
 import { createMemoryArchives, type ByteStorage } from './fakes/archives';
 
-const DEFAULT_OPTIONS: OperationOptions = {
+export const DEFAULT_OPTIONS: OperationOptions = {
   signal: new AbortController().signal,
   onProgress: () => undefined,
 };
 
-function createDiskStorage(documentDirectory: string): ByteStorage {
+export function createDiskStorage(documentDirectory: string): ByteStorage {
   return {
     async listFilePaths(directoryPath) {
       const entries = await readdir(documentDirectory, { recursive: true, withFileTypes: true });

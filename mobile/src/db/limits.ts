@@ -10,8 +10,11 @@ export const MAX_RECUR_INTERVAL = 99;
 /** The UTF-8 size of `bodyJson`. */
 export const MAX_BODY_MEGABYTES = 5;
 export const MAX_BODY_BYTES = MAX_BODY_MEGABYTES * 1024 * 1024;
+/** The readers of a body recurse, so their stack depth needs a bound. */
+export const MAX_LIST_DEPTH = 20;
 
-/** The server applies one limit to `bodyJson` and `strokesJson`. */
+/** The server applies one limit to `bodyJson`, a task's `notes` and `strokesJson`. */
+export const MAX_TASK_NOTES_BYTES = MAX_BODY_BYTES;
 export const MAX_STROKES_BYTES = MAX_BODY_BYTES;
 /** The canvas holds every photo of a sketch in memory. */
 export const MAX_SKETCH_PHOTO_COUNT = 10;

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { ENTITIES, type Entity } from '../../db/entities';
 import type { Files } from '../../device/files';
+import { parseJsonList, parseUntrustedJson } from '../../lib/untrustedJson';
 import { BackupError } from './BackupError';
 import {
   FORMAT_VERSION,
@@ -27,7 +27,7 @@ async function readJson<Value>(
   files: Files,
   contentsPath: string,
   fileName: string,
-  schema: z.ZodType<Value>,
+  parseValue: (json: string) => Value,
 ): Promise<Value> {
   const path = `${contentsPath}/${fileName}`;
   const sizeBytes = await files.getSizeBytes(files.getUri(path));
@@ -35,16 +35,20 @@ async function readJson<Value>(
   if (sizeBytes > MAX_JSON_BYTES) throw new BackupError({ reason: 'invalidPart', fileName });
   try {
     // trim() also removes the byte order mark that a Windows editor adds.
-    return schema.parse(JSON.parse((await files.readText(path)).trim()));
+    return parseValue((await files.readText(path)).trim());
   } catch (error) {
     throw new BackupError({ reason: 'invalidPart', fileName }, { cause: error });
   }
 }
 
 export async function readManifest(files: Files, contentsPath: string): Promise<Manifest> {
-  const { version } = await readJson(files, contentsPath, MANIFEST_PATH, versionSchema);
+  const { version } = await readJson(files, contentsPath, MANIFEST_PATH, (json) =>
+    versionSchema.parse(parseUntrustedJson(json)),
+  );
   if (version > FORMAT_VERSION) throw new BackupError({ reason: 'newerVersion' });
-  return readJson(files, contentsPath, MANIFEST_PATH, manifestSchema);
+  return readJson(files, contentsPath, MANIFEST_PATH, (json) =>
+    manifestSchema.parse(parseUntrustedJson(json)),
+  );
 }
 
 /** Validates the parts of `entity` and passes them on, with one part in memory at a time. */
@@ -54,10 +58,11 @@ export async function readParts<Name extends Entity>(
   entity: Name,
   handlePart: (rows: BackupRows[Name][], fileName: string) => Promise<void> | void,
 ): Promise<void> {
-  const schema = z.array<z.ZodType<BackupRows[Name]>>(ROW_SCHEMAS[entity]);
+  const parseRows = (json: string): BackupRows[Name][] =>
+    parseJsonList<BackupRows[Name]>(json, ROW_SCHEMAS[entity]);
   for (let partIndex = 0; partIndex < manifest.partCounts[entity]; partIndex += 1) {
     const fileName = getPartPath(entity, partIndex);
-    await handlePart(await readJson(files, contentsPath, fileName, schema), fileName);
+    await handlePart(await readJson(files, contentsPath, fileName, parseRows), fileName);
   }
 }
 

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { CONTENT_COLUMN } from '../../components/useListContentStyle';
-import { MAX_BODY_MEGABYTES, MAX_PAGE_TITLE_LENGTH } from '../../db/limits';
+import { MAX_BODY_MEGABYTES, MAX_LIST_DEPTH, MAX_PAGE_TITLE_LENGTH } from '../../db/limits';
 import { useObservable } from '../../lib/observable';
 import { spacing } from '../../theme/tokens';
 import type { EditorBridge } from './EditorBridge';
 
-const LIMITS = { bodyMegabytes: MAX_BODY_MEGABYTES, titleLength: MAX_PAGE_TITLE_LENGTH };
+const LIMITS = {
+  bodyMegabytes: MAX_BODY_MEGABYTES,
+  listDepth: MAX_LIST_DEPTH,
+  titleLength: MAX_PAGE_TITLE_LENGTH,
+};
 
 export function EditorBanners({ bridge }: { bridge: EditorBridge }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,13 @@
 import type { EditorHostHandle } from '../../device/editorHost';
 import { createEmitter } from '../../lib/emitter';
 import { createObservable } from '../../lib/observable';
+import { UnreadableBodyError } from './body';
 import type { EditorCommand } from './commands';
 import type { EditorSession } from './EditorSession';
 import { parseEditorEvent } from './parseEditorEvent';
 import {
   isEditEvent,
+  type BlockSplice,
   type CommandState,
   type DocumentContent,
   type EditorLabels,
@@ -76,7 +78,7 @@ export class EditorBridge {
         this.session.setTitle(event.title);
         break;
       case 'bodyChanged':
-        this.session.applySplice(event.splice);
+        this.applySplice(event.splice);
         break;
       case 'selectionChanged':
         this.selection = event.selection;
@@ -120,6 +122,15 @@ export class EditorBridge {
   runCommand(command: EditorCommand): void {
     this.focusText();
     this.sendRequest({ type: 'runCommand', command });
+  }
+
+  private applySplice(splice: BlockSplice): void {
+    try {
+      this.session.applySplice(splice);
+    } catch (error) {
+      if (!(error instanceof UnreadableBodyError)) throw error;
+      this.documentStatus.set('readOnly');
+    }
   }
 
   private isPageEmpty(): boolean {

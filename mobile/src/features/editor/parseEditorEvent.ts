@@ -1,12 +1,9 @@
 import * as z from 'zod/mini';
-import type { BodyNode } from './body';
+import { isNodeList, type BodyNode } from './body';
 import { EDITOR_COMMANDS } from './commands';
 import type { EditorEvent } from './protocol';
 
 const indexSchema = z.int().check(z.nonnegative());
-
-// The document has checked each block against its schema, so the content is not traversed again.
-const blockSchema: z.ZodMiniType<BodyNode> = z.looseObject({ type: z.string() });
 
 const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
@@ -22,7 +19,7 @@ const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
     splice: z.object({
       index: indexSchema,
       deleteCount: indexSchema,
-      blocks: z.array(blockSchema),
+      blocks: z.custom<BodyNode[]>((blocks) => isNodeList(blocks)),
     }),
   }),
   z.object({
@@ -41,7 +38,13 @@ const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pageRequested'), pageId: z.string() }),
   z.object({
     type: z.literal('notice'),
-    notice: z.enum(['bodyTooLarge', 'filePasted', 'titleTooLong', 'titleOverflowed']),
+    notice: z.enum([
+      'bodyTooLarge',
+      'filePasted',
+      'listTooDeep',
+      'titleTooLong',
+      'titleOverflowed',
+    ]),
   }),
 ]);
 

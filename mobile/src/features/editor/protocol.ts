@@ -69,7 +69,8 @@ export interface CommandState {
   canRedo: boolean;
 }
 
-export type EditorNotice = 'bodyTooLarge' | 'filePasted' | 'titleTooLong' | 'titleOverflowed';
+export type EditorNotice =
+  'bodyTooLarge' | 'filePasted' | 'listTooDeep' | 'titleTooLong' | 'titleOverflowed';
 
 export type EditorEvent =
   | { type: 'ready' }

@@ -2,8 +2,9 @@ import { createAttachmentNotebook } from '../../../test/attachments';
 import { buildParagraph, TODAY } from '../../../test/notebook';
 import { MAX_BODY_BYTES } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
+import { UnreadableBodyError } from '../editor/body';
 import { createEditorSessions } from '../editor/editorSessions';
-import { getPageContent } from '../pages/pagesRepository';
+import { getPageContent, savePageContent } from '../pages/pagesRepository';
 import { BodyTooLargeError, saveSharedContent } from './saveSharedContent';
 
 async function createShareTarget() {
@@ -40,4 +41,11 @@ test('refuses text that exceeds the size limit of a page', async () => {
   await expect(saveShare({ text: 'a'.repeat(MAX_BODY_BYTES) }, pageId)).rejects.toThrow(
     BodyTooLargeError,
   );
+});
+
+test('does not overwrite the text of a page with a damaged body', async () => {
+  const { database, pageId, saveShare } = await createShareTarget();
+  await savePageContent(database, pageId, { bodyJson: '{}', plainText: 'Kept' });
+  await expect(saveShare({ text: 'Shared' }, pageId)).rejects.toThrow(UnreadableBodyError);
+  expect((await getPageContent(database, pageId)).plainText).toBe('Kept');
 });

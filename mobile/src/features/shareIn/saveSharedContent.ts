@@ -2,11 +2,11 @@ import type { Database } from '../../db/database';
 import { MAX_BODY_BYTES, MAX_PAGE_TITLE_LENGTH } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
 import { i18n } from '../../i18n/i18n';
-import { takeCodePoints } from '../../lib/codePoints';
+import { exceedsUtf8Bytes, takeCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
 import { normalizeLine } from '../../lib/normalizeLine';
 import type { FileImporter } from '../attachments/fileImporter';
-import { serializeBody, type BodyNode } from '../editor/body';
+import { isTextOverLimit, serializeBody, type BodyNode } from '../editor/body';
 import type { EditorSessions } from '../editor/editorSessions';
 import { createPage, type PageLocation } from '../pages/pagesRepository';
 
@@ -21,9 +21,14 @@ interface Dependencies {
   fileImporter: FileImporter;
 }
 
-export class BodyTooLargeError extends Error {}
+export class BodyTooLargeError extends Error {
+  constructor() {
+    super(`bodyJson must be at most ${MAX_BODY_BYTES} bytes`);
+  }
+}
 
 function toParagraphs(text: string): BodyNode[] {
+  if (isTextOverLimit(text)) throw new BodyTooLargeError();
   return text
     .split(/\r\n?|\n/)
     .map((line) =>
@@ -34,12 +39,8 @@ function toParagraphs(text: string): BodyNode[] {
 }
 
 function assertBodyFits(blocks: BodyNode[]): void {
-  const sizeBytes = new TextEncoder().encode(serializeBody(blocks).bodyJson).length;
-  if (sizeBytes > MAX_BODY_BYTES) {
-    throw new BodyTooLargeError(
-      `bodyJson must be at most ${MAX_BODY_BYTES} bytes, got ${sizeBytes}`,
-    );
-  }
+  if (exceedsUtf8Bytes(serializeBody(blocks).bodyJson, MAX_BODY_BYTES))
+    throw new BodyTooLargeError();
 }
 
 /** A new page is named after the shared web page, or after its files. */

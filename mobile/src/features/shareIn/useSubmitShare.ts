@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../device/ServicesContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../startup/runtime';
+import { UnreadableBodyError } from '../editor/body';
 import { BodyTooLargeError, saveSharedContent, type ShareDestination } from './saveSharedContent';
 
 /** The routes that can have an editor mounted. */
@@ -9,7 +10,12 @@ const EDITOR_ROUTE_NAMES = ['Day', 'Page'];
 
 interface ShareSubmission {
   submitShare: (destination: ShareDestination) => Promise<void>;
-  errorKey: 'shareIn.textTooLong' | 'common.writeFailed' | null;
+  errorKey: 'shareIn.textTooLong' | 'shareIn.pageReadOnly' | 'common.writeFailed' | null;
+}
+
+function getErrorKey(error: unknown): ShareSubmission['errorKey'] {
+  if (error instanceof BodyTooLargeError) return 'shareIn.textTooLong';
+  return error instanceof UnreadableBodyError ? 'shareIn.pageReadOnly' : 'common.writeFailed';
 }
 
 /** Saves the share and opens its page. Leaving the screen without that discards the shared files. */
@@ -49,9 +55,7 @@ export function useSubmitShare({ navigation, route }: ScreenProps<'ShareIn'>): S
       openPage(await saveSharedContent(runtime, content, destination), destination);
     } catch (error) {
       isSubmitted.current = false;
-      setErrorKey(
-        error instanceof BodyTooLargeError ? 'shareIn.textTooLong' : 'common.writeFailed',
-      );
+      setErrorKey(getErrorKey(error));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { TaskRow } from '../../db/entities';
-import { MAX_RECUR_INTERVAL, MAX_TASK_TITLE_LENGTH } from '../../db/limits';
-import { countCodePoints } from '../../lib/codePoints';
+import { MAX_RECUR_INTERVAL, MAX_TASK_NOTES_BYTES, MAX_TASK_TITLE_LENGTH } from '../../db/limits';
+import { countCodePoints, exceedsUtf8Bytes } from '../../lib/codePoints';
 import { NO_DUE } from './dueDate';
 import { NO_RECURRENCE } from './recurrence';
 
@@ -35,6 +35,10 @@ export const DEFAULT_TASK_FIELDS: Omit<TaskFields, 'tabId'> = {
 export function validateTaskTitle(title: string): 'titleEmpty' | 'titleTooLong' | null {
   if (title === '') return 'titleEmpty';
   return countCodePoints(title) > MAX_TASK_TITLE_LENGTH ? 'titleTooLong' : null;
+}
+
+export function areNotesTooLong(notes: string): boolean {
+  return exceedsUtf8Bytes(notes, MAX_TASK_NOTES_BYTES);
 }
 
 /** Returns null unless `input` is a whole number from 1 to MAX_RECUR_INTERVAL. */

@@ -110,6 +110,7 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
               label={t('tasks.form.notes')}
               placeholder={t('tasks.form.notesPlaceholder')}
               value={fields.notes}
+              error={draft.notesError}
               onChangeText={(notes) => onChange({ notes })}
               style={styles.notes}
             />

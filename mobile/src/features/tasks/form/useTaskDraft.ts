@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TaskRow } from '../../../db/entities';
-import { MAX_TASK_TITLE_LENGTH } from '../../../db/limits';
+import { MAX_BODY_MEGABYTES, MAX_TASK_TITLE_LENGTH } from '../../../db/limits';
 import { countCodePoints } from '../../../lib/codePoints';
 import { normalizeLine } from '../../../lib/normalizeLine';
 import { useListTabsQuery } from '../../tabs/tabsApi';
 import type { Tab } from '../../tabs/tabsRepository';
-import { validateTaskTitle, type TaskFields } from '../taskFields';
+import { areNotesTooLong, validateTaskTitle, type TaskFields } from '../taskFields';
 import { useCreateTaskMutation, useUpdateTaskMutation } from '../tasksApi';
 
 /** The props of a part of the Task editor. */
@@ -20,6 +20,8 @@ interface TaskDraft extends TaskFieldsProps {
   /** `fields.title` as it will be saved. */
   title: string;
   titleError: string | undefined;
+  /** Set while the last edit of the notes was refused. */
+  notesError: string | undefined;
   isDirty: boolean;
   /** Shows the validation errors, and returns whether there are none. */
   validateDraft: () => boolean;
@@ -38,6 +40,7 @@ export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | nu
   const [updateTask] = useUpdateTaskMutation();
   const [edits, setEdits] = useState<Partial<TaskFields>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [hasRefusedNotes, setHasRefusedNotes] = useState(false);
 
   const baseFields = storedTask ?? initialFields;
   const editedFields = { ...baseFields, ...edits };
@@ -58,6 +61,12 @@ export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | nu
         })
       : undefined;
 
+  function applyChanges(changes: Partial<TaskFields>): void {
+    const isRefused = areNotesTooLong(changes.notes ?? '');
+    setHasRefusedNotes(isRefused);
+    if (!isRefused) setEdits((previousEdits) => ({ ...previousEdits, ...changes }));
+  }
+
   function validateDraft(): boolean {
     setHasSubmitted(true);
     return errorName === null;
@@ -75,10 +84,13 @@ export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | nu
 
   return {
     fields,
-    onChange: (changes) => setEdits((previousEdits) => ({ ...previousEdits, ...changes })),
+    onChange: applyChanges,
     tab,
     title,
     titleError,
+    notesError: hasRefusedNotes
+      ? t('tasks.form.notesTooLong', { megabytes: MAX_BODY_MEGABYTES })
+      : undefined,
     isDirty: changedNames.length > 0,
     validateDraft,
     saveDraft,
