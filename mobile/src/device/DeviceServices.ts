@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
 import type { AppVersion } from './appVersion';
 import type { Archives } from './archives';
-import type { Biometrics } from './biometrics';
 import type { AudioPlayer } from './audioPlayer';
-import type { Microphone } from './microphone';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { CrashReporting } from './crashReporting';
 import type { EditorHostProps } from './editorHost';
@@ -17,6 +16,7 @@ import type { ImageProcessor } from './imageProcessor';
 import type { Lifecycle } from './lifecycle';
 import type { Localization } from './localization';
 import type { Mail } from './mail';
+import type { Microphone } from './microphone';
 import type { MonotonicClock } from './monotonicClock';
 import type { Network } from './network';
 import type { Notifications } from './notifications';

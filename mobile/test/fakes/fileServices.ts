@@ -3,8 +3,8 @@ import type { PickerResult } from '../../src/device/pickers';
 import type { SharedContent } from '../../src/device/shareIntents';
 import { createEmitter } from '../../src/lib/emitter';
 import { createFakeFiles } from './files';
-import { createFakePrinting } from './printing';
 import { createFakeFileTransfer } from './fileTransfer';
+import { createFakePrinting } from './printing';
 
 export const ENCODED_JPEG_BYTES = 512;
 const CAPTURE_URI = 'file:///cache/capture.png';
