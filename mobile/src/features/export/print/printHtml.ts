@@ -9,7 +9,7 @@ import { PRINT_CSS } from './printStyles';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";
-const MAX_PHOTOS_IN_TWO_COLUMNS = 12;
+const MAX_IMAGES_IN_TWO_COLUMNS = 12;
 
 export interface PrintedImage extends Pick<Attachment, 'name' | 'kind'> {
   jpegBase64: string;
@@ -17,10 +17,9 @@ export interface PrintedImage extends Pick<Attachment, 'name' | 'kind'> {
 
 type ListedAttachment = Pick<Attachment, 'name' | 'durationSec'>;
 
-function countPhotoColumns(images: PrintedImage[]): number {
-  const photoCount = images.filter(({ kind }) => kind === 'photo').length;
-  if (photoCount <= 1) return 1;
-  return photoCount <= MAX_PHOTOS_IN_TWO_COLUMNS ? 2 : 3;
+function countColumns(imageCount: number): number {
+  if (imageCount === 1) return 1;
+  return imageCount <= MAX_IMAGES_IN_TWO_COLUMNS ? 2 : 3;
 }
 
 function buildGallery(images: PrintedImage[]): string {
@@ -30,7 +29,7 @@ function buildGallery(images: PrintedImage[]): string {
       <img alt="${escapeHtml(name)}" src="data:image/jpeg;base64,${jpegBase64}">
       <figcaption>${escapeHtml(name)}</figcaption></figure>`,
   );
-  return `<section class="gallery" style="--columnCount: ${countPhotoColumns(images)}">
+  return `<section class="gallery" style="--columnCount: ${countColumns(images.length)}">
     <div class="figures">${figures.join('')}</div></section>`;
 }
 

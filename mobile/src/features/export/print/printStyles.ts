@@ -51,9 +51,8 @@ figure {
   display: inline-block; box-sizing: border-box; width: calc(100% / var(--columnCount));
   margin: 0; padding: 12pt 5pt 0; vertical-align: top; break-inside: avoid;
 }
-figure.sketch { width: 100% }
 img { display: block; box-sizing: border-box; max-width: 100%; max-height: 300pt; border: 0.5pt solid ${border}; border-radius: 6pt }
-.sketch img { max-height: 400pt }
+.sketch img { max-height: 380pt }
 figcaption { margin-top: 4pt; font-size: 8.5pt; line-height: 12pt; color: ${secondary} }
 
 footer { margin-top: 22pt; padding-top: 10pt; border-top: 0.5pt solid ${border}; font-size: 9.5pt; break-inside: avoid }

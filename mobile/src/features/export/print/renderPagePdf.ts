@@ -9,8 +9,10 @@ import { buildPrintHtml } from './printHtml';
 const MAX_EDGE_PX = 1600;
 /** All images are inlined in one string, so they share a pixel count that bounds its size. */
 const MAX_TOTAL_PIXEL_COUNT = 40_000_000;
+/** The rest is the rendering, which reports no progress. */
+const IMAGE_PROGRESS_WEIGHT = 0.8;
 
-export function computeJpegOptions(imageCount: number): JpegOptions {
+function computeJpegOptions(imageCount: number): JpegOptions {
   const edgePx = Math.floor(Math.sqrt(MAX_TOTAL_PIXEL_COUNT / imageCount));
   return { maxEdgePx: Math.min(edgePx, MAX_EDGE_PX), quality: 0.8 };
 }
@@ -30,11 +32,11 @@ export async function renderPagePdf(
   page: ExportedPage,
   attachments: Attachment[],
 ): Promise<{ file: OutgoingFile; omissions: Omission[] }> {
-  const { services } = context;
+  const { services, onProgress } = context;
   const imageAttachments = attachments.filter(({ kind }) => kind === 'photo' || kind === 'sketch');
   const jpegOptions = computeJpegOptions(imageAttachments.length);
   const { items: images, omissions } = await collectFiles(
-    context,
+    { ...context, onProgress: (fraction) => onProgress(fraction * IMAGE_PROGRESS_WEIGHT) },
     imageAttachments,
     (attachment, uri) =>
       encodeJpegBase64(services, uri, jpegOptions).then(
