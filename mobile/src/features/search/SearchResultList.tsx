@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -11,6 +11,9 @@ import type { SearchRequest } from './matchQuery';
 import { ResultGroupHeader } from './ResultGroupHeader';
 import type { SearchBatch, SearchResult } from './searchRepository';
 import { SearchResultRow } from './SearchResultRow';
+
+/** The rendered range, in viewport heights. Before any scrolling, a keystroke renders one screen. */
+const WINDOW_SIZES = { atTop: 1, scrolled: 5 };
 
 interface SearchResultListProps {
   /** The request that `batches` answer. */
@@ -57,6 +60,7 @@ export const SearchResultList = memo(function SearchResultList({
   const { t } = useTranslation();
   const contentStyle = useListContentStyle();
   const listRef = useRef<FlatList<ListItem>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const resultsByBatch = batches.map(({ results }) => results);
   const items = groupResults(resultsByBatch, tabs).flatMap((group) =>
     group.results.map((result) => ({ result, group, query })),
@@ -81,7 +85,8 @@ export const SearchResultList = memo(function SearchResultList({
       renderItem={renderResult}
       ListFooterComponent={batches.at(-1)?.nextKey === null ? null : footer}
       onEndReached={onLoadMore}
-      windowSize={3}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      windowSize={isScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.atTop}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
