@@ -137,3 +137,15 @@ test('deleting the account erases its notes on the server', async ({
   await account.signIn(email);
   await expect(app.getHeading('Create your first Tab')).toBeVisible();
 });
+
+test('Move deselects a Tab that the other device deletes', async ({ phone, tablet }) => {
+  await phone.app.press('Back');
+  await phone.app.createTab('Journal');
+  await tablet.app.openCard('one');
+  await tablet.app.press(/Work · /);
+  await tablet.app.choose('Journal');
+  await phone.app.press('Options for Journal');
+  await phone.app.pressInSheet('Delete Tab');
+  await phone.app.pressInSheet('Move to Trash');
+  await expect(tablet.page.getByRole('radio', { name: 'Work' })).toBeChecked();
+});

@@ -35,12 +35,16 @@ export interface Database extends Queryable {
   close: () => Promise<void>;
 }
 
+/** Consecutive keystrokes of a search read the same pages, and more than SQLite's default 2 MB. */
+const PAGE_CACHE_KIB = 16_384;
+
 type DatabaseServices = Pick<DeviceServices, 'sqlite' | 'clock' | 'hashing' | 'idGenerator'>;
 
 export async function openDatabase(services: DatabaseServices): Promise<Database> {
   const connection = await services.sqlite.openConnection();
   try {
     await connection.execute('PRAGMA journal_mode = WAL');
+    await connection.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await migrateSchema(connection, MIGRATIONS);
   } catch (error) {
     await connection.close();

@@ -6,6 +6,7 @@ import { createOpenTasksIndex } from './005-tasks';
 import { createPendingRecordingsTable } from './006-recordings';
 import { createSketchDraftsTable } from './007-sketchDrafts';
 import { addMediaTransferState } from './008-media';
+import { addMissingSearchEntries } from './009-searchBackfill';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -17,4 +18,5 @@ export const MIGRATIONS: readonly string[] = [
   createPendingRecordingsTable,
   createSketchDraftsTable,
   addMediaTransferState,
+  addMissingSearchEntries,
 ];

@@ -45,11 +45,13 @@ async function scanUnindexedEntries(
   source: Queryable,
   { query, tabId, beforeKey = MAX_KEY }: SearchRequest,
   scopeSql: string,
+  signal: AbortSignal | undefined,
 ): Promise<number[]> {
   const terms = parseTerms(query);
   const keys: number[] = [];
   let cursor: number | undefined = beforeKey;
   while (cursor !== undefined && keys.length < SEARCH_BATCH_SIZE) {
+    if (signal?.aborted) throw new Error(`search scan aborted before key ${cursor}`);
     const entries: { key: number; sourceText: string }[] = await source.query(
       `SELECT key, ${SOURCE_TEXT_SQL} AS sourceText
        FROM unindexedSearchKeys CROSS JOIN searchEntries USING (key)
@@ -68,14 +70,16 @@ async function scanUnindexedEntries(
 /**
  * Returns a query for the `key`, `entity`, `id` and `tabId` of one batch of matches, newest first.
  * Unindexed entries are scanned before it runs, so one that is indexed meanwhile is not missed.
+ * `signal` stops that scan, which is long while an import awaits indexing.
  */
 export async function prepareMatchQuery(
   source: Queryable,
   request: SearchRequest,
   entities: SearchableEntity[],
+  signal?: AbortSignal,
 ): Promise<{ sql: string; parameters: SqlValue[] }> {
   const scopeSql = buildScopeSql(entities);
-  const scannedKeys = await scanUnindexedEntries(source, request, scopeSql);
+  const scannedKeys = await scanUnindexedEntries(source, request, scopeSql, signal);
   const terms = parseTerms(request.query);
   const parameters = [request.tabId, request.beforeKey ?? MAX_KEY, JSON.stringify(scannedKeys)];
   const bindValue = (value: string): string => `?${parameters.push(value)}`;

@@ -3,9 +3,13 @@ import { PAGE_SUMMARY_TAGS } from '../pages/pagesApi';
 import type { SearchRequest } from './matchQuery';
 import { searchNotebook, searchPages, type SearchBatch } from './searchRepository';
 
-const batchQuery = defineQuery(searchNotebook, ['tab', 'page', 'task', 'attachment']);
+const batchQuery = defineQuery(
+  (database, { signal, ...request }: SearchRequest & { signal: AbortSignal }) =>
+    searchNotebook(database, request, signal),
+  ['tab', 'page', 'task', 'attachment'],
+);
 
-/** Each keystroke makes a cache entry, so unused ones are dropped at once. */
+/** Each keystroke makes a cache entry, so unused ones are dropped at once, which aborts them. */
 const CACHE_OPTIONS = { keepUnusedDataFor: 0 };
 
 export const { useSearchNotebookInfiniteQuery, useSearchPagesQuery } = notebookApi.injectEndpoints({
@@ -16,7 +20,7 @@ export const { useSearchNotebookInfiniteQuery, useSearchPagesQuery } = notebookA
         getNextPageParam: ({ nextKey }) => (nextKey === null ? null : { beforeKey: nextKey }),
       },
       queryFn: ({ queryArg, pageParam }, api) =>
-        batchQuery.queryFn({ ...queryArg, ...pageParam }, api),
+        batchQuery.queryFn({ ...queryArg, ...pageParam, signal: api.signal }, api),
       providesTags: batchQuery.providesTags,
       ...CACHE_OPTIONS,
     }),

@@ -2,6 +2,7 @@ import { createSearchNotebook } from '../../../test/searchNotebook';
 import type { Database } from '../../db/database';
 import { updateSearchEntries } from './searchEntries';
 import { INDEXING_DELAY_MS, startSearchIndexer } from './searchIndexer';
+import { searchNotebook } from './searchRepository';
 
 /** Stores pages without the write path, as a sync pull does. */
 function storePages(database: Database, tabId: string, ids: string[]) {
@@ -30,6 +31,15 @@ test('a scan reaches a match behind many newer unindexed entries', async () => {
   expect(await listResultIds('budget')).toEqual([id]);
 });
 
+test('an aborted search does not scan', async () => {
+  const { database } = await createSearchNotebook();
+  const controller = new AbortController();
+  controller.abort();
+  await expect(
+    searchNotebook(database, { query: 'budget', tabId: null }, controller.signal),
+  ).rejects.toThrow('aborted');
+});
+
 test('an attachment that arrives before its page is found once the page arrives', async () => {
   const { database, tabId, addAttachment, listResultIds } = await createSearchNotebook();
   const id = await addAttachment({ pageId: 'late-page', name: 'budget.xlsx' });
@@ -56,6 +66,19 @@ describe('the background indexer', () => {
     startSearchIndexer(database);
     await jest.runAllTimersAsync();
     expect(await listIndexedRows(database)).toHaveLength(250);
+  });
+
+  test.each([
+    ['merges the segments of an import', 1000, 1],
+    ['does not rewrite the index for a few entries', 250, 3],
+  ])('%s', async (_, pageCount, expectedSegmentCount) => {
+    const { database, tabId } = await createSearchNotebook();
+    await storePages(database, tabId, buildIds(pageCount));
+    jest.useFakeTimers();
+    startSearchIndexer(database);
+    await jest.runAllTimersAsync();
+    const segments = await database.query('SELECT DISTINCT segid FROM searchIndex_idx');
+    expect(segments).toHaveLength(expectedSegmentCount);
   });
 
   test('waits for a pause in writing', async () => {

@@ -45,12 +45,14 @@ export interface SearchBatch {
 export async function searchNotebook(
   source: Queryable,
   request: SearchRequest,
+  signal?: AbortSignal,
 ): Promise<SearchBatch> {
-  const { sql, parameters } = await prepareMatchQuery(source, request, [
-    'page',
-    'task',
-    'attachment',
-  ]);
+  const { sql, parameters } = await prepareMatchQuery(
+    source,
+    request,
+    ['page', 'task', 'attachment'],
+    signal,
+  );
   const results = await source.query<SearchResult>(
     `SELECT key, entity, matches.id, matches.tabId,
        coalesce(pages.date, (SELECT ${TASK_DATE_SQL} FROM tasks WHERE id = matches.id)) AS date,
