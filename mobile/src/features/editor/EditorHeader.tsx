@@ -7,7 +7,6 @@ import { Chip } from '../../components/Chip';
 import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
-import { useObservable } from '../../lib/observable';
 import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { RecordButton } from '../audio/RecordButton';
 import { useCalendar } from '../calendar/CalendarContext';
@@ -15,6 +14,7 @@ import type { LocalDate } from '../calendar/localDate';
 import { CommandButton } from './CommandButton';
 import type { EditorBridge } from './EditorBridge';
 import type { EditorSheetName } from './EditorSheets';
+import { useHasDocumentStatus } from './useHasDocumentStatus';
 import { useIsTyping } from './useIsTyping';
 
 interface EditorHeaderProps {
@@ -36,7 +36,7 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isTyping = useIsTyping(bridge);
-  const isEditable = useObservable(bridge.documentStatus) === 'editable';
+  const isEditable = useHasDocumentStatus(bridge, 'editable');
   const { formatDate } = useCalendar();
   const isCompact = useIsCompactWindow();
   const location = `${tabName} · ${formatDate(date, isCompact ? 'dayMonth' : 'short')}`;

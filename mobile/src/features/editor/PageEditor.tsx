@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
-import { useObservable } from '../../lib/observable';
 import { useRuntime } from '../../startup/runtime';
 import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
@@ -19,6 +18,7 @@ import { EditorHeader } from './EditorHeader';
 import type { EditorSession } from './EditorSession';
 import { EditorSheets, type EditorSheetName } from './EditorSheets';
 import { FormatToolbar } from './FormatToolbar';
+import { useHasDocumentStatus } from './useHasDocumentStatus';
 import { useIsTyping } from './useIsTyping';
 
 export interface PageEditorProps {
@@ -46,7 +46,7 @@ export function PageEditor({
   const hasAttachments = page.attachmentCount > 0 || page.recordingDurationSec !== null;
   const [bridge] = useState(() => new EditorBridge(session, hasAttachments));
   const [openSheet, setOpenSheet] = useState<EditorSheetName | null>(null);
-  const isReadOnly = useObservable(bridge.documentStatus) === 'readOnly';
+  const isReadOnly = useHasDocumentStatus(bridge, 'readOnly');
   const isTyping = useIsTyping(bridge);
   const wasTypingBeforeSheet = useRef(false);
 
