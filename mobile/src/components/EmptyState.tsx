@@ -6,14 +6,26 @@ import { useIsCompactWindow } from '../theme/useIsCompactWindow';
 import { PageIllustration } from './PageIllustration';
 import { Text } from './Text';
 
-type EmptyStateProps = PropsWithChildren<{ title: string; message: string; icon?: LucideIcon }>;
+type EmptyStateProps = PropsWithChildren<{
+  title: string;
+  message: string;
+  icon?: LucideIcon;
+  /** Shows only the title and the actions, where the rest would push the actions out of view. */
+  isMinimal?: boolean;
+}>;
 
 /** An illustration, a title and one line. `children` are its actions. */
-export function EmptyState({ title, message, icon, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  isMinimal = false,
+  children,
+}: EmptyStateProps): ReactElement {
   const isCompact = useIsCompactWindow();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <PageIllustration icon={icon} scale={isCompact ? 0.5 : 1} />
+      {!isMinimal && <PageIllustration icon={icon} scale={isCompact ? 0.5 : 1} />}
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'title'}
@@ -21,9 +33,11 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
       >
         {title}
       </Text>
-      <Text color="secondary" style={styles.message}>
-        {message}
-      </Text>
+      {!isMinimal && (
+        <Text color="secondary" style={styles.message}>
+          {message}
+        </Text>
+      )}
       {children}
     </View>
   );

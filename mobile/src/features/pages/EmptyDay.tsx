@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { size } from '../../theme/tokens';
@@ -11,6 +11,9 @@ import { useCalendar } from '../calendar/CalendarContext';
 import type { LocalDate } from '../calendar/localDate';
 import { useFindNearestDateWithPagesQuery } from './pagesApi';
 import type { PageLocation } from './pagesRepository';
+
+/** Below this window height, as on a phone in landscape, the date strip leaves room for two lines. */
+const MIN_ILLUSTRATED_HEIGHT = 480;
 
 interface EmptyDayProps {
   location: PageLocation;
@@ -21,6 +24,7 @@ interface EmptyDayProps {
 export function EmptyDay({ location, onAddPage, onSelectDate }: EmptyDayProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useCalendar();
+  const { height } = useWindowDimensions();
   const { data: nearestDate } = useFindNearestDateWithPagesQuery(location);
 
   function renderLink(date: LocalDate): ReactElement {
@@ -39,7 +43,11 @@ export function EmptyDay({ location, onAddPage, onSelectDate }: EmptyDayProps): 
   }
 
   return (
-    <EmptyState title={t('pages.emptyDay.title')} message={t('pages.emptyDay.message')}>
+    <EmptyState
+      title={t('pages.emptyDay.title')}
+      message={t('pages.emptyDay.message')}
+      isMinimal={height < MIN_ILLUSTRATED_HEIGHT}
+    >
       <Button icon={Plus} label={t('pages.emptyDay.action')} onPress={onAddPage} />
       <View style={styles.linkSlot}>{nearestDate ? renderLink(nearestDate) : null}</View>
     </EmptyState>
