@@ -1,7 +1,7 @@
 import { mergeTests } from '@playwright/test';
 import { deleteOpenTaskRemotely } from '../support/remoteTaskDeletion';
 import { test as screenshotTest } from '../support/screenshotFixtures';
-import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
+import { test as syncTest } from '../support/syncFixtures';
 
 const test = mergeTests(screenshotTest, syncTest);
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from './Chip';
 import { spacing } from '../theme/tokens';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Value> {
   /** The accessibility label. */

@@ -46,7 +46,7 @@ li::marker { color: var(--accent) }
 .checked > p { color: ${secondary}; text-decoration: line-through }
 
 .gallery { overflow-x: clip }
-.figures { margin: 10pt -5pt 0 }
+.figures { margin: 10pt -5pt 0; orphans: 1; widows: 1 }
 figure {
   display: inline-block; box-sizing: border-box; width: calc(100% / var(--columnCount));
   margin: 0; padding: 12pt 5pt 0; vertical-align: top; break-inside: avoid;
