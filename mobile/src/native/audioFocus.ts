@@ -1,6 +1,9 @@
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
+/** The value of AudioManager's constant. A call causes it; music and video cause other values. */
+export const AUDIOFOCUS_LOSS_TRANSIENT = -2;
+
 export interface AudioFocus {
   /** Returns false during a call. */
   requestFocus: () => boolean;
@@ -8,7 +11,7 @@ export interface AudioFocus {
   /** Reports changes between `requestFocus` and `abandonFocus`. */
   addListener: (
     eventName: 'focusChange',
-    listener: (event: { hasFocus: boolean }) => void,
+    listener: (event: { focusChange: number }) => void,
   ) => { remove: () => void };
 }
 

@@ -1,6 +1,5 @@
 import { requireNativeModule } from 'expo';
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import type {
   AudioPlayer,
@@ -8,9 +7,9 @@ import type {
   PlaybackListener,
   PlaybackStatus,
 } from '../device/audioPlayer';
+import { keepScreenOn } from './keepScreenOn';
 
 const STATUS_INTERVAL_MS = 250;
-const KEEP_AWAKE_TAG = 'playback';
 
 interface SeekablePlayer extends Omit<Playback, 'close'> {
   load: (uri: string) => void;
@@ -79,9 +78,5 @@ function openIosPlayback(uri: string, onStatus: PlaybackListener): Playback {
 export const audioPlayer: AudioPlayer = {
   openPlayback: (uri, onStatus) =>
     Platform.OS === 'android' ? openAndroidPlayback(uri, onStatus) : openIosPlayback(uri, onStatus),
-  keepScreenOn() {
-    // Both reject while Android has no activity, and then there is no screen to keep on.
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
-  },
+  keepScreenOn: () => keepScreenOn('playback'),
 };

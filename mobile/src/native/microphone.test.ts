@@ -5,8 +5,10 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { createEventSource } from '../../test/nativeEvents';
+import { AUDIOFOCUS_LOSS_TRANSIENT } from './audioFocus';
 import { createMicrophone } from './microphone';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
@@ -18,8 +20,16 @@ jest.mock('expo-audio', () => ({
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
 
-async function prepareCapture(platform: 'android' | 'ios') {
+const AUDIOFOCUS_GAIN = 1;
+const AUDIOFOCUS_LOSS = -1;
+
+async function prepareCapture(platform: 'android' | 'ios', { allowsBackground = true } = {}) {
+  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   const focus = { ...createEventSource(), requestFocus: () => true, abandonFocus: jest.fn() };
   const recorder = {
@@ -41,7 +51,7 @@ async function prepareCapture(platform: 'android' | 'ios') {
   (AudioModule.AudioRecorder as unknown as jest.Mock).mockImplementation(() => recorder);
   const onStateChange = jest.fn();
   const capture = await createMicrophone().prepareCapture({
-    allowsBackground: true,
+    allowsBackground,
     maxDurationMs: 10_800_000,
     maxSizeBytes: 5000,
     onStateChange,
@@ -107,19 +117,54 @@ test.each([
   expect(recorder.record).toHaveBeenCalledWith({ forDuration });
 });
 
-test('a loss of audio focus pauses', async () => {
+test('a transient loss of audio focus pauses', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ hasFocus: false });
+  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
   expect(capture.pollStatus().state).toBe('paused');
 });
 
 test('regained audio focus resumes', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ hasFocus: false });
-  focus.emit({ hasFocus: true });
+  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit({ focusChange: AUDIOFOCUS_GAIN });
   expect(capture.pollStatus().state).toBe('recording');
+});
+
+test('a permanent loss of audio focus does not pause', async () => {
+  const { capture, focus } = await prepareCapture('android');
+  capture.record();
+  focus.emit({ focusChange: AUDIOFOCUS_LOSS });
+  expect(capture.pollStatus().state).toBe('recording');
+});
+
+test('a permanent loss of audio focus ends the pause for a call', async () => {
+  const { capture, focus } = await prepareCapture('android');
+  capture.record();
+  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit({ focusChange: AUDIOFOCUS_LOSS });
+  expect(capture.pollStatus().state).toBe('recording');
+});
+
+test.each([
+  { allowsBackground: false, expectedCalls: [['recording']] },
+  { allowsBackground: true, expectedCalls: [] },
+])('only a foreground capture keeps the screen on: %j', async ({ expectedCalls, ...options }) => {
+  await prepareCapture('android', options);
+  expect(jest.mocked(activateKeepAwakeAsync).mock.calls).toEqual(expectedCalls);
+});
+
+test('stop restores the screen timeout', async () => {
+  const { capture } = await prepareCapture('android', { allowsBackground: false });
+  await capture.stop();
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('recording');
+});
+
+test('record throws after the recorder has finished, so that the file is not overwritten', async () => {
+  const { capture, recorder } = await prepareCapture('ios');
+  recorder.getStatus = () => ({ canRecord: false, durationMillis: 0 });
+  expect(capture.record).toThrow('the capture has ended');
 });
 
 test('pause abandons audio focus, so that the end of a call does not resume', async () => {

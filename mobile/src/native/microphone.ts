@@ -15,7 +15,8 @@ import {
   type Microphone,
   type MicrophonePermission,
 } from '../device/microphone';
-import { loadAudioFocus } from './audioFocus';
+import { AUDIOFOCUS_LOSS_TRANSIENT, loadAudioFocus } from './audioFocus';
+import { keepScreenOn } from './keepScreenOn';
 
 // Mono AAC in ADTS frames: 3 hours take 90 MB and, unlike M4A, a truncated file is playable.
 const SAMPLE_RATE = 44_100;
@@ -77,7 +78,10 @@ async function prepareRecorder(options: CaptureOptions): Promise<AudioRecorder> 
 async function prepareCapture(options: CaptureOptions): Promise<Capture> {
   const audioFocus = loadAudioFocus();
   const recorder = await prepareRecorder(options);
+  // The screen timeout would pause a capture that cannot run in the background.
+  const releaseScreen = options.allowsBackground ? null : keepScreenOn('recording');
   let hasEnded = false;
+  let isPausedForCall = false;
 
   function recordUntilLimit(): void {
     // `forDuration` counts from this call on Android, and from the start of the file on iOS.
@@ -90,9 +94,12 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
       hasEnded ||= isFinished;
       options.onStateChange();
     }),
-    audioFocus?.addListener('focusChange', ({ hasFocus }) => {
-      if (hasFocus && !recorder.isRecording) recordUntilLimit();
-      if (!hasFocus && recorder.isRecording) recorder.pause();
+    audioFocus?.addListener('focusChange', ({ focusChange }) => {
+      // Focus never returns after a permanent loss, so a pause for one would never end.
+      const isCall = focusChange === AUDIOFOCUS_LOSS_TRANSIENT;
+      if (isCall && recorder.isRecording) recorder.pause();
+      if (!isCall && isPausedForCall && !recorder.isRecording) recordUntilLimit();
+      isPausedForCall = isCall;
       options.onStateChange();
     }),
   ];
@@ -102,6 +109,8 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
     mime: MIME,
     bytesPerSecond: BYTES_PER_SECOND,
     record() {
+      // On iOS a finished recorder would start again and overwrite its file.
+      if (!recorder.getStatus().canRecord) throw new Error('cannot record: the capture has ended');
       if (audioFocus?.requestFocus() ?? true) recordUntilLimit();
       if (!recorder.isRecording) throw new Error('cannot record: the microphone is in use');
     },
@@ -111,6 +120,7 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
     },
     async stop() {
       for (const subscription of subscriptions) subscription?.remove();
+      releaseScreen?.();
       audioFocus?.abandonFocus();
       try {
         await recorder.stop();
