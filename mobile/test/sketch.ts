@@ -25,8 +25,8 @@ export async function createSketchNotebook() {
   const buildTarget = (attachmentId: string | null): SketchTarget => ({ pageId, attachmentId });
   const loadTarget = (attachmentId: string | null = null) =>
     loadSketch(database, services, buildTarget(attachmentId));
-  const saveSession = (session: SketchSession) =>
-    session.saveSketch(addSourceFile('capture.png').uri);
+  const saveSession = async (session: SketchSession) =>
+    (await session.saveSketch(addSourceFile('capture.png').uri)).id;
 
   async function openSession(attachmentId: string | null = null) {
     const sketch = await loadTarget(attachmentId);

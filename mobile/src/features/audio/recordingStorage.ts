@@ -1,14 +1,8 @@
 import type { Database } from '../../db/database';
 import type { DeviceServices } from '../../device/DeviceServices';
 import type { Capture, Microphone } from '../../device/microphone';
-import { i18n } from '../../i18n/i18n';
-import { getTabColour } from '../../theme/palette';
 import type { AttachmentStorage } from '../attachments/attachmentStorage';
-import { toLocalDate } from '../calendar/localDate';
-import { createPage, findPageContent } from '../pages/pagesRepository';
-import { listHiddenIds } from '../sync/purge';
-import { createTab, listTabs } from '../tabs/tabsRepository';
-import { restoreFromTrash } from '../trash/trashRepository';
+import { ensureLivePage } from '../pages/ensureLivePage';
 import {
   deletePendingRecording,
   generateRecordingName,
@@ -33,22 +27,6 @@ export interface RecordingStorage {
 
 interface StorageServices extends Pick<DeviceServices, 'clock' | 'files' | 'idGenerator'> {
   microphone: Pick<Microphone, 'directoryPath'>;
-}
-
-/** As on the server, a page in Trash is restored, and a purged one is replaced in "Recovered". */
-async function ensureLivePage(
-  database: Database,
-  { pageId, createdAt }: PendingRecording,
-): Promise<string> {
-  const isAwaitingPurge = (await listHiddenIds(database)).includes(pageId);
-  if (!isAwaitingPurge && (await findPageContent(database, pageId))) {
-    await restoreFromTrash(database, { entity: 'page', id: pageId });
-    return pageId;
-  }
-  const name = i18n.t('audio.recoveredTabName');
-  const tab = (await listTabs(database)).find((candidate) => candidate.name === name);
-  const tabId = tab?.id ?? (await createTab(database, { name, colour: getTabColour('slate') }));
-  return createPage(database, { tabId, date: toLocalDate(new Date(createdAt)) });
 }
 
 export function createRecordingStorage(
@@ -80,7 +58,7 @@ export function createRecordingStorage(
         await deletePendingRecording(database, id);
         return null;
       }
-      const pageId = await ensureLivePage(database, recording);
+      const pageId = await ensureLivePage(database, recording.pageId, new Date(createdAt));
       const name = await generateRecordingName(database, pageId);
       const seconds = durationMs === undefined ? sizeBytes / bytesPerSecond : durationMs / 1000;
       const durationSec = Math.max(1, Math.round(seconds));

@@ -112,6 +112,29 @@ describe('saving', () => {
     const id = await saveSession(session);
     expect(await listRows()).toMatchObject([{ id }]);
   });
+
+  test('a save uses the Recovered Tab if the page was purged while the canvas was open', async () => {
+    const { openSession, saveSession, database, pageId } = await createSketchNotebook();
+    const session = await openSession();
+    drawStroke(session.model);
+    await purgeTrashItems(database, [{ entity: 'page', id: pageId }]);
+    await saveSession(session);
+    const tabs = await database.query(
+      `SELECT tabs.name FROM liveAttachments AS sketches
+       JOIN pages ON pages.id = sketches.pageId JOIN tabs ON tabs.id = pages.tabId`,
+    );
+    expect(tabs).toEqual([{ name: 'Recovered' }]);
+  });
+
+  test('a discard during a save does not delete the photos of the saved sketch', async () => {
+    const { startSketch, saveSession, storage, loadTarget } = await createSketchNotebook();
+    const session = await startSketch();
+    const [id] = await Promise.all([
+      saveSession(session),
+      session.discardChanges().then(storage.deleteOrphanedFiles),
+    ]);
+    expect(await loadTarget(id)).toMatchObject({ status: 'ready' });
+  });
 });
 
 describe('loading', () => {

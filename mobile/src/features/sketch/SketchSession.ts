@@ -2,12 +2,17 @@ import type { Database } from '../../db/database';
 import { updateRow } from '../../db/writeRow';
 import type { DeviceServices } from '../../device/DeviceServices';
 import { createObservable } from '../../lib/observable';
+import { createSerialQueue } from '../../lib/serialQueue';
 import { createTimer } from '../../lib/timer';
-import { classifyCopyError, measureAttachableFile } from '../attachments/attachFailure';
+import {
+  AttachError,
+  classifyCopyError,
+  measureAttachableFile,
+} from '../attachments/attachFailure';
 import { findAttachment } from '../attachments/attachmentsRepository';
 import { getAttachmentPath, type AttachmentStorage } from '../attachments/attachmentStorage';
 import { encodePhoto } from '../attachments/encodePhoto';
-import { restoreLineage } from '../trash/trashRepository';
+import { ensureLivePage } from '../pages/ensureLivePage';
 import { describeSketch } from './describeSketch';
 import {
   deleteDraft,
@@ -35,6 +40,12 @@ interface SessionDependencies {
   >;
 }
 
+export interface SavedSketch {
+  id: string;
+  /** Differs from the target's if that page was purged while the canvas was open. */
+  pageId: string;
+}
+
 /** Stores an open sketch: its draft, its photos and the saved attachment. */
 export class SketchSession {
   readonly model: SketchModel;
@@ -43,6 +54,8 @@ export class SketchSession {
   private readonly draftTimer = createTimer(() => void this.flushDraft());
   /** True after a save or a discard. A later write would bring the draft back. */
   private isFinished = false;
+  /** A discard during a save would release the photos that the save has copied. */
+  private readonly runExclusively = createSerialQueue();
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -109,7 +122,18 @@ export class SketchSession {
    * Creates the attachment from the rendered `imageUri`, with its own copy of each photo, and moves
    * the version that it replaces to Trash. A failure throws and keeps the draft.
    */
-  async saveSketch(imageUri: string): Promise<string> {
+  saveSketch(imageUri: string): Promise<SavedSketch> {
+    return this.runExclusively(() => this.copyPhotosAndAttach(imageUri));
+  }
+
+  discardChanges(): Promise<void> {
+    return this.runExclusively(() => {
+      this.isFinished = true;
+      return this.removeDraft();
+    });
+  }
+
+  private async copyPhotosAndAttach(imageUri: string): Promise<SavedSketch> {
     const draftPhotoPaths = this.photoPaths;
     try {
       const copiesByOriginalId = new Map<string, PhotoFile>();
@@ -125,26 +149,35 @@ export class SketchSession {
     }
   }
 
-  discardChanges(): Promise<void> {
-    this.isFinished = true;
-    return this.removeDraft();
-  }
-
-  private async attachSketch(imageUri: string, copies: Map<string, PhotoFile>): Promise<string> {
+  private async attachSketch(
+    imageUri: string,
+    copies: Map<string, PhotoFile>,
+  ): Promise<SavedSketch> {
     const { database, attachmentStorage, services } = this.dependencies;
-    const { pageId, attachmentId } = this.target;
+    const now = services.clock.getNow();
+    // Another device can delete the page while the canvas is open.
+    const pageId = await ensureLivePage(database, this.target.pageId, now).catch(
+      (cause: unknown) => {
+        throw new AttachError('diskFull', { cause });
+      },
+    );
     const columns = serializeSketchDoc(this.model.getDoc());
     columns.imagesJson = remapImageIds(columns.imagesJson, (id) => copies.get(id)?.id ?? id);
-    const origin = await findAttachment(database, attachmentId);
-    const fields = { ...describeSketch(origin, services.clock.getNow()), pageId };
-    return attachmentStorage.attachFile(imageUri, fields, async (transaction, id) => {
-      await insertSketchContent(transaction, { ...fields, id }, columns, [...copies.values()]);
-      // Another device can trash the page while the canvas is open.
-      await restoreLineage(transaction, { entity: 'page', id: pageId });
-      if (origin?.kind === 'sketch' && origin.deletedAt === null)
-        await updateRow(transaction, 'attachment', origin.id, { deletedAt: transaction.startedAt });
-      await deleteDraft(transaction, this.target);
-    });
+    const origin = await findAttachment(database, this.target.attachmentId);
+    const fields = { ...describeSketch(origin, now), pageId };
+    const sketchId = await attachmentStorage.attachFile(
+      imageUri,
+      fields,
+      async (transaction, id) => {
+        await insertSketchContent(transaction, { ...fields, id }, columns, [...copies.values()]);
+        if (origin?.kind === 'sketch' && origin.deletedAt === null)
+          await updateRow(transaction, 'attachment', origin.id, {
+            deletedAt: transaction.startedAt,
+          });
+        await deleteDraft(transaction, this.target);
+      },
+    );
+    return { id: sketchId, pageId };
   }
 
   private async removeDraft(): Promise<void> {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../device/ServicesContext';
+import { useRuntime } from '../../../startup/runtime';
 import { getFailureReason, type AttachFailureReason } from '../../attachments/attachFailure';
 import { SketchCapture } from '../canvas/SketchCapture';
 import type { SketchSession } from '../SketchSession';
@@ -26,17 +27,19 @@ export function useSketchSave(
 ): SketchSave {
   const { t } = useTranslation();
   const { files } = useServices();
+  const { toasts } = useRuntime();
   const [isSaving, setIsSaving] = useState(false);
 
   function reportFailure(failure: SaveFailure): void {
-    const hasOwnMessage = failure === 'diskFull' || failure === 'pageErased' || failure === 'photo';
+    const hasOwnMessage = failure === 'diskFull' || failure === 'photo';
     setIsSaving(false);
     onError(t(`sketch.saveFailed.${hasOwnMessage ? failure : 'other'}`));
   }
 
   async function storeImage(imageUri: string): Promise<void> {
     try {
-      await session.saveSketch(imageUri);
+      const { pageId } = await session.saveSketch(imageUri);
+      if (pageId !== session.target.pageId) toasts.show({ message: t('sketch.savedToRecovered') });
       onSaved();
     } catch (error) {
       reportFailure(getFailureReason(error));

@@ -1,0 +1,30 @@
+import type { Database } from '../../db/database';
+import { getTabColour } from '../../theme/palette';
+import { toLocalDate } from '../calendar/localDate';
+import { listHiddenIds } from '../sync/purge';
+import { createTab, listTabs } from '../tabs/tabsRepository';
+import { restoreFromTrash } from '../trash/trashRepository';
+import { createPage, findPageContent } from './pagesRepository';
+
+/** Not translated, because the server finds the Tab by this name. */
+const RECOVERED_TAB_NAME = 'Recovered';
+
+/**
+ * Returns the id of a live page for content that was made on `pageId`. As on the server, a page in
+ * Trash is restored, and a purged one is replaced in the Recovered Tab, on the date of `createdAt`.
+ */
+export async function ensureLivePage(
+  database: Database,
+  pageId: string,
+  createdAt: Date,
+): Promise<string> {
+  const isAwaitingPurge = (await listHiddenIds(database)).includes(pageId);
+  if (!isAwaitingPurge && (await findPageContent(database, pageId))) {
+    await restoreFromTrash(database, { entity: 'page', id: pageId });
+    return pageId;
+  }
+  const tabId =
+    (await listTabs(database)).find(({ name }) => name === RECOVERED_TAB_NAME)?.id ??
+    (await createTab(database, { name: RECOVERED_TAB_NAME, colour: getTabColour('slate') }));
+  return createPage(database, { tabId, date: toLocalDate(createdAt) });
+}
