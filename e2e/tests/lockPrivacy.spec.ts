@@ -111,3 +111,10 @@ test('with a timeout of 0, 20 s in the photo picker keeps the text and attaches 
   await expect(app.getButton('Shelf.jpg')).toBeVisible();
   expect(await editor.readLines()).toEqual(['gate 42']);
 });
+
+test('leaving the app clears a typed password', async ({ lock }) => {
+  await lock.launchLocked();
+  await lock.passwordField.fill('tul');
+  await lock.leaveApp('00:01');
+  await expect(lock.passwordField).toBeEmpty();
+});

@@ -23,6 +23,11 @@ export class BackgroundTimeout {
     this.startCount += 1;
   }
 
+  /** Moves the deadline to `timeoutSec` from now. Has no effect unless the timeout is running. */
+  restart(timeoutSec: number): void {
+    if (this.deadlineMs !== null) this.deadlineMs = this.clock.getElapsedMs() + timeoutSec * 1000;
+  }
+
   cancel(): void {
     this.deadlineMs = null;
   }

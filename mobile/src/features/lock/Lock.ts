@@ -6,6 +6,9 @@ import { createObservable } from '../../lib/observable';
 import type { BackgroundTimeout } from './BackgroundTimeout';
 import type { PasswordStore } from './PasswordStore';
 
+/** The longest delay from a biometric prompt's result to the `active` event. */
+const PROMPT_CLOSING_SEC = 5;
+
 /** Decides when the notebook is visible. With a password, it starts locked. */
 export class Lock {
   readonly visibility = createObservable<ContentVisibility>('locked');
@@ -46,7 +49,8 @@ export class Lock {
     if (this.passwordStore.getRemainingBackoffMs() > 0) return false;
     if (!(await biometrics.verifyBiometrics(i18n.t('lock.biometrics.prompt')))) return false;
     // Some Android devices report the prompt as `background`, which must not lock the app again.
-    this.timeout.cancel();
+    // Cancelling would leave it unlocked indefinitely if the user left as the prompt closed.
+    this.timeout.restart(PROMPT_CLOSING_SEC);
     await this.passwordStore.clearFailures();
     this.setLocked(false);
     return true;

@@ -19,7 +19,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
           <NewPasswordOffer />
         </PrivateContent>
       </ContentVisibilityContext>
-      {visibility !== 'visible' && <PrivacyCover />}
+      {visibility !== 'visible' && <PrivacyCover isLocked={visibility === 'locked'} />}
       {visibility === 'locked' && <LockScreen />}
     </>
   );

@@ -1,4 +1,5 @@
 import { createNotebook } from '../../../test/notebook';
+import { createSketchNotebook } from '../../../test/sketch';
 import { assignAccount } from '../sync/rebuildOutbox';
 import { listLosses } from './lockRepository';
 
@@ -30,4 +31,10 @@ test('with an account, a wipe loses the unsynced changes', async () => {
   const { database, addPage } = await createSyncedNotebook();
   await addPage();
   expect(await listLosses(database)).toEqual([{ kind: 'unsyncedChanges', count: 1 }]);
+});
+
+test('a wipe loses the drafts of sketches', async () => {
+  const { database, startSketch } = await createSketchNotebook();
+  await startSketch();
+  expect(await listLosses(database)).toContainEqual({ kind: 'sketchDrafts', count: 1 });
 });

@@ -1,10 +1,11 @@
 import type { Queryable } from '../../db/database';
+import { listDraftTargets } from '../sketch/draftsRepository';
 import { getSyncSummary } from '../sync/syncRepository';
 import { findSyncState } from '../sync/syncState';
 
 /** What exists on this device only, and so is lost in a wipe. */
 export interface Loss {
-  kind: 'tabs' | 'pages' | 'tasks' | 'attachments' | 'unsyncedChanges';
+  kind: 'tabs' | 'pages' | 'tasks' | 'attachments' | 'sketchDrafts' | 'unsyncedChanges';
   count: number;
 }
 
@@ -28,5 +29,6 @@ export async function listLosses(source: Queryable): Promise<Loss[]> {
           count: await countRows(source, 'attachments WHERE ownerAttachmentId IS NULL'),
         },
       ];
+  losses.push({ kind: 'sketchDrafts', count: (await listDraftTargets(source)).length });
   return losses.filter(({ count }) => count > 0);
 }

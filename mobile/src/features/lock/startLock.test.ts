@@ -90,6 +90,15 @@ describe('biometrics', () => {
     expect(lock.visibility.get()).toBe('visible');
   });
 
+  test('a prompt that succeeds after the user has left does not keep the app unlocked', async () => {
+    const { services, lock } = await createProtectedNotebook({ usesBiometrics: true });
+    services.lifecycle.emit('background');
+    await lock.unlockWithBiometrics(services.biometrics);
+    services.monotonicClock.advanceSeconds(60);
+    services.lifecycle.emit('active');
+    expect(lock.visibility.get()).toBe('locked');
+  });
+
   test('leaving just after the prompt gets no exemption', async () => {
     const { exemptServices, lock, leaveApp } = await createProtectedNotebook({
       usesBiometrics: true,

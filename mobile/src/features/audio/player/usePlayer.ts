@@ -1,17 +1,23 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../../device/ServicesContext';
+import { useBackgroundListener } from '../../../device/useBackgroundListener';
 import { useObservable } from '../../../lib/observable';
+import { useRuntime } from '../../../startup/runtime';
 import { Player } from './Player';
 
 /** Keeps `uri` open while mounted. It plays only on the focused screen and in the foreground. */
 export function usePlayer(uri: string, durationSec: number, shouldAutoplay: boolean): Player {
-  const { audioPlayer, lifecycle } = useServices();
+  const { audioPlayer } = useServices();
+  const { lock } = useRuntime();
+  const isFocused = useIsFocused();
   const [player] = useState(() => new Player(audioPlayer, durationSec));
   const isPlaying = useObservable(player.status).state === 'playing';
 
   const playIfRequested = useEffectEvent(() => {
-    if (shouldAutoplay) player.play();
+    // The player mounts when its download ends, which can be long after the tap.
+    const isVisible = isFocused && lock.isInForeground.get() && lock.visibility.get() === 'visible';
+    if (shouldAutoplay && isVisible) player.play();
   });
 
   useEffect(() => {
@@ -22,13 +28,7 @@ export function usePlayer(uri: string, durationSec: number, shouldAutoplay: bool
 
   useFocusEffect(useCallback(() => () => player.pause(), [player]));
 
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) => {
-        if (state === 'background') player.pause();
-      }),
-    [lifecycle, player],
-  );
+  useBackgroundListener(() => player.pause());
 
   useEffect(() => (isPlaying ? audioPlayer.keepScreenOn() : undefined), [audioPlayer, isPlaying]);
 

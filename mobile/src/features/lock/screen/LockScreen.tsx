@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../device/ServicesContext';
+import { useBackgroundListener } from '../../../device/useBackgroundListener';
 import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
 import { ForgotPasswordButton } from './ForgotPasswordButton';
@@ -14,7 +15,7 @@ import { WipeConfirmation } from './WipeConfirmation';
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
-  const { lifecycle, systemUi } = useServices();
+  const { systemUi } = useServices();
   const { lock } = useRuntime();
   const config = useObservable(lock.passwordStore.config);
   const isInForeground = useObservable(lock.isInForeground);
@@ -27,13 +28,7 @@ export function LockScreen(): ReactElement {
   }, [systemUi]);
 
   // The next person to open the app must not inherit the device authentication.
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) => {
-        if (state === 'background') setIsOwnerVerified(false);
-      }),
-    [lifecycle],
-  );
+  useBackgroundListener(() => setIsOwnerVerified(false));
 
   return (
     <LockWindow label={t('lock.title')} onShow={() => setIsShown(true)}>

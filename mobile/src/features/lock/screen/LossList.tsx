@@ -4,10 +4,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -19,14 +19,12 @@ const LOSS_ICONS: Record<Loss['kind'], LucideIcon> = {
   pages: FileText,
   tasks: CircleCheck,
   attachments: Paperclip,
+  sketchDrafts: PenLine,
   unsyncedChanges: CloudOff,
 };
 
 export function LossList({ losses }: { losses: Loss[] }): ReactElement {
   const { t } = useTranslation();
-  if (losses.length === 0) {
-    return <Banner color="accent" icon={CircleCheck} message={t('lock.losses.none')} />;
-  }
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="section" color="danger">

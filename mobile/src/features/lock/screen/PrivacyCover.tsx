@@ -5,14 +5,16 @@ import { Logo } from '../../../components/Logo';
 import { createStylesHook } from '../../../theme/theme';
 
 /** What the app switcher shows. On iOS it also covers a system viewer or a mail draft. */
-export function PrivacyCover(): ReactElement {
+export function PrivacyCover({ isLocked }: { isLocked: boolean }): ReactElement {
   const styles = useStyles();
   const cover = (
     <View style={styles.cover}>
       <Logo size={96} />
     </View>
   );
-  return Platform.OS === 'ios' ? <FullWindowOverlay>{cover}</FullWindowOverlay> : cover;
+  // The Lock screen has its own overlay, and a second one could hide it from touch and VoiceOver.
+  if (Platform.OS !== 'ios' || isLocked) return cover;
+  return <FullWindowOverlay>{cover}</FullWindowOverlay>;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useServices } from '../../../device/ServicesContext';
+import { useBackgroundListener } from '../../../device/useBackgroundListener';
 import { useRuntime } from '../../../startup/runtime';
 import { opacity, spacing } from '../../../theme/tokens';
 import { BACKOFF_FAILURE_COUNT } from '../backoff';
@@ -32,6 +33,9 @@ export function UnlockForm({ record, isInteractive }: UnlockFormProps): ReactEle
   const [status, setStatus] = useState<UnlockStatus>('idle');
   const isBlocked = backoffSeconds > 0;
   const canSubmit = !isBlocked && status !== 'checking';
+
+  // The next person to open the app could reveal or submit the typed text.
+  useBackgroundListener(() => setPassword(''));
 
   async function submitPassword(): Promise<void> {
     if (!canSubmit) return;

@@ -1,9 +1,11 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useRuntime } from '../../../startup/runtime';
 import { RecordingWipeWarning } from '../../audio/RecordingWipeWarning';
+import { useHasPendingRecording } from '../../audio/useRecordingSession';
 import { useAccountState } from '../../auth/useAccountState';
 import { useListLossesQuery } from '../lockApi';
 import { LockLayout } from './LockLayout';
@@ -15,6 +17,7 @@ export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactE
   const { account, toasts } = useRuntime();
   const mode = useAccountState().status === 'offlineOnly' ? 'offlineOnly' : 'account';
   const { data: losses, isError, refetch } = useListLossesQuery();
+  const hasPendingRecording = useHasPendingRecording();
   const [status, setStatus] = useState<'idle' | 'wiping' | 'failed'>('idle');
 
   async function wipeDevice(): Promise<void> {
@@ -51,7 +54,10 @@ export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactE
       message={t(`lock.forgot.${mode}.message`)}
       footer={buttons}
     >
-      {losses && <LossList losses={losses} />}
+      {losses && losses.length > 0 && <LossList losses={losses} />}
+      {losses?.length === 0 && !hasPendingRecording && (
+        <Banner color="accent" icon={CircleCheck} message={t('lock.losses.none')} />
+      )}
       <RecordingWipeWarning />
       {isError && (
         <Banner
