@@ -5,6 +5,7 @@ import {
   createAttachmentStorage,
   getAttachmentPath,
 } from '@daybinder/mobile/src/features/attachments/attachmentStorage';
+import { writeDraft } from '@daybinder/mobile/src/features/sketch/draftsRepository';
 import { getImageFrame } from '@daybinder/mobile/src/features/sketch/items';
 import {
   DOCUMENT_SIZE,
@@ -87,6 +88,8 @@ const EXTRA_SKETCHES: Record<string, SampleSketch[]> = {
   ],
 };
 
+const DAMAGED_DRAFT = { strokesJson: '[', imagesJson: '[]', labelsJson: '[]', photoPaths: {} };
+
 /** Adds a dot with so many points that no further stroke fits. */
 function fillToSizeLimit(strokes: Stroke[]): Stroke[] {
   const point: Point = [150.5, 1336.5];
@@ -127,6 +130,8 @@ export async function seedSampleSketches(
   const photo = await drawPicture(RIDGE);
   const imageUri = URL.createObjectURL(await drawSketch(photo));
   const samples = [SAMPLE_SKETCH, ...(EXTRA_SKETCHES[sampleName] ?? [])];
+  if (sampleName === 'damagedDraft')
+    await writeDraft(database, { pageId, attachmentId: null }, DAMAGED_DRAFT);
 
   for (const { name, fault } of samples) {
     const attachmentId = services.idGenerator.generateId();

@@ -46,6 +46,7 @@ async function prepareCapture(): Promise<Capture> {
   let wasCallActive = false;
 
   recorder.addEventListener('dataavailable', ({ data }) => {
+    if (window.preview.isCaptureEmpty) return;
     chunks.push(data);
     void enqueueWrite(() => writeChunks(chunks, path));
   });
@@ -89,7 +90,7 @@ async function prepareCapture(): Promise<Capture> {
       await enqueueWrite(() => context.close());
     },
     pollStatus() {
-      if (recorder.state === 'inactive') return { state: 'ended' };
+      if (recorder.state === 'inactive' || window.preview.isCaptureEnded) return { state: 'ended' };
       applyCallState();
       return {
         state: recorder.state,

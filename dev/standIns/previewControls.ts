@@ -33,6 +33,10 @@ export interface PreviewControls {
   microphonePermission?: MicrophonePermission;
   /** A phone call holds the microphone. */
   isCallActive?: boolean;
+  /** The system ends a recording in progress. */
+  isCaptureEnded?: boolean;
+  /** A recording writes no file. */
+  isCaptureEmpty?: boolean;
   /** Added to the duration of a recording in progress. */
   recordingOffsetMs?: number;
   /** Uploads and downloads of larger files stay at this progress until they are aborted. */

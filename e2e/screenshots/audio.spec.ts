@@ -76,6 +76,21 @@ test('recorder recovery', async ({ app, audio, capture, page }) => {
   await capture('audio-recovered', app.getButton('Open'));
 });
 
+test('recording ended by the system', async ({ app, audio, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await audio.startRecording(2);
+  await app.setControls({ isCaptureEnded: true });
+  await capture('audio-ended-by-system', page.getByText(/stopped outside Daybinder/));
+});
+
+test('empty recording', async ({ app, audio, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.setControls({ isCaptureEmpty: true });
+  await audio.startRecording();
+  await app.press('Stop recording');
+  await capture('audio-nothing-recorded', page.getByText('Nothing was recorded.'));
+});
+
 test('player', async ({ app, audio, capture }) => {
   await audio.openSampleRecording();
   await app.press('Forward 15 seconds');

@@ -1,3 +1,4 @@
+import { MAX_SKETCH_PHOTO_COUNT } from '../../mobile/src/db/limits';
 import { test } from '../support/screenshotFixtures';
 
 test('canvas', async ({ app, capture, page, sketch }) => {
@@ -77,6 +78,28 @@ test('damaged', async ({ app, capture, sketch }) => {
   await sketch.launchSampleSketch('Damaged sketch');
   await app.press('Edit');
   await capture('sketch-damaged', app.getHeading('Can’t edit this sketch'));
+});
+
+test('damaged draft', async ({ app, capture }) => {
+  await app.launch({ sample: 'damagedDraft' });
+  await app.press('Continue');
+  await capture('sketch-damaged-draft', app.getButton('Discard unsaved changes'));
+});
+
+test('unreadable photo', async ({ app, capture, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await sketch.startSketch();
+  const buffer = Buffer.from('not an image');
+  await sketch.insertPhoto({ name: 'Board.png', mimeType: 'image/png', buffer });
+  await capture('sketch-photo-failed', app.getButton('OK'));
+});
+
+test('photo limit', async ({ app, capture, page, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await sketch.startSketch();
+  const photo = await sketch.buildPhoto('#7593a8');
+  await sketch.insertPhoto(Array.from({ length: MAX_SKETCH_PHOTO_COUNT + 1 }, () => photo));
+  await capture('sketch-photo-limit', page.getByText('A sketch holds up to'));
 });
 
 test('loading', async ({ app, capture, page, sketch }) => {

@@ -7,7 +7,7 @@ export const START_TIME = '2027-01-08T09:41:00Z';
 
 interface LaunchOptions {
   /** The sample notebook to load. Without it the app starts as a fresh install. */
-  sample?: 'default' | 'extreme' | 'attachments' | 'sketches' | 'fullSketch';
+  sample?: 'default' | 'extreme' | 'attachments' | 'sketches' | 'fullSketch' | 'damagedDraft';
   time?: string;
   controls?: PreviewControls;
 }

@@ -84,7 +84,7 @@ export class SketchDriver {
     await expect(this.app.getButton('Retry')).toBeHidden();
   }
 
-  async insertPhoto(file: TestFile) {
+  async insertPhoto(file: TestFile | TestFile[]) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.app.press('Insert photo');
     await this.app.pressInSheet('Choose photos');

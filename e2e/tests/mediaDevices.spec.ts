@@ -2,6 +2,8 @@
 import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { MAX_ATTACHMENT_BYTES } from '../../mobile/src/db/limits';
+import { AudioDriver } from '../support/AudioDriver';
+import { SketchDriver } from '../support/SketchDriver';
 import { expect, test as syncTest, type Device } from '../support/syncFixtures';
 import { buildPdfFile, buildRotatedJpegFile } from '../support/testFiles';
 
@@ -63,4 +65,31 @@ test('files with special, equal or missing names open on the second device', asy
     await expect(tablet.attachments.getPdfPage(1)).toBeVisible();
     await tablet.app.press('Back');
   }
+});
+
+test('a recording is audible on the second device', async ({ phone, tablet }) => {
+  await new AudioDriver(phone.app).startRecording(3);
+  await phone.app.press('Stop recording');
+  await tablet.app.press('Recording 1');
+  expect(await new AudioDriver(tablet.app).countAudibleSeconds()).toBeGreaterThan(0);
+});
+
+test('a sketch reopens with its photo on a second device that is on cellular', async ({
+  phone,
+  tablet,
+}) => {
+  await tablet.app.setControls({ isCellular: true });
+  const phoneSketch = new SketchDriver(phone.app);
+  await phoneSketch.startSketch();
+  await phoneSketch.drawLine();
+  await phoneSketch.insertPhoto(await phoneSketch.buildPhoto('#7593a8'));
+  const expectedFrame = await phoneSketch.getItemFrame('Photo 1');
+  await phoneSketch.saveSketch();
+
+  await tablet.app.getButton(/^Sketch .*\.png/).click({ delay: 800 });
+  await tablet.app.pressInSheet('Edit');
+  await tablet.page.setViewportSize({ width: 834, height: 1194 });
+  const tabletSketch = new SketchDriver(tablet.app);
+  await expect(tabletSketch.strokes).toHaveCount(1);
+  await expect.poll(() => tabletSketch.getItemFrame('Photo 1')).toEqual(expectedFrame);
 });

@@ -171,3 +171,10 @@ for (const [name, heading] of [
     await expect(app.getButton('Save')).toBeHidden();
   });
 }
+
+test('discarding a damaged draft opens the canvas', async ({ app, sketch }) => {
+  await app.launch({ sample: 'damagedDraft' });
+  await app.press('Continue');
+  await app.press('Discard unsaved changes');
+  await expect(sketch.canvas).toBeVisible();
+});

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { useSheet } from './useSheet';
 
-interface ConfirmDialogProps {
+interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
@@ -23,6 +23,7 @@ export function ConfirmDialog({
   confirmVariant = 'danger',
   onConfirm,
   onClosed,
+  children,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
@@ -38,11 +39,12 @@ export function ConfirmDialog({
   );
   return (
     <Sheet isDialog sheet={sheet} title={title} footer={buttons}>
-      <Text color="secondary" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Text color="secondary">{message}</Text>
+        {children}
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ message: { marginHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ content: { gap: spacing.md, marginHorizontal: spacing.xs } });

@@ -1,5 +1,7 @@
+import { buildSession } from '../../../test/account';
 import { createActiveRecording, createRecorderNotebook } from '../../../test/recording';
 import { deleteAllRows } from '../../db/wipeDatabase';
+import { openAccount } from '../auth/account';
 import { moveToTrash, purgeTrashItems } from '../trash/trashRepository';
 import { MIN_FREE_BYTES } from './recordingLimits';
 
@@ -136,6 +138,12 @@ describe('recovery', () => {
     advanceClock(3600);
     await relaunch().recoverRecordings();
     expect(await listRows()).toMatchObject([{ kind: 'audio', durationSec: 10 }]);
+  });
+
+  test('attaches a recording that outlasted a sign-in that erased the notes', async () => {
+    const { database, services, relaunch } = await createActiveRecording();
+    await (await openAccount(database, services)).signIn(buildSession(), 'erase');
+    expect(await relaunch().recoverRecordings()).toHaveLength(1);
   });
 
   test('attaches a recording once', async () => {

@@ -6,6 +6,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { useRuntime } from '../../startup/runtime';
+import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
 import { describeFailure } from './describeFailure';
 
 export function DeleteAccountRow({ email }: { email: string }): ReactElement {
@@ -44,7 +45,9 @@ export function DeleteAccountRow({ email }: { email: string }): ReactElement {
           confirmLabel={t('auth.deleteAccount.action')}
           onConfirm={deleteAccount}
           onClosed={() => setIsConfirming(false)}
-        />
+        >
+          <RecordingWipeWarning />
+        </ConfirmDialog>
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { spacing } from '../../theme/tokens';
+import { useHasPendingRecording } from '../audio/useRecordingSession';
 import { useGetSyncSummaryQuery } from '../sync/syncApi';
 import type { LocalNotesChoice } from './account';
 import type { LocalNotesQuestion } from './localNotes';
@@ -25,6 +26,7 @@ export function LocalNotesDialog({
 }: LocalNotesDialogProps): ReactElement {
   const { t } = useTranslation();
   const unsyncedCount = useGetSyncSummaryQuery().data?.unsyncedCount ?? 0;
+  const hasPendingRecording = useHasPendingRecording();
   const [choice, setChoice] = useState<LocalNotesChoice | null>(null);
   const sheet = useSheet(() => (choice ? onChoose(choice) : onCancel()));
 
@@ -55,6 +57,7 @@ export function LocalNotesDialog({
         {unsyncedCount > 0 && (
           <Text color="danger">{t('auth.localNotes.unsynced', { count: unsyncedCount })}</Text>
         )}
+        {hasPendingRecording && <Text color="secondary">{t('audio.keptAfterErase')}</Text>}
         {missingFileNames.length > 0 && (
           <Text color="secondary">
             {t('auth.localNotes.missingFiles', {

@@ -10,6 +10,7 @@ import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
 import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
 import { useRetryUploads } from '../media/useRetryUploads';
+import { DraftWipeWarning } from '../sketch/DraftWipeWarning';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { useSyncNow } from '../sync/useSyncNow';
 import { describeFailure } from './describeFailure';
@@ -73,6 +74,7 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
         </Text>
         <SyncStatusLine />
         <RecordingWipeWarning />
+        <DraftWipeWarning />
       </View>
     </Sheet>
   );

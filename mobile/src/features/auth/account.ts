@@ -17,6 +17,9 @@ export type LocalNotesChoice = 'upload' | 'erase';
 /** `merge` is an upload to an account that may hold the same pages with other bodies. */
 export type LocalNotesAction = LocalNotesChoice | 'merge';
 
+/** A recording continues through a sign-in, and its row is what recovers it after a kill. */
+const TABLES_KEPT_AT_SIGN_IN = ['settings', 'pendingRecordings'];
+
 export interface Account {
   state: Observable<AccountState>;
   signIn: (session: VerifyResponse, localNotes: LocalNotesAction) => Promise<void>;
@@ -47,7 +50,7 @@ export async function openAccount(
     await saveSession(secureStorage, session);
     await database.runTransaction(async (transaction) => {
       if ((await findSyncState(transaction))?.userId === owner.userId) return;
-      if (localNotes === 'erase') await deleteAllRows(transaction, ['settings']);
+      if (localNotes === 'erase') await deleteAllRows(transaction, TABLES_KEPT_AT_SIGN_IN);
       await assignAccount(transaction, owner, { includesBodyUpdates: localNotes === 'merge' });
       await writeSettings(transaction, { hasSeenWelcome: true, hasUnsyncedRestore: false });
     });
