@@ -34,7 +34,6 @@ void test('the libraries add only the Android permissions that the app needs', (
   for (const { $ } of androidManifest['uses-permission']) permissions.delete($['android:name']);
   assert.deepEqual([...permissions].sort(), [
     'android.permission.ACCESS_NETWORK_STATE',
-    'android.permission.ACCESS_WIFI_STATE',
     'android.permission.CAMERA',
     // Without it expo-screen-capture throws at launch on Android 14 and later.
     'android.permission.DETECT_SCREEN_CAPTURE',
