@@ -31,7 +31,7 @@ test('downloads', async ({ app, account, capture, context, mockServer, page }) =
   await launchWithRemoteFiles(page, account);
   await account.openAccount();
   await capture('media-account', page.getByText('On this device', { exact: true }));
-  await app.press('Back');
+  await page.reload();
   await app.openCard('Work');
   await capture('media-card', app.getCard('Quarterly planning'));
   await app.openCard('Quarterly planning');
