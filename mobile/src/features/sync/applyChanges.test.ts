@@ -116,3 +116,15 @@ describe('with the page open', () => {
     expect(await listOutboxPayloads(database)).toMatchObject([{ plainText: 'Typed' }]);
   });
 });
+
+test.each<[string, Partial<PageRow>, string]>([
+  ['only a new version keeps', { version: 3 }, 'pulled'],
+  ['a new title and the same updatedAt resets', { title: 'Merged' }, ''],
+])('a pulled page with %s its search entry', async (_, fields, expectedText) => {
+  const { database, pullPage } = await openNotebook();
+  const updatedAt = '2027-02-01T00:00:00.000Z';
+  await pullPage({ updatedAt });
+  await database.query(`UPDATE searchEntries SET text = 'pulled'`);
+  await pullPage({ ...fields, updatedAt });
+  expect(await database.query('SELECT text FROM searchEntries')).toEqual([{ text: expectedText }]);
+});

@@ -4,7 +4,7 @@ import { ENTITIES, ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
 import { eraseRows } from '../../db/eraseRows';
 import type { SqlValue } from '../../device/sqlite';
 import { updateSearchEntries } from '../search/searchEntries';
-import { convertToSqlValue, PULLED_FIELDS } from './syncedFields';
+import { convertToSqlValue, CREATE_FIELDS, PULLED_FIELDS, type Fields } from './syncedFields';
 
 type PulledRow = Record<string, SqlValue | boolean> & { id: string };
 
@@ -44,6 +44,7 @@ async function storeRows(
   );
   const erasedIds = new Set(erasedRows.map(({ id }) => id));
   const rows = pulledRows.filter(({ id }) => !erasedIds.has(id));
+  const changedIds = await listChangedIds(transaction, entity, rows);
 
   // A pending purge keeps its row in Trash, and so out of every list.
   const pendingRows = await transaction.query<{ id: string; fields: string }>(
@@ -64,12 +65,28 @@ async function storeRows(
     const pendingFields = pendingFieldsById.get(row.id);
     if (pendingFields) await upsertRows(transaction, entity, [row], pendingFields);
   }
-  await updateSearchEntries(
-    transaction,
-    entity,
-    rows.map(({ id }) => id),
-  );
+  await updateSearchEntries(transaction, entity, changedIds);
   if (entity === 'attachment') await markUploadsDone(transaction, rows);
+}
+
+/** A pull also returns each row that this device pushed. Those need no new search entry. */
+async function listChangedIds(
+  transaction: Transaction,
+  entity: Entity,
+  rows: PulledRow[],
+): Promise<string[]> {
+  const fields = CREATE_FIELDS[entity];
+  const storedRows = await transaction.query<Fields>(
+    `SELECT id, ${fields.join(', ')} FROM ${ENTITY_DEFINITIONS[entity].table}
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(rows.map(({ id }) => id))],
+  );
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  const isChanged = (row: PulledRow): boolean =>
+    fields.some(
+      (field) => storedRowsById.get(row.id)?.[field] !== convertToSqlValue(row[field] ?? null),
+    );
+  return rows.filter(isChanged).map(({ id }) => id);
 }
 
 /** Existing rows keep their `keptFields`, and the higher `updatedAt`. */

@@ -3,9 +3,9 @@ import type { Mutation } from '../../api/generated/schema';
 import type { Transaction } from '../../db/database';
 import { ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
 import type { RowGroup } from '../../db/hierarchy';
-import { convertToPayload, CREATE_FIELDS, type Fields } from './syncedFields';
+import { CREATE_FIELDS } from './syncedFields';
 
-const ROWS_PER_STATEMENT = 200;
+const INSERT_SQL = 'INSERT INTO outbox (mutationId, entity, id, op, baseBodyHash, payloadJson)';
 
 export interface NewMutation {
   entity: Entity;
@@ -20,8 +20,7 @@ export async function enqueueMutations(
 ): Promise<void> {
   if (mutations.length === 0) return;
   await transaction.query(
-    `INSERT INTO outbox (mutationId, entity, id, op, baseBodyHash, payloadJson)
-     VALUES ${mutations.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
+    `${INSERT_SQL} VALUES ${mutations.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
     mutations.flatMap(({ entity, id, op, payload }) => [
       transaction.generateId(),
       entity,
@@ -40,28 +39,28 @@ interface StoredFieldsOptions {
   baseBodyHash?: string;
 }
 
-/** Enqueues one mutation for each of `ids`, in their order, with the stored values of `fields`. */
+/**
+ * Enqueues one mutation for each of `ids`, in their order, with the stored values of `fields`.
+ * SQLite builds the payloads, so that a first upload copies no text through JavaScript here.
+ */
 export async function enqueueStoredFields(
   transaction: Transaction,
   { entity, ids }: RowGroup,
-  { op, fields, ...extraPayload }: StoredFieldsOptions,
+  { op, fields, baseBodyHash }: StoredFieldsOptions,
 ): Promise<void> {
-  for (let offset = 0; offset < ids.length; offset += ROWS_PER_STATEMENT) {
-    const rows = await transaction.query<Fields & { id: string }>(
-      `SELECT stored.id, ${fields.join(', ')} FROM json_each(?) AS ids
-       JOIN ${ENTITY_DEFINITIONS[entity].table} AS stored ON stored.id = ids.value ORDER BY ids.key`,
-      [JSON.stringify(ids.slice(offset, offset + ROWS_PER_STATEMENT))],
-    );
-    await enqueueMutations(
-      transaction,
-      rows.map(({ id, ...values }) => ({
-        entity,
-        id,
-        op,
-        payload: { ...convertToPayload(values), ...extraPayload },
-      })),
-    );
-  }
+  if (ids.length === 0) return;
+  const payloadMembers = fields.map((field) => `'${field}', stored.${field}`);
+  if (baseBodyHash !== undefined) payloadMembers.push(`'baseBodyHash', ?4`);
+  const entries = ids.map((id) => ({ id, mutationId: transaction.generateId() }));
+  await transaction.query(
+    `${INSERT_SQL}
+     SELECT entry.value ->> 'mutationId', ?2, stored.id, ?3, ?4, json_object(${payloadMembers.join(', ')})
+     FROM json_each(?1) AS entry
+     CROSS JOIN ${ENTITY_DEFINITIONS[entity].table} AS stored ON stored.id = entry.value ->> 'id'
+     ORDER BY entry.rowid`,
+    [JSON.stringify(entries), entity, op, baseBodyHash ?? null],
+  );
+  transaction.markChanged('outbox');
 }
 
 export function enqueueCreates(transaction: Transaction, rows: RowGroup): Promise<void> {
@@ -105,6 +104,6 @@ export async function enqueueBodyUpdate(
   const baseBodyHash = keepsBase
     ? replacedEntry.baseBodyHash
     : await transaction.computeSha256(baseBodyJson);
-  const payload = { ...convertToPayload(fields), baseBodyHash };
+  const payload = { ...fields, baseBodyHash };
   await enqueueMutations(transaction, [{ entity: 'page', id: pageId, op: 'update', payload }]);
 }

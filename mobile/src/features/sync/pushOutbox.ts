@@ -4,6 +4,7 @@ import type { Mutation, MutationResult, Rejection } from '../../api/generated/sc
 import type { Database, Queryable, Transaction } from '../../db/database';
 import { listSubtreeIds } from '../../db/hierarchy';
 import type { BatchSize } from './batchSize';
+import { convertToPayload } from './syncedFields';
 
 /** Far below the server's limit, so that a failed request on a slow link wastes little. */
 const MAX_BATCH_BYTES = 2 * 1024 * 1024;
@@ -83,7 +84,7 @@ async function sendBatch(
 ): Promise<(RejectionCode | null)[]> {
   const mutations = entries.map(
     ({ mutationId, entity, id, op, payloadJson }) =>
-      ({ mutationId, entity, id, op, payload: JSON.parse(payloadJson) as unknown }) as Mutation,
+      ({ mutationId, entity, id, op, payload: convertToPayload(payloadJson) }) as Mutation,
   );
   let results: MutationResult[];
   try {

@@ -40,13 +40,20 @@ export function createSyncCycle(
   }
 
   async function pullAllChanges(): Promise<void> {
-    let { cursor } = await getOwnSyncState(database);
+    const fetchResponse = (since: string): Promise<PullResponse> =>
+      api.pullChanges({ since, limit: pullSize.get() });
+    const commitResponse = (response: PullResponse): Promise<void> =>
+      database.runTransaction((transaction) => storeResponse(transaction, response));
     try {
-      for (let hasMore = true; hasMore;) {
-        const response = await api.pullChanges({ since: cursor, limit: pullSize.get() });
-        await database.runTransaction((transaction) => storeResponse(transaction, response));
-        ({ cursor, hasMore } = response);
+      let response = await fetchResponse((await getOwnSyncState(database)).cursor);
+      while (response.hasMore) {
+        // The next response downloads while this one is stored.
+        [, response] = await Promise.all([
+          commitResponse(response),
+          fetchResponse(response.cursor),
+        ]);
       }
+      await commitResponse(response);
     } catch (error) {
       if (getApiErrorCode(error) === 'timeout') pullSize.halve(pullSize.get());
       throw error;

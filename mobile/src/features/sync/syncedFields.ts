@@ -87,12 +87,14 @@ export function listUpdateFields(entity: Entity, changedColumns: string[]): stri
 /** U+0000 and unpaired surrogates. A paste can contain them, and the server rejects them. */
 const INVALID_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
-function convertToApiValue(field: string, value: SqlValue): SqlValue | boolean {
-  if (field === 'allDay') return value === 1;
+function convertToApiValue(field: string, value: unknown): unknown {
+  if (field === 'allDay') return Boolean(value);
   return typeof value === 'string' ? value.replace(INVALID_CHARACTERS, '\ufffd') : value;
 }
 
-export function convertToPayload(fields: Fields): Record<string, SqlValue | boolean> {
+/** The outbox holds values as SQLite stores them. */
+export function convertToPayload(payloadJson: string): unknown {
+  const fields = JSON.parse(payloadJson) as Record<string, unknown>;
   return Object.fromEntries(
     Object.entries(fields).map(([field, value]) => [field, convertToApiValue(field, value)]),
   );
