@@ -1,4 +1,4 @@
-import { CHANGE_TAGS, type Database, type Transaction } from './database';
+import { CHANGE_TAGS, type Queryable, type Transaction } from './database';
 import { ENTITY_DEFINITIONS } from './entities';
 
 /** Empties every table except `keptTables`. */
@@ -23,7 +23,7 @@ export async function deleteAllRows(
 }
 
 /** Removes deleted text from the free pages of the file and from the write-ahead log. */
-export async function compactDatabase(database: Database): Promise<void> {
+export async function compactDatabase(database: Queryable): Promise<void> {
   await database.query('VACUUM');
   await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
 }

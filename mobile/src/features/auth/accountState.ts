@@ -1,6 +1,7 @@
 import type { VerifyResponse } from '../../api/generated/schema';
 import { verifyResponseSchema } from '../../api/responseSchemas';
 import type { Queryable } from '../../db/database';
+import { compactDatabase } from '../../db/wipeDatabase';
 import { clearSecureStorage, type SecureStorage } from '../../device/secureStorage';
 import { getSettings } from '../settings/settingsRepository';
 import { findSyncState } from '../sync/syncState';
@@ -31,8 +32,12 @@ export async function loadAccountState(
   source: Queryable,
   secureStorage: SecureStorage,
 ): Promise<AccountState> {
-  // The iOS keychain survives an uninstall.
-  if (!(await getSettings(source)).hasSeenWelcome) await clearSecureStorage(secureStorage);
+  if (!(await getSettings(source)).hasSeenWelcome) {
+    // The iOS keychain survives an uninstall.
+    await clearSecureStorage(secureStorage);
+    // An interrupted sign-out leaves erased text in the file. A full disk must not stop the launch.
+    await compactDatabase(source).catch(() => undefined);
+  }
 
   const syncState = await findSyncState(source);
   if (!syncState) return { status: 'offlineOnly' };
