@@ -72,3 +72,15 @@ test('another day starts at the top of its list', async ({ app, page }) => {
   await app.press('Previous day');
   await expect(app.getHeading('Thursday 7 Jan')).toBeInViewport();
 });
+
+test('dragging works after a visit to an empty day', async ({ app, page }) => {
+  await app.launchSample('Work');
+  await app.press('Next day');
+  await app.getHeading('No notes for this day').waitFor();
+  await app.press('Previous day');
+  await app.dragRow(app.getCard('Quarterly planning'), 110);
+  await expect(page.getByText(/^(Quarterly planning|Vendor call)$/)).toHaveText([
+    'Vendor call',
+    'Quarterly planning',
+  ]);
+});

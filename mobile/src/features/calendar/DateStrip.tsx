@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Dot } from '../../components/Dot';
 import { IconButton } from '../../components/IconButton';
 import { SwipeArea } from '../../components/SwipeArea';
 import { createStylesHook } from '../../theme/theme';
@@ -12,8 +11,6 @@ import { useCalendar } from './CalendarContext';
 import { DayCell, type PageCountsByDate } from './DayCell';
 import { DAYS_PER_WEEK, listWeekDates, shiftDays, type LocalDate } from './localDate';
 import { WeekdayInitials } from './WeekdayInitials';
-
-const MAX_DOT_COUNT = 3;
 
 interface DateStripProps {
   selectedDate: LocalDate;
@@ -42,25 +39,17 @@ export function DateStrip({ selectedDate, pageCounts, onSelect }: DateStripProps
       <SwipeArea onSwipe={(step) => moveSelection(step * DAYS_PER_WEEK)} style={styles.week}>
         <WeekdayInitials />
         <View role="radiogroup" style={styles.days}>
-          {listWeekDates(selectedDate, firstWeekday).map((date) => {
-            const pageCount = pageCounts[date] ?? 0;
-            return (
-              <DayCell
-                key={date}
-                date={date}
-                pageCount={pageCount}
-                isSelected={date === selectedDate}
-                diameter={size.chip}
-                onSelect={onSelect}
-              >
-                <View style={styles.dots}>
-                  {Array.from({ length: Math.min(pageCount, MAX_DOT_COUNT) }, (_, index) => (
-                    <Dot key={index} diameter={spacing.xs} />
-                  ))}
-                </View>
-              </DayCell>
-            );
-          })}
+          {listWeekDates(selectedDate, firstWeekday).map((date) => (
+            <DayCell
+              key={date}
+              hasDots
+              date={date}
+              pageCount={pageCounts[date] ?? 0}
+              isSelected={date === selectedDate}
+              diameter={size.chip}
+              onSelect={onSelect}
+            />
+          ))}
         </View>
       </SwipeArea>
       <IconButton
@@ -89,5 +78,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     marginHorizontal: -spacing.xs,
   },
   days: { flexDirection: 'row', marginTop: spacing.xxs },
-  dots: { height: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 }));

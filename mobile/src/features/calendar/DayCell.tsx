@@ -1,33 +1,38 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Dot } from '../../components/Dot';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
-import { COMPACT_MAX_FONT_SCALE, radius, size } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, radius, size, spacing } from '../../theme/tokens';
 import { useCalendar } from './CalendarContext';
 import { getDayOfMonth, type LocalDate } from './localDate';
 
+const MAX_DOT_COUNT = 3;
+
 export type PageCountsByDate = Partial<Record<LocalDate, number>>;
 
-interface DayCellProps extends PropsWithChildren {
+interface DayCellProps {
   date: LocalDate;
   pageCount: number;
   isSelected: boolean;
   isTinted?: boolean;
+  /** Shows `pageCount` as dots under the number. */
+  hasDots?: boolean;
   diameter: number;
   onSelect: (date: LocalDate) => void;
 }
 
-/** One day of the date strip or the month grid. `children` go under the number. */
-export function DayCell({
+/** One day of the date strip or the month grid. */
+export const DayCell = memo(function DayCell({
   date,
   pageCount,
   isSelected,
   isTinted = false,
+  hasDots = false,
   diameter,
   onSelect,
-  children,
 }: DayCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -59,10 +64,16 @@ export function DayCell({
           {getDayOfMonth(date)}
         </Text>
       </View>
-      {children}
+      {hasDots && (
+        <View style={styles.dots}>
+          {Array.from({ length: Math.min(pageCount, MAX_DOT_COUNT) }, (_, index) => (
+            <Dot key={index} diameter={spacing.xs} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
@@ -79,4 +90,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   tinted: { backgroundColor: colors.tint },
   today: { borderColor: colors.accent },
   selected: { backgroundColor: colors.accent },
+  dots: { height: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 }));

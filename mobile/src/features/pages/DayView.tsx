@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { HeaderBar } from '../../components/HeaderBar';
 import { TabAccent } from '../../theme/TabAccent';
 import { useCalendar } from '../calendar/CalendarContext';
@@ -18,20 +18,19 @@ export function DayView(props: PageListProps): ReactElement {
     ...getWeekRange(location.date, firstWeekday),
   });
 
-  function selectDate(date: LocalDate): void {
-    onLocationChange({ ...location, date });
-  }
+  // These are stable, so that a change of day renders neither the Tab bar nor the other days.
+  const selectDate = useCallback(
+    (date: LocalDate) => onLocationChange({ date }),
+    [onLocationChange],
+  );
+  const selectTab = useCallback((tabId: string) => onLocationChange({ tabId }), [onLocationChange]);
 
   return (
     <TabAccent colour={tab.colour}>
       <HeaderBar leading={props.headerLeading} trailing={props.headerTrailing}>
         <MonthButton tab={tab} selectedDate={location.date} onSelect={selectDate} />
       </HeaderBar>
-      <TabBar
-        tabs={tabs}
-        selectedTabId={tab.id}
-        onSelect={(tabId) => onLocationChange({ ...location, tabId })}
-      />
+      <TabBar tabs={tabs} selectedTabId={tab.id} onSelect={selectTab} />
       <DateStrip selectedDate={location.date} pageCounts={pageCounts} onSelect={selectDate} />
       <DayPageList
         location={location}

@@ -12,6 +12,6 @@ export interface PageListProps {
   openPageId: string | undefined;
   headerLeading: ReactNode;
   headerTrailing: ReactNode;
-  onLocationChange: (location: PageLocation) => void;
+  onLocationChange: (changes: Partial<PageLocation>) => void;
   onOpenPage: (pageId: string) => void;
 }

@@ -17,20 +17,7 @@ import {
 /** What a PageSummary is read from. */
 export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page', 'attachment'];
 
-export const {
-  usePrefetch,
-  useListPagesOfEarlierYearsQuery,
-  useFindPagePositionQuery,
-  useListPagesByDateQuery,
-  useFindPageSummaryQuery,
-  useFindLatestPageQuery,
-  useFindNearestDateWithPagesQuery,
-  useCountPagesByDateQuery,
-  useCountPagesInTabQuery,
-  useCreatePageMutation,
-  useMovePageMutation,
-  useReorderPageMutation,
-} = notebookApi.injectEndpoints({
+export const pagesApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     listPagesByDate: build.query(defineQuery(listPagesByDate, PAGE_SUMMARY_TAGS)),
     findPageSummary: build.query(defineQuery(findPageSummary, PAGE_SUMMARY_TAGS)),
@@ -45,3 +32,17 @@ export const {
     reorderPage: build.mutation(defineMutation(reorderPage)),
   }),
 });
+
+export const {
+  useListPagesOfEarlierYearsQuery,
+  useFindPagePositionQuery,
+  useListPagesByDateQuery,
+  useFindPageSummaryQuery,
+  useFindLatestPageQuery,
+  useFindNearestDateWithPagesQuery,
+  useCountPagesByDateQuery,
+  useCountPagesInTabQuery,
+  useCreatePageMutation,
+  useMovePageMutation,
+  useReorderPageMutation,
+} = pagesApi;

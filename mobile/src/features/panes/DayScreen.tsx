@@ -7,6 +7,7 @@ import { useIsDrawerPermanent } from '../../navigation/useIsDrawerPermanent';
 import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import { useIsWideWindow } from '../../theme/useIsWideWindow';
+import type { PageLocation } from '../pages/pagesRepository';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { ListPane } from './ListPane';
 import { NotebookPanes } from './NotebookPanes';
@@ -18,6 +19,10 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
   const tab = useListTabsQuery().data?.find(({ id }) => id === tabId);
   const closePage = useCallback(
     () => navigation.setParams({ openPageId: undefined }),
+    [navigation],
+  );
+  const changeLocation = useCallback(
+    (changes: Partial<PageLocation>) => navigation.setParams(changes),
     [navigation],
   );
 
@@ -44,7 +49,7 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
       location={{ tabId, date }}
       openPageId={openPageId}
       headerLeading={isDrawerPermanent ? <View style={styles.headerIndent} /> : <BackButton />}
-      onLocationChange={(location) => navigation.setParams(location)}
+      onLocationChange={changeLocation}
       onOpenPage={openPage}
     />
   );

@@ -25,7 +25,7 @@ export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactEle
       location={location}
       openPageId={pageId}
       headerLeading={<BackButton />}
-      onLocationChange={setBrowsedLocation}
+      onLocationChange={(changes) => setBrowsedLocation({ ...location, ...changes })}
       onOpenPage={openPage}
     />
   ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Touchable } from '../../components/Touchable';
 import { TabAccent } from '../../theme/TabAccent';
@@ -17,7 +17,11 @@ interface TabBarProps {
   onSelect: (tabId: string) => void;
 }
 
-export function TabBar({ tabs, selectedTabId, onSelect }: TabBarProps): ReactElement {
+export const TabBar = memo(function TabBar({
+  tabs,
+  selectedTabId,
+  onSelect,
+}: TabBarProps): ReactElement {
   const styles = useStyles();
   const { scrollViewRef, revealSelectedTab } = useRevealSelectedTab(
     selectedTabId,
@@ -51,7 +55,7 @@ export function TabBar({ tabs, selectedTabId, onSelect }: TabBarProps): ReactEle
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   bar: { borderBottomWidth: 3, borderColor: colors.accent },

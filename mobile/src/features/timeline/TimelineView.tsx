@@ -44,16 +44,16 @@ export function TimelineView(props: PageListProps): ReactElement {
     if (tabId === selectedEntry.id) return;
     setShowsAllTabs(tabId === ALL_TABS_ID);
     setVisibleDate(undefined);
-    if (tabId !== ALL_TABS_ID) onLocationChange({ ...location, tabId });
+    if (tabId !== ALL_TABS_ID) onLocationChange({ tabId });
   }
 
   const selectStartDate = useCallback(
     (date: LocalDate) => {
       setVisibleDate(undefined);
       setJumpCount((count) => count + 1);
-      onLocationChange({ tabId: location.tabId, date });
+      onLocationChange({ date });
     },
-    [location.tabId, onLocationChange],
+    [onLocationChange],
   );
 
   return (
