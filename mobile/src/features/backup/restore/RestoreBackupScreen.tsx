@@ -47,8 +47,9 @@ export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>
       await restoreBackup(runtime, backup, options);
       // These also run after a Cancel that came too late to prevent the commit.
       toasts.show({ message: t('backup.restore.done') });
+      if (!navigation.isFocused()) resetOperations();
       // From Welcome, the commit itself replaces the routes.
-      if (hasSeenWelcome && navigation.isFocused()) navigation.popTo('TabsHome');
+      else if (hasSeenWelcome) navigation.popTo('TabsHome');
       return backup;
     });
   }
