@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { test as appTest, expect } from './fixtures';
+import { listAccessibilityViolations } from './listAccessibilityViolations';
 
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 const DEFAULT_INSETS = { top: 47, bottom: 24 };
@@ -28,6 +29,9 @@ export const test = appTest.extend<Fixtures>({
           return image.equals(previousImage);
         })
         .toBe(true);
+      if (process.env.CHECK_ACCESSIBILITY) {
+        expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+      }
     });
   },
 });
