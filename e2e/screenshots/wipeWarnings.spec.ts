@@ -22,5 +22,5 @@ test('unsaved recording and sketch', async ({ account, app, audio, capture, lock
   await lock.leaveApp('01:00');
   lock.acceptNextPrompt();
   await app.press('Forgot your password?');
-  await capture('wipe-warning-lock', warning);
+  await capture('wipe-warning-lock', page.getByText('1 unsaved sketch'));
 });
