@@ -16,7 +16,9 @@ export class SketchDriver {
   constructor(private readonly app: AppDriver) {
     this.page = app.page;
     this.canvas = app.page.getByRole('group', { name: 'Sketch canvas' });
-    this.strokes = this.canvas.locator('path');
+    // The icon on a blank canvas has paths too.
+    const viewBox = `0 0 ${DOCUMENT_SIZE.width} ${DOCUMENT_SIZE.height}`;
+    this.strokes = this.canvas.locator(`svg[viewBox="${viewBox}"] path`);
   }
 
   /** Starts a blank sketch on the open page. */
