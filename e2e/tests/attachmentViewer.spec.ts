@@ -8,8 +8,8 @@ test.describe('photos', () => {
     await app.openCard('Ridge walk');
     await app.press('Summit.jpg');
     await expect(attachments.getPhoto('Summit.jpg')).toBeInViewport({ ratio: 1 });
-    // The gallery's gesture layer, its last child, gets its size a frame after the first layout.
-    await expect(app.page.getByTestId('root').locator('> :last-child')).toHaveCSS(
+    // The gallery's gesture layer, inside its last child, gets its size a frame after the first layout.
+    await expect(app.page.getByTestId('root').locator('> :last-child > *')).toHaveCSS(
       'height',
       '844px',
     );
