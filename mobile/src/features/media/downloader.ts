@@ -79,7 +79,7 @@ export function createDownloader(context: MediaContext): Downloader {
     const path = `${DOWNLOADS_DIRECTORY}/${id}`;
     return progress.trackTransfer(attachment, async (onProgress) => {
       try {
-        const transfer = { token, path, signal, onProgress };
+        const transfer = { token, path, sizeBytes, signal, onProgress };
         const { status } = await client.downloadMedia(remoteKey, transfer);
         if (status === 404) return 'unavailable';
         // A proxy can answer 401 too. A cycle reads the error envelope, and expires the token.

@@ -6,9 +6,18 @@ import type { TransferRequest } from '../../device/fileTransfer';
 import { createObservable } from '../../lib/observable';
 import { createTimer } from '../../lib/timer';
 
+/**
+ * Progress counts the bytes that the socket has accepted. After the last of them, a slow link still
+ * has to send the socket's buffer, which can hold megabytes, and that reports no progress.
+ */
+export const COMPLETION_TIMEOUT_MS = 60_000;
+
 export type MediaClientServices = Pick<DeviceServices, 'fileTransfer' | 'lifecycle' | 'server'>;
 
-type Transfer = Pick<TransferRequest, 'path' | 'signal' | 'onProgress'> & { token: string };
+type Transfer = Pick<TransferRequest, 'path' | 'signal' | 'onProgress'> & {
+  token: string;
+  sizeBytes: number;
+};
 
 /** The media operations of the OpenAPI file. Each rejects with an ApiError. */
 export interface MediaClient {
@@ -37,16 +46,17 @@ export function createMediaClient({
   async function runTransfer<Response>(
     sendRequest: (request: TransferRequest) => Promise<Response>,
     key: string,
-    { token, path, signal, onProgress }: Transfer,
+    { token, path, sizeBytes, signal, onProgress }: Transfer,
   ): Promise<Response> {
     const controller = new AbortController();
     const abortTransfer = (): void => controller.abort();
     const timeout = createTimer(abortTransfer);
+    let timeoutMs = REQUEST_TIMEOUT_MS;
 
     function restartTimeout(): void {
       // A suspended app receives no progress, and an overdue timer would fire as it resumes.
       if (isInBackground.get()) timeout.cancel();
-      else timeout.start(REQUEST_TIMEOUT_MS);
+      else timeout.start(timeoutMs);
     }
 
     restartTimeout();
@@ -60,6 +70,7 @@ export function createMediaClient({
         path,
         signal: controller.signal,
         onProgress(transferredBytes) {
+          if (transferredBytes >= sizeBytes) timeoutMs = COMPLETION_TIMEOUT_MS;
           restartTimeout();
           onProgress(transferredBytes);
         },

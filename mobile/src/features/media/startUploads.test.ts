@@ -9,9 +9,11 @@ import {
 } from '../../../test/media';
 import { REQUEST_TIMEOUT_MS } from '../../api/sendRequest';
 import { moveToTrash } from '../trash/trashRepository';
+import { COMPLETION_TIMEOUT_MS } from './mediaClient';
 import { listFailedUploads, requeueFailedUploads } from './mediaRepository';
 import { MAX_UPLOAD_RETRIES } from './startUploads';
 
+const FILE_BYTES = 1000;
 const MAX_ATTEMPTS = 1 + MAX_UPLOAD_RETRIES;
 
 function buildError(status: number, code: string) {
@@ -146,6 +148,18 @@ test('progress restarts the timeout', async () => {
   getFirstRequest()?.onProgress(1);
   await advanceTime(REQUEST_TIMEOUT_MS - 1);
   expect(getFirstRequest()?.signal.aborted).toBe(false);
+});
+
+test.each([
+  [COMPLETION_TIMEOUT_MS - 1, false],
+  [COMPLETION_TIMEOUT_MS, true],
+])('%d ms after the socket accepted the last byte, aborted is %s', async (delayMs, isAborted) => {
+  const { launch, uploadFile, getFirstRequest } = await createQueuedUpload();
+  uploadFile.mockImplementation(stallTransfer);
+  await launch();
+  getFirstRequest()?.onProgress(FILE_BYTES);
+  await advanceTime(delayMs);
+  expect(getFirstRequest()?.signal.aborted).toBe(isAborted);
 });
 
 test('the timeout does not run in the background', async () => {

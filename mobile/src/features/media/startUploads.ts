@@ -35,11 +35,12 @@ export function startUploads(context: MediaContext): TransferQueue {
   async function attemptUpload(id: string, token: string, signal: AbortSignal): Promise<boolean> {
     const attachment = await beginUpload(database, id);
     if (!attachment?.localUri) return true;
-    const path = attachment.localUri;
+    const { localUri: path, sizeBytes } = attachment;
     return progress.trackTransfer(attachment, async (onProgress) => {
       let result: UploadResult = { uploadState: 'pending' };
       try {
-        const remoteKey = await client.uploadMedia(id, { token, path, signal, onProgress });
+        const transfer = { token, path, sizeBytes, signal, onProgress };
+        const remoteKey = await client.uploadMedia(id, transfer);
         result = { uploadState: 'done', remoteKey };
       } catch (error) {
         if (!signal.aborted) result = await handleFailure(id, token, error);
