@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
-import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { deleteAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { files } from './files';
 
 jest.mock('expo-file-system/legacy', () => ({
   deleteAsync: jest.fn(() => Promise.resolve()),
-  readDirectoryAsync: () => Promise.resolve(['a.txt']),
+  readDirectoryAsync: jest.fn(() => Promise.resolve(['a.txt'])),
   writeAsStringAsync: jest.fn(() => Promise.resolve()),
 }));
 
@@ -40,6 +40,12 @@ test('a missing file has no size', async () => {
 test('lists paths relative to the document directory', async () => {
   await files.copyFile(createSourceUri(), 'listed/a.txt');
   expect(await files.listFiles('listed')).toEqual(['listed/a.txt']);
+});
+
+test('encodes the brackets in the path of a listed directory', async () => {
+  await files.copyFile(createSourceUri(), 'Backup [1]/a.txt');
+  await files.listFiles('Backup [1]');
+  expect(readDirectoryAsync).toHaveBeenCalledWith(expect.stringContaining('/Backup%20%5B1%5D'));
 });
 
 test('a missing directory has no files', async () => {

@@ -43,7 +43,7 @@ export const files: Files = {
   getSizeBytes: (uri) => Promise.resolve(readSizeBytes(uri)),
   getFreeBytes: getFreeDiskStorageAsync,
   async listFiles(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
+    const directory = new Directory(getUri(directoryPath));
     const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
     return names.map((name) => `${directoryPath}/${name}`);
   },
