@@ -70,6 +70,7 @@ export function createPreviewServices(): DeviceServices {
     systemSettings: { openAppSettings: () => window.alert('System settings') },
     systemUi: {
       hideSplashScreen: () => undefined,
+      keepScreenOn: () => () => undefined,
       setAppearance(appearance) {
         document.documentElement.style.colorScheme =
           appearance === 'system' ? 'light dark' : appearance;

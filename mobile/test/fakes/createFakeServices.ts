@@ -46,7 +46,11 @@ export function createFakeServices() {
     server: createFakeServer(),
     sqlite: createFakeSqlite(),
     systemSettings: { openAppSettings: jest.fn() },
-    systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
+    systemUi: {
+      hideSplashScreen: jest.fn(),
+      keepScreenOn: jest.fn(() => jest.fn()),
+      setAppearance: jest.fn(),
+    },
     TimePicker: () => null,
   } satisfies DeviceServices;
 }

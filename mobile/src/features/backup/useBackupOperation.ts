@@ -22,12 +22,14 @@ export interface BackupOperation<Result> {
 export function useBackupOperation<
   Result extends { stagingPath: string },
 >(): BackupOperation<Result> {
-  const { files } = useServices();
+  const { files, systemUi } = useServices();
   const [state, setState] = useState<OperationState<Result>>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(null);
+  const isRunning = state.status === 'running';
   const stagingPath = state.status === 'succeeded' ? state.result.stagingPath : null;
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => (isRunning ? systemUi.keepScreenOn() : undefined), [isRunning, systemUi]);
   useEffect(() => {
     if (stagingPath === null) return undefined;
     return () => void deleteStagedFiles(files, stagingPath);
