@@ -5,6 +5,7 @@ import {
   removeFixtureEntries,
   VERSION_1_ZIP,
 } from '../../mobile/test/backupFixture';
+import { launchWithRemoteFiles } from '../support/mediaSteps';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
 
@@ -37,6 +38,12 @@ test('Export and Backup cloud', async ({ app, backups, page, capture }) => {
   await app.press('Back');
   await app.getCard('Backup cloud').scrollIntoViewIfNeeded();
   await capture('backup-settings', app.getCard('Backup cloud'));
+});
+
+test('Export with files to download', async ({ account, backups, page, capture }) => {
+  await launchWithRemoteFiles(page, account);
+  await backups.openScreen('Export backup');
+  await capture('backup-export-downloads', page.getByText('will be downloaded first'));
 });
 
 test('Restore refusals', async ({ app, backups, page, capture }) => {

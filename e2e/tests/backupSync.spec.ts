@@ -42,3 +42,16 @@ test('an offline export names the files that it could not download', async ({ ta
   await tablet.app.press('Show');
   await expect(tablet.page.getByText('Plan #2 50% (v1).pdf')).toBeVisible();
 });
+
+test('a restore downloads the files that its backup lacks', async ({ tablet }) => {
+  const { app, backups, context, page } = tablet;
+  await context.setOffline(true);
+  await app.press('Create backup');
+  const incompleteBackup = await backups.receiveBackup();
+  await context.setOffline(false);
+  await page.reload();
+  await backups.openScreen('Restore backup');
+  await backups.chooseBackup(incompleteBackup.bytes);
+  await expect(app.getButton('Restore this backup')).toBeVisible();
+  await expect(page.getByText('in this backup.')).toBeHidden();
+});

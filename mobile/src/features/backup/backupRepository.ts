@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/database';
+import type { AttachmentRow } from '../../db/entities';
 
 /** Counts what the user sees: nothing in Trash, and no photo that a sketch owns. */
 export interface ContentCounts {
@@ -20,4 +21,15 @@ export async function countContents(source: Queryable): Promise<ContentCounts> {
     task: await selectNumber(source, 'SELECT count(*) FROM liveTasks'),
     attachment: await selectNumber(source, 'SELECT count(*) FROM liveAttachments'),
   };
+}
+
+export async function findLocalPath(
+  source: Queryable,
+  attachmentId: string,
+): Promise<string | null> {
+  const [row] = await source.query<Pick<AttachmentRow, 'localUri'>>(
+    'SELECT localUri FROM attachments WHERE id = ?',
+    [attachmentId],
+  );
+  return row?.localUri ?? null;
 }

@@ -11,6 +11,17 @@ export function deleteStagedFiles(files: Files, stagingPath = STAGING_DIRECTORY)
   return files.deleteDirectory(stagingPath).catch(() => undefined);
 }
 
+/** Deletes the directory of an operation that failed with `error`, and rejects with a BackupError. */
+export async function discardFailedOperation(
+  files: Files,
+  stagingPath: string,
+  error: unknown,
+): Promise<never> {
+  const backupError = await classifyError(files, error);
+  await deleteStagedFiles(files, stagingPath);
+  throw backupError;
+}
+
 /** Gives `operation` a new directory. A failure deletes it and rejects with a BackupError. */
 export async function runInStagingDirectory<Result>(
   { files, idGenerator }: BackupContext['services'],
@@ -20,8 +31,6 @@ export async function runInStagingDirectory<Result>(
   try {
     return await operation(stagingPath);
   } catch (error) {
-    const backupError = await classifyError(files, error);
-    await deleteStagedFiles(files, stagingPath);
-    throw backupError;
+    return discardFailedOperation(files, stagingPath, error);
   }
 }

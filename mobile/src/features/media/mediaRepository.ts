@@ -15,6 +15,8 @@ export type MissingFile = Pick<Attachment, 'id' | 'name' | 'sizeBytes' | 'remote
 export interface FileSummary {
   fileCount: number;
   storedCount: number;
+  /** The size of the files that only the server has. */
+  downloadableBytes: number;
 }
 
 /** `uploading` is included, because a kill leaves a row in that state. */
@@ -141,7 +143,9 @@ export async function clearLocalUrisExcept(
 
 export async function getFileSummary(source: Queryable): Promise<FileSummary> {
   const [summary] = await source.query<FileSummary>(
-    'SELECT count(*) AS fileCount, count(localUri) AS storedCount FROM attachments',
+    `SELECT count(*) AS fileCount, count(localUri) AS storedCount,
+       total(sizeBytes) FILTER (WHERE localUri IS NULL AND remoteKey IS NOT NULL) AS downloadableBytes
+     FROM attachments`,
   );
   if (!summary) throw new Error('an aggregate query must return one row');
   return summary;

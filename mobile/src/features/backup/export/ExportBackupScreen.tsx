@@ -1,10 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FileText from 'lucide-react-native/icons/file-text';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import type { ScreenProps } from '../../../navigation/routes';
+import { formatFileSize } from '../../attachments/fileType';
+import { useGetFileSummaryQuery } from '../../media/mediaApi';
 import { useCountContentsQuery } from '../backupApi';
 import { BackupLayout } from '../components/BackupLayout';
 import { ContentsCard } from '../components/ContentsCard';
@@ -16,6 +19,15 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>):
   const { t } = useTranslation();
   const backupExport = useBackupExport();
   const counts = useCountContentsQuery().data;
+  const downloadableBytes = useGetFileSummaryQuery().data?.downloadableBytes ?? 0;
+  const explanations = [
+    { icon: FileText, text: t('backup.export.readable') },
+    { icon: LockOpen, text: t('backup.export.unprotected') },
+  ];
+  if (downloadableBytes > 0) {
+    const size = formatFileSize(downloadableBytes);
+    explanations.push({ icon: CloudDownload, text: t('backup.export.downloads', { size }) });
+  }
   return (
     <ExportSteps backupExport={backupExport} onDone={() => navigation.goBack()}>
       <BackupLayout
@@ -25,12 +37,7 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>):
         actions={<Button label={t('backup.export.start')} onPress={backupExport.startExport} />}
       >
         {counts && <ContentsCard counts={counts} />}
-        <ExplanationCard
-          items={[
-            { icon: FileText, text: t('backup.export.readable') },
-            { icon: LockOpen, text: t('backup.export.unprotected') },
-          ]}
-        />
+        <ExplanationCard items={explanations} />
       </BackupLayout>
     </ExportSteps>
   );

@@ -40,6 +40,17 @@ test('a name with path syntax stays one path segment', async () => {
   ]);
 });
 
+test('a name that the file system rejects is replaced by numbers', async () => {
+  const { exportZip, services } = await createBackupNotebook();
+  const { writeText } = services.files;
+  jest
+    .spyOn(services.files, 'writeText')
+    .mockImplementation((path, text) =>
+      path.includes('Original') ? Promise.reject(new Error('EILSEQ')) : writeText(path, text),
+    );
+  expect(listPaths((await exportZip()).zip, 'pages/')).toEqual(['pages/1/2027-01-08/1.md']);
+});
+
 test('a page in Trash has no Markdown copy', async () => {
   const { exportZip, database, pageId } = await createBackupNotebook();
   await moveToTrash(database, { entity: 'page', id: pageId });
@@ -81,6 +92,13 @@ test('refuses to start without enough free storage', async () => {
   const { exportZip, services } = await createBackupNotebook();
   jest.spyOn(services.files, 'getFreeBytes').mockResolvedValue(10);
   await expect(exportZip()).rejects.toMatchObject({ failure: { reason: 'insufficientStorage' } });
+});
+
+test('a file that only the server has needs no free storage', async () => {
+  const { exportZip, database, services } = await createBackupNotebook();
+  await database.query('UPDATE attachments SET localUri = NULL, sizeBytes = 100000000');
+  jest.spyOn(services.files, 'getFreeBytes').mockResolvedValue(50_000_000);
+  expect((await exportZip()).missingFileNames).toEqual(['Plan.pdf']);
 });
 
 test('an aborted export leaves no files', async () => {

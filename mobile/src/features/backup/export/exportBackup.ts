@@ -12,7 +12,7 @@ import { writeMarkdownCopies } from './writeMarkdownCopies';
 import { writeSnapshot } from './writeSnapshot';
 
 /** First the staged contents and the zip, then the zip and the share sheet's copy of it. */
-const SIMULTANEOUS_COPY_COUNT = 2;
+export const SIMULTANEOUS_COPY_COUNT = 2;
 
 export interface ExportedBackup {
   /** The caller deletes it with `deleteStagedFiles`. */

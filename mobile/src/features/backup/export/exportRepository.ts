@@ -72,17 +72,6 @@ export function readExportedRows<Name extends Entity>(
   return readBatches(source, { entity, columns: listFields(entity) }, handleBatch);
 }
 
-export async function findLocalPath(
-  source: Queryable,
-  attachmentId: string,
-): Promise<string | null> {
-  const [row] = await source.query<Pick<AttachmentRow, 'localUri'>>(
-    'SELECT localUri FROM attachments WHERE id = ?',
-    [attachmentId],
-  );
-  return row?.localUri ?? null;
-}
-
 export interface NumberedPage extends Pick<
   PageRow,
   'id' | 'date' | 'title' | 'plainText' | 'bodyJson'
@@ -125,11 +114,12 @@ export function countExportedRows(source: Queryable, entity: Entity): Promise<nu
   return selectNumber(source, `WITH ${EXPORTED_ROWS_SQL} SELECT count(*) FROM ${entity}`);
 }
 
-/** The size of the text and the attachments, before compression. */
+/** The size of the text and of the files that are on this device, before compression. */
 export function measureExportedBytes(source: Queryable): Promise<number> {
   const textSums = ENTITIES.map((entity) => `(SELECT total(textBytes) FROM ${entity})`);
   return selectNumber(
     source,
-    `WITH ${EXPORTED_ROWS_SQL} SELECT total(sizeBytes) + ${textSums.join(' + ')} FROM attachment`,
+    `WITH ${EXPORTED_ROWS_SQL} SELECT total(sizeBytes) + ${textSums.join(' + ')}
+     FROM attachment WHERE localUri IS NOT NULL`,
   );
 }

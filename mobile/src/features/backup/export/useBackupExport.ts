@@ -2,6 +2,7 @@ import { useRuntime } from '../../../startup/runtime';
 import { scaleProgress } from '../operation';
 import { useBackupOperation, type OperationState } from '../useBackupOperation';
 import { exportBackup, type ExportedBackup } from './exportBackup';
+import { selectDownloads } from './selectDownloads';
 
 const DOWNLOAD_PROGRESS_SHARE = 0.25;
 
@@ -19,7 +20,10 @@ export function useBackupExport(): BackupExport {
     void runOperation(async (options) => {
       await runtime.editorSessions.saveAll();
       // The export names the files that are still missing afterwards.
-      await runtime.media.downloadMissingFiles(scaleProgress(options, 0, DOWNLOAD_PROGRESS_SHARE));
+      await runtime.media.downloadMissingFiles({
+        ...scaleProgress(options, 0, DOWNLOAD_PROGRESS_SHARE),
+        attachmentIds: await selectDownloads(runtime),
+      });
       return exportBackup(runtime, scaleProgress(options, DOWNLOAD_PROGRESS_SHARE, 1));
     });
   }

@@ -6,10 +6,10 @@ import { toSafeFileName } from '../../../lib/fileName';
 import { normalizeLine } from '../../../lib/normalizeLine';
 import { convertPageToMarkdown, type MarkdownAttachment } from '../../export/markdown';
 import { countContents } from '../backupRepository';
+import { getArchivedFilePath } from '../copyStoredFile';
 import { MARKDOWN_DIRECTORY } from '../format';
 import { reportProgress, type OperationOptions } from '../operation';
 import { listAttachmentsOfPages, readLivePages, type NumberedPage } from './exportRepository';
-import { getArchivedFilePath } from './writeSnapshot';
 
 /** Keeps an extracted path below Windows' limit of 260 characters. */
 const MAX_NAME_LENGTH = 50;
@@ -25,6 +25,10 @@ function getMarkdownPath(page: NumberedPage): string {
   const [firstLine = ''] = page.plainText.trimStart().split('\n', 1);
   const fileStem = formatPathSegment(page.pageNumber, page.title || firstLine);
   return `${MARKDOWN_DIRECTORY}/${formatPathSegment(page.tabNumber, page.tabName)}/${page.date}/${fileStem}.md`;
+}
+
+function getNumericPath({ tabNumber, date, pageNumber }: NumberedPage): string {
+  return `${MARKDOWN_DIRECTORY}/${tabNumber}/${date}/${pageNumber}.md`;
 }
 
 /** Writes each page that is not in Trash, with links to the files that `contentsPath` already holds. */
@@ -55,10 +59,12 @@ export async function writeMarkdownCopies(
       const attachments = await Promise.all(
         batchAttachments.filter(({ pageId }) => pageId === page.id).map(describeAttachment),
       );
-      await files.writeText(
-        `${contentsPath}/${getMarkdownPath(page)}`,
-        convertPageToMarkdown({ ...page, caption: `${page.tabName} · ${page.date}`, attachments }),
-      );
+      const caption = `${page.tabName} · ${page.date}`;
+      const markdown = convertPageToMarkdown({ ...page, caption, attachments });
+      await files
+        .writeText(`${contentsPath}/${getMarkdownPath(page)}`, markdown)
+        // A file system can reject a name: APFS rejects a code point that is newer than the OS.
+        .catch(() => files.writeText(`${contentsPath}/${getNumericPath(page)}`, markdown));
       writtenCount += 1;
       reportProgress(options, writtenCount / pageCount);
     }

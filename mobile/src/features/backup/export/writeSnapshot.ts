@@ -1,14 +1,8 @@
-import mimeTypes from 'mime';
 import type { Transaction } from '../../../db/database';
 import { ENTITIES } from '../../../db/entities';
 import type { Files } from '../../../device/files';
-import {
-  FILES_DIRECTORY,
-  FORMAT_VERSION,
-  getPartPath,
-  MANIFEST_PATH,
-  type Manifest,
-} from '../format';
+import { copyStoredFile } from '../copyStoredFile';
+import { FORMAT_VERSION, getPartPath, MANIFEST_PATH, type Manifest } from '../format';
 import {
   reportProgress,
   scaleProgress,
@@ -16,16 +10,12 @@ import {
   type OperationOptions,
 } from '../operation';
 import { readParts, type BackupDirectory } from '../readParts';
-import { countExportedRows, findLocalPath, readExportedRows } from './exportRepository';
+import { countExportedRows, readExportedRows } from './exportRepository';
 
 export interface Snapshot {
   manifest: Manifest;
   /** The attachments whose files are not on this device. */
   missingFileNames: string[];
-}
-
-export function getArchivedFilePath({ id, mime }: { id: string; mime: string }): string {
-  return `${FILES_DIRECTORY}/${id}.${mimeTypes.getExtension(mime) ?? 'bin'}`;
 }
 
 async function writeParts(
@@ -59,22 +49,17 @@ async function writeParts(
 
 /** Returns the names of the attachments that have no complete file on this device. */
 async function copyAttachmentFiles(
-  { database, services: { files } }: BackupContext,
+  context: BackupContext,
   backup: BackupDirectory,
   options: OperationOptions,
 ): Promise<string[]> {
   const missingFileNames: string[] = [];
-  const attachmentCount = await countExportedRows(database, 'attachment');
+  const attachmentCount = await countExportedRows(context.database, 'attachment');
   let processedCount = 0;
-  await readParts(files, backup, 'attachment', async (attachments) => {
+  await readParts(context.services.files, backup, 'attachment', async (attachments) => {
     for (const attachment of attachments) {
-      const localPath = await findLocalPath(database, attachment.id);
-      const uri = localPath === null ? null : files.getUri(localPath);
-      if (uri !== null && (await files.getSizeBytes(uri)) === attachment.sizeBytes) {
-        await files.copyFile(uri, `${backup.contentsPath}/${getArchivedFilePath(attachment)}`);
-      } else {
-        missingFileNames.push(attachment.name);
-      }
+      const copyPath = await copyStoredFile(context, attachment, backup.contentsPath);
+      if (copyPath === null) missingFileNames.push(attachment.name);
       processedCount += 1;
       reportProgress(options, processedCount / attachmentCount);
     }

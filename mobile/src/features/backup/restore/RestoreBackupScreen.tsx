@@ -12,7 +12,9 @@ import { BackupLayout } from '../components/BackupLayout';
 import { ExplanationCard } from '../components/ExplanationCard';
 import { FailureStep } from '../components/FailureStep';
 import { ProgressStep } from '../components/ProgressStep';
+import { scaleProgress } from '../operation';
 import { useBackupOperation } from '../useBackupOperation';
+import { recoverMissingFiles } from './recoverMissingFiles';
 import { restoreBackup } from './restoreBackup';
 import { ReviewStep } from './ReviewStep';
 import { stageBackup, type StagedBackup } from './stageBackup';
@@ -37,7 +39,10 @@ export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>
     });
     if (!file) return;
     resetOperations();
-    await staging.runOperation((options) => stageBackup(services, file.uri, options));
+    await staging.runOperation(async (options) => {
+      const backup = await stageBackup(services, file.uri, scaleProgress(options, 0, 0.9));
+      return recoverMissingFiles(runtime, backup, scaleProgress(options, 0.9, 1));
+    });
     services.files.discardTemporaryFile(file.uri);
   }
 

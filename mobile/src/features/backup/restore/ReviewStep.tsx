@@ -59,7 +59,7 @@ export function ReviewStep({ backup, onConfirm }: ReviewStepProps): ReactElement
       {isRecording && <Banner icon={Mic} message={t('backup.restore.stopRecording')} />}
       <ContentsCard counts={backup.counts} />
       <MissingFilesNotice
-        fileNames={backup.missingFileNames}
+        fileNames={backup.attachmentsWithoutFiles.map(({ name }) => name)}
         explanation={t('backup.restore.missingFiles')}
       />
       <ExplanationCard

@@ -47,14 +47,19 @@ test.each<[string, Uint8Array]>([
   const { stageZip } = await createBackupNotebook();
   expect(await stageZip(zip)).toMatchObject({
     counts: { tab: 2, page: 3, task: 3, attachment: 5 },
-    missingFileNames: [],
+    attachmentsWithoutFiles: [],
   });
 });
 
 test('names the attachments whose files were removed from the zip', async () => {
   const { stageZip } = await createBackupNotebook();
-  const { missingFileNames } = await stageZip(removeFixtureEntries(/\.pdf$/));
-  expect(missingFileNames).toEqual(['Plan #2 50% (v1).pdf', 'смета.pdf', 'смета.pdf', 'File.pdf']);
+  const { attachmentsWithoutFiles } = await stageZip(removeFixtureEntries(/\.pdf$/));
+  expect(attachmentsWithoutFiles.map(({ name }) => name)).toEqual([
+    'Plan #2 50% (v1).pdf',
+    'смета.pdf',
+    'смета.pdf',
+    'File.pdf',
+  ]);
 });
 
 test.each<[string, Uint8Array, BackupFailure]>([

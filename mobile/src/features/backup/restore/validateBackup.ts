@@ -10,8 +10,7 @@ export interface BackupContents {
   counts: ContentCounts;
   taskIds: string[];
   filePathsByAttachmentId: Map<string, string>;
-  /** The attachments that the backup lists without their files. */
-  missingFileNames: string[];
+  attachmentsWithoutFiles: BackupRows['attachment'][];
 }
 
 /** What validation keeps of a row, so that no text stays in memory. */
@@ -92,14 +91,14 @@ export async function validateBackup(
 ): Promise<BackupContents> {
   const index = await indexRows(files, backup, scaleProgress(options, 0, 0.8));
   const filePathsByAttachmentId = await indexFiles(files, backup.contentsPath);
-  const missingFileNames: string[] = [];
+  const attachmentsWithoutFiles: BackupRows['attachment'][] = [];
   let measuredCount = 0;
   await readParts(files, backup, 'attachment', async (attachments) => {
-    for (const { id, name, sizeBytes } of attachments) {
-      const path = filePathsByAttachmentId.get(id);
+    for (const attachment of attachments) {
+      const path = filePathsByAttachmentId.get(attachment.id);
       if (path === undefined) {
-        missingFileNames.push(name);
-      } else if ((await files.getSizeBytes(files.getUri(path))) !== sizeBytes) {
+        attachmentsWithoutFiles.push(attachment);
+      } else if ((await files.getSizeBytes(files.getUri(path))) !== attachment.sizeBytes) {
         throw new BackupError({
           reason: 'changedFile',
           fileName: path.slice(backup.contentsPath.length + 1),
@@ -118,6 +117,6 @@ export async function validateBackup(
     },
     taskIds: [...index.task.keys()],
     filePathsByAttachmentId,
-    missingFileNames,
+    attachmentsWithoutFiles,
   };
 }
