@@ -9,15 +9,20 @@ const BACKGROUNDS = { accent: 'tint', secondary: 'fill', danger: 'dangerTint' } 
 
 interface IconBadgeProps {
   icon: LucideIcon;
+  iconSize?: 'medium' | 'large';
   color?: keyof typeof BACKGROUNDS;
 }
 
 /** A decorative icon on a tinted circle. */
-export function IconBadge({ icon, color = 'accent' }: IconBadgeProps): ReactElement {
+export function IconBadge({
+  icon,
+  iconSize = 'large',
+  color = 'accent',
+}: IconBadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[BACKGROUNDS[color]] }]}>
-      <Icon icon={icon} size="large" color={color} />
+      <Icon icon={icon} size={iconSize} color={color} />
     </View>
   );
 }

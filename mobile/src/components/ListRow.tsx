@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { size, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
+import { ROW_LAYOUT } from './rowLayout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -47,14 +48,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: spacing.sm },
   label: { flex: 1 },
   value: { maxWidth: '45%', marginRight: -spacing.xs },
 });

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
+import { ROW_LAYOUT } from './rowLayout';
 import { Text } from './Text';
 
 interface ValueRowProps {
@@ -27,13 +28,7 @@ export function ValueRow({ icon, label, value }: ValueRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
+  row: ROW_LAYOUT,
   text: {
     flex: 1,
     flexDirection: 'row',

@@ -6,14 +6,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
-import { createStylesHook } from '../../theme/theme';
-import { radius, size, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 const FACTS_BY_TOPIC = {
   privacy: [
@@ -38,7 +37,6 @@ interface AboutSheetProps {
 
 export function AboutSheet({ topic, onClosed }: AboutSheetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const sheet = useSheet(onClosed);
   return (
     <Sheet
@@ -48,9 +46,7 @@ export function AboutSheet({ topic, onClosed }: AboutSheetProps): ReactElement {
     >
       {FACTS_BY_TOPIC[topic].map(({ name, icon }) => (
         <View key={name} style={styles.fact}>
-          <View style={styles.badge}>
-            <Icon icon={icon} color="accent" />
-          </View>
+          <IconBadge icon={icon} iconSize="medium" />
           <View style={styles.text}>
             <Text variant="label">{t(`about.facts.${name}.title`)}</Text>
             <Text color="secondary">{t(`about.facts.${name}.message`)}</Text>
@@ -61,20 +57,12 @@ export function AboutSheet({ topic, onClosed }: AboutSheetProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   fact: {
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  badge: {
-    width: size.touchTarget,
-    height: size.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.tint,
-  },
   text: { flex: 1, gap: spacing.xxs },
-}));
+});

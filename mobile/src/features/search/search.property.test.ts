@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getFuzzParameters } from '../../../test/fuzz';
 import { createSearchNotebook } from '../../../test/searchNotebook';
 import type { Database } from '../../db/database';
 import {
@@ -11,7 +12,6 @@ import {
 import { updateRow } from '../../db/writeRow';
 import { moveToTrash, purgeTrashItems, restoreFromTrash } from '../trash/trashRepository';
 
-const SEED = Number(process.env.SEED ?? 1);
 const WORDS = ['budget', 'Jahresbudget', 'Résumé', 'resume', '预算', '算', '50%', '"q"', 'a'];
 const TERMS = [...WORDS, 'BUD', 'sume', 'et', '预', '%', 'missing'];
 
@@ -128,5 +128,5 @@ test('search equals a reference search after random edits, moves, deletes and re
       );
     }
   });
-  await fc.assert(property, { seed: SEED, numRuns: 50 });
+  await fc.assert(property, getFuzzParameters(50));
 }, 120_000);

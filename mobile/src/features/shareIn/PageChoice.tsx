@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/RowGroup';
+import { ROW_LAYOUT } from '../../components/rowLayout';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
-import { radius, size, spacing } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { getPagePreview } from '../pages/pagePreview';
 import type { PageSummary } from '../pages/pagesRepository';
 
@@ -52,14 +53,7 @@ export function PageChoice({ pages, selectedPageId, onSelect }: PageChoiceProps)
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: {
-    minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  row: { ...ROW_LAYOUT, paddingVertical: spacing.sm },
   mark: {
     width: spacing.xxl,
     height: spacing.xxl,
