@@ -2,7 +2,7 @@ import type { BodyNode } from '@daybinder/mobile/src/features/editor/body';
 import type { AccentName } from '@daybinder/mobile/src/theme/palette';
 import { buildBulletList, buildChecklist, buildHeading, buildParagraph, markText } from './blocks';
 
-export interface SamplePage {
+interface SamplePage {
   daysAgo: number;
   title: string;
   /** A string is one paragraph. */

@@ -1,6 +1,6 @@
 import concurrently from 'concurrently';
 
-export interface DevelopmentProcess {
+interface DevelopmentProcess {
   name: string;
   command: string;
   env?: NodeJS.ProcessEnv;

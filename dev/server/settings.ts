@@ -22,7 +22,7 @@ const DEVELOPMENT_SETTINGS = {
   SIGN_IN_IP_LIMIT: '100000',
 };
 
-export type ServerSettings = typeof DEVELOPMENT_SETTINGS & NodeJS.ProcessEnv;
+type ServerSettings = typeof DEVELOPMENT_SETTINGS & NodeJS.ProcessEnv;
 
 /** The development settings, overridden by the repository's `.env`, then by the environment. */
 export function loadServerSettings(): ServerSettings {

@@ -20,7 +20,7 @@ import type { StackUrls } from './signIn';
 
 type Cleanup = () => Promise<void>;
 
-export interface ServerStackOptions {
+interface ServerStackOptions {
   /** Each port defaults to a free one. */
   apiPort?: number;
   smtpPort?: number;

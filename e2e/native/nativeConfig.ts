@@ -1,6 +1,6 @@
 import { runExpo } from './runExpo';
 
-export interface ManifestElement {
+interface ManifestElement {
   $: Record<string, string>;
 }
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 
-export interface TestServer {
+interface TestServer {
   url: string;
   readCode: (email: string) => Promise<string>;
 }

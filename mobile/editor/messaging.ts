@@ -12,7 +12,7 @@ declare global {
 }
 
 /** The envelope of react-native-pell-rich-editor's `sendAction`. */
-export type HostMessage =
+type HostMessage =
   | { type: typeof EDITOR_MESSAGE_TYPE; name: 'request'; data: EditorRequest }
   | { type: 'content'; name: 'focus' | 'blur' }
   | { type: 'content'; name: 'setDisable'; data: boolean };

@@ -10,7 +10,7 @@ export const VERSION_1_ZIP = new Uint8Array(
   readFileSync(path.join(__dirname, 'fixtures/backup-v1.zip')),
 );
 
-export type ZipEntry = [path: string, content: Uint8Array | string];
+type ZipEntry = [path: string, content: Uint8Array | string];
 
 export function buildZip(entries: ZipEntry[]) {
   return zipSync(

@@ -24,7 +24,7 @@ export function stallTransfer({ signal }: TransferRequest): Promise<never> {
   );
 }
 
-/** A signed-in notebook with one page, on fake timers. `launch` starts sync and media. */
+/** A signed-in notebook with one page, on fake timers. `launchMedia` starts sync and media. */
 export async function createMediaNotebook() {
   jest.useRealTimers();
   const notebook = await createAttachmentNotebook();
@@ -33,7 +33,7 @@ export async function createMediaNotebook() {
   await account.signIn(buildSession(), 'upload');
   jest.useFakeTimers();
 
-  async function launch() {
+  async function launchMedia() {
     const sync = startSync(database, services, account);
     const media = startMedia({ account, attachmentStorage: storage, database, services, sync });
     await advanceTime();
@@ -56,7 +56,7 @@ export async function createMediaNotebook() {
     ...services.fileTransfer,
     account,
     sendSyncRequest: stubRequests(),
-    launch,
+    launchMedia,
     addRemotePdf,
     findRow: (id: string) => findAttachment(database, id),
   };

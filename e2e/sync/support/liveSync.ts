@@ -22,12 +22,12 @@ export function startLiveSync({
 /** Resolves once `isDone` is true. It is checked at once and after each commit. */
 export function waitForCommit(database: Database, isDone: () => Promise<boolean>) {
   return new Promise<void>((resolve, reject) => {
-    async function check() {
+    async function resolveIfDone() {
       if (!(await isDone())) return;
       unsubscribe();
       resolve();
     }
-    const unsubscribe = database.subscribeToCommits(() => void check().catch(reject));
-    check().catch(reject);
+    const unsubscribe = database.subscribeToCommits(() => void resolveIfDone().catch(reject));
+    resolveIfDone().catch(reject);
   });
 }

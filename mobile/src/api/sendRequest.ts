@@ -14,7 +14,7 @@ export interface Connection {
   signal?: AbortSignal;
 }
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'data' | 'params'> {
+interface ApiRequest extends Pick<AxiosRequestConfig, 'data' | 'params'> {
   method: 'GET' | 'POST' | 'DELETE';
   url: keyof paths;
 }

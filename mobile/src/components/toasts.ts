@@ -1,6 +1,6 @@
 import { createObservable, type Observable } from '../lib/observable';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; onPress: () => unknown };
 }

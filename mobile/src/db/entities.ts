@@ -78,7 +78,7 @@ export interface EntityRows {
 }
 
 export type Entity = keyof EntityRows;
-export type TrashableEntity = Exclude<Entity, 'sketchDoc'>;
+type TrashableEntity = Exclude<Entity, 'sketchDoc'>;
 
 export interface RowReference {
   entity: TrashableEntity;

@@ -17,7 +17,7 @@ import { eraseRows } from './eraseRows';
 import { listSubtree } from './hierarchy';
 
 export type NewRow<Name extends Entity> = Omit<EntityRows[Name], 'updatedAt' | 'deletedAt'>;
-export type RowChanges<Name extends Entity> = Partial<Omit<EntityRows[Name], 'id' | 'updatedAt'>>;
+type RowChanges<Name extends Entity> = Partial<Omit<EntityRows[Name], 'id' | 'updatedAt'>>;
 
 export async function insertRow<Name extends Entity>(
   transaction: Transaction,

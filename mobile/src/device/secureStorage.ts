@@ -1,5 +1,5 @@
 /** Every key in use. The keychain cannot list its items, so clearing it depends on this list. */
-export const SECURE_KEYS = ['lock', 'session'] as const;
+const SECURE_KEYS = ['lock', 'session'] as const;
 export type SecureKey = (typeof SECURE_KEYS)[number];
 
 export interface SecureStorage {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 /** The value of AudioManager's constant. A call causes it; music and video cause other values. */
 export const AUDIOFOCUS_LOSS_TRANSIENT = -2;
 
-export interface AudioFocus {
+interface AudioFocus {
   /** Returns false during a call. */
   requestFocus: () => boolean;
   abandonFocus: () => void;

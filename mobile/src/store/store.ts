@@ -7,7 +7,7 @@ import {
 import type { Database } from '../db/database';
 import { notebookApi, type ThunkExtra } from './notebookApi';
 
-export interface RootState {
+interface RootState {
   api: ReturnType<typeof notebookApi.reducer>;
 }
 

@@ -5,7 +5,7 @@ import type {
 } from '../../src/device/notifications';
 import { createEmitter } from '../../src/lib/emitter';
 
-export interface FakeNotifications extends Notifications {
+interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
   /** The user's answer to the system prompt. */
   promptResult: NotificationPermission;

@@ -19,10 +19,10 @@ type Mutation struct {
 
 // ReferencedKeys returns the mutated row's key and the keys of the parents that the payload names.
 func (m Mutation) ReferencedKeys() []model.Key {
-	return append(m.parentKeys(), m.Key)
+	return append(m.listParentKeys(), m.Key)
 }
 
-func (m Mutation) parentKeys() []model.Key {
+func (m Mutation) listParentKeys() []model.Key {
 	var keys []model.Key
 	addKey := func(entity api.Entity, id *string) {
 		if id != nil {
@@ -73,7 +73,7 @@ func (n *Notebook) modifyRow(mutation Mutation) *api.Rejection {
 	if row == nil {
 		return newRejection(api.RejectionCodeUnknownRow, "id must name an existing row, got %s", mutation.Key)
 	}
-	if rejection := n.checkParents(mutation.Key, mutation.parentKeys()); rejection != nil {
+	if rejection := n.checkParents(mutation.Key, mutation.listParentKeys()); rejection != nil {
 		return rejection
 	}
 	if purge, ok := mutation.Payload.(api.Purge); ok {

@@ -15,7 +15,7 @@ export interface ImportJob {
   cancel: () => void;
 }
 
-export interface ImportFailure {
+interface ImportFailure {
   pageId: string;
   name: string;
   reason: AttachFailureReason;

@@ -5,7 +5,7 @@ import { computeMaxSizeBytes, MAX_RECORDING_MS } from './recordingLimits';
 import { RecordingSession, type StopReason } from './RecordingSession';
 import type { RecordingStorage } from './recordingStorage';
 
-export type RecorderNotice =
+type RecorderNotice =
   | StopReason
   | 'permissionDenied'
   | 'foregroundOnly'

@@ -15,7 +15,7 @@ const LIMIT_TOLERANCE = { ms: 1000, bytes: 1024 * 1024 };
  * paused      → recording (the user), stopped
  * interrupted → recording (the user, or the end of the call), stopped
  */
-export type SessionState = 'recording' | 'paused' | 'interrupted' | 'stopped';
+type SessionState = 'recording' | 'paused' | 'interrupted' | 'stopped';
 
 export type StopReason = RecordingLimit | 'endedBySystem';
 

@@ -50,7 +50,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): Re
         <LocalNotesDialog
           email={email}
           question={state.question}
-          onChoose={state.answer}
+          onChoose={state.submitChoice}
           onCancel={() => navigation.goBack()}
         />
       )}

@@ -18,7 +18,11 @@ type VerificationState =
   | { status: 'editing' | 'busy' }
   | { status: 'refused'; refusal: CodeRefusal }
   | { status: 'failed'; message: string; retry: () => void }
-  | { status: 'asking'; question: LocalNotesQuestion; answer: (choice: LocalNotesChoice) => void };
+  | {
+      status: 'asking';
+      question: LocalNotesQuestion;
+      submitChoice: (choice: LocalNotesChoice) => void;
+    };
 
 interface CodeVerification {
   state: VerificationState;
@@ -66,14 +70,14 @@ export function useCodeVerification(email: string, onSignedIn: () => void): Code
   async function checkLocalNotes(session: VerifyResponse): Promise<void> {
     const sessionApi = createApiClient({ serverUrl: server.url, token: session.token });
     const question = await findLocalNotesQuestion(database, sessionApi, session.user.id);
-    const answer = (choice: LocalNotesChoice): void =>
+    const submitChoice = (choice: LocalNotesChoice): void =>
       runStep(async () => {
         const action = await resolveLocalNotesAction(database, sessionApi, session.user.id, choice);
         await account.signIn(session, action);
         onSignedIn();
       });
-    if (question) setState({ status: 'asking', question, answer });
-    else answer('upload');
+    if (question) setState({ status: 'asking', question, submitChoice });
+    else submitChoice('upload');
   }
 
   async function sendNewCode(): Promise<void> {

@@ -10,7 +10,7 @@ export type OperationState<Result> =
   | { status: 'succeeded'; result: Result }
   | { status: 'failed'; failure: BackupFailure };
 
-export interface BackupOperation<Result> {
+interface BackupOperation<Result> {
   state: OperationState<Result>;
   /** Aborts the previous operation, if it is still running. */
   runOperation: (operation: (options: OperationOptions) => Promise<Result>) => Promise<void>;

@@ -4,10 +4,10 @@ import { findPageContent, savePageContent, type PageContent } from '../pages/pag
 import { parseBlocks, serializeBody, type BodyNode } from './body';
 import type { BlockSplice } from './protocol';
 
-export const AUTOSAVE_IDLE_MS = 1000;
-export const AUTOSAVE_MAX_DELAY_MS = 2000;
+const AUTOSAVE_IDLE_MS = 1000;
+const AUTOSAVE_MAX_DELAY_MS = 2000;
 
-export type SaveStatus = 'saved' | 'unsaved' | 'failed';
+type SaveStatus = 'saved' | 'unsaved' | 'failed';
 
 /** The current text of one open page, and its autosave. It outlives the WebView and the screen. */
 export class EditorSession {

@@ -3,7 +3,7 @@ import type { DeviceServices } from '../../device/DeviceServices';
 import { findAttachment, type Attachment } from '../attachments/attachmentsRepository';
 import type { Media } from '../media/startMedia';
 
-export type OmissionReason = 'missing' | 'unreadable' | 'tooLarge';
+type OmissionReason = 'missing' | 'unreadable' | 'tooLarge';
 
 /** An attachment that an export should hold but cannot. */
 export interface Omission {

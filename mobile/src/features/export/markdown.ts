@@ -12,7 +12,7 @@ export interface MarkdownAttachment {
   url: string | null;
 }
 
-export interface MarkdownPage extends PageBody {
+interface MarkdownPage extends PageBody {
   title: string;
   /** The line under the title, such as the Tab and the date. */
   caption: string;

@@ -1,7 +1,7 @@
 import type { MonotonicClock } from '../../device/monotonicClock';
 
 /** The minimum timeout while one of the app's own system dialogs is open. */
-export const SYSTEM_DIALOG_TIMEOUT_SEC = 120;
+const SYSTEM_DIALOG_TIMEOUT_SEC = 120;
 /** Android's share and print calls resolve just before their dialog opens. */
 const DIALOG_OPENING_MS = 1000;
 

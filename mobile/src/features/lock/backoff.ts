@@ -3,7 +3,7 @@ import type { LockRecord } from './lockRecord';
 export const BACKOFF_FAILURE_COUNT = 5;
 const INITIAL_BACKOFF_MS = 30_000;
 
-export function computeBackoffMs(failureCount: number): number {
+function computeBackoffMs(failureCount: number): number {
   if (failureCount < BACKOFF_FAILURE_COUNT) return 0;
   return INITIAL_BACKOFF_MS * 2 ** (failureCount - BACKOFF_FAILURE_COUNT);
 }

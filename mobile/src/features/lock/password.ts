@@ -12,7 +12,7 @@ export const passwordHashSchema = z.object({
   iterationCount: z.int().positive(),
   digest: z.string(),
 });
-export type PasswordHash = z.infer<typeof passwordHashSchema>;
+type PasswordHash = z.infer<typeof passwordHashSchema>;
 
 /** Keyboards differ in how they encode an accented letter. */
 function normalizePassword(password: string): string {

@@ -48,7 +48,7 @@ test('screen privacy follows the password', async () => {
 });
 
 describe('a system dialog, with a timeout of 0', () => {
-  async function stayInComposer(seconds: number) {
+  async function openComposerFor(seconds: number) {
     const notebook = await createProtectedNotebook({ timeoutSec: 0 });
     const dialog = notebook.exemptServices.mail.composeMessage(MESSAGE);
     notebook.leaveApp(seconds);
@@ -60,12 +60,12 @@ describe('a system dialog, with a timeout of 0', () => {
     [20, 'visible'],
     [120, 'locked'],
   ])('that is open for %i s leaves the app %s', async (seconds, expected) => {
-    const { lock } = await stayInComposer(seconds);
+    const { lock } = await openComposerFor(seconds);
     expect(lock.visibility.get()).toBe(expected);
   });
 
   test('gives no exemption once it has closed', async () => {
-    const { lock, leaveApp } = await stayInComposer(20);
+    const { lock, leaveApp } = await openComposerFor(20);
     leaveApp(0);
     expect(lock.visibility.get()).toBe('locked');
   });

@@ -4,15 +4,15 @@ import type { Database, Queryable } from '../../db/database';
 import type { SqlValue } from '../../device/sqlite';
 import type { Attachment } from '../attachments/attachmentsRepository';
 
-export type UploadFailure = 'tooLarge' | 'quotaExceeded' | 'retriesExhausted';
+type UploadFailure = 'tooLarge' | 'quotaExceeded' | 'retriesExhausted';
 
-export interface FailedUpload extends Pick<Attachment, 'name'> {
+interface FailedUpload extends Pick<Attachment, 'name'> {
   uploadFailure: UploadFailure;
 }
 
 export type MissingFile = Pick<Attachment, 'id' | 'name' | 'sizeBytes' | 'remoteKey'>;
 
-export interface FileSummary {
+interface FileSummary {
   fileCount: number;
   storedCount: number;
   /** The size of the files that only the server has. */

@@ -14,30 +14,30 @@ async function createRestoredDevice() {
 }
 
 test('missing files download on Wi-Fi', async () => {
-  const { launch, listStoredPaths } = await createRestoredDevice();
-  await launch();
+  const { launchMedia, listStoredPaths } = await createRestoredDevice();
+  await launchMedia();
   expect(await listStoredPaths()).toHaveLength(1);
 });
 
 test('nothing downloads on cellular', async () => {
-  const { launch, services, downloadFile } = await createRestoredDevice();
+  const { launchMedia, services, downloadFile } = await createRestoredDevice();
   services.network.setState(CELLULAR);
-  await launch();
+  await launchMedia();
   expect(downloadFile).not.toHaveBeenCalled();
 });
 
 test('leaving Wi-Fi aborts the running download', async () => {
-  const { launch, services, downloadFile } = await createRestoredDevice();
+  const { launchMedia, services, downloadFile } = await createRestoredDevice();
   downloadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   services.network.setState(CELLULAR);
   expect(downloadFile.mock.lastCall?.[0].signal.aborted).toBe(true);
 });
 
 test('an aborted download restarts on the next Wi-Fi connection', async () => {
-  const { launch, services, downloadFile, listStoredPaths } = await createRestoredDevice();
+  const { launchMedia, services, downloadFile, listStoredPaths } = await createRestoredDevice();
   downloadFile.mockImplementationOnce(stallTransfer);
-  await launch();
+  await launchMedia();
   services.network.setState(CELLULAR);
   await advanceTime();
   services.network.setState(WIFI);
@@ -46,32 +46,32 @@ test('an aborted download restarts on the next Wi-Fi connection', async () => {
 });
 
 test('a server error is retried', async () => {
-  const { launch, downloadFile, listStoredPaths } = await createRestoredDevice();
+  const { launchMedia, downloadFile, listStoredPaths } = await createRestoredDevice();
   downloadFile.mockResolvedValueOnce({ status: 500 });
-  await launch();
+  await launchMedia();
   await advanceTime(LONG_DELAY_MS);
   expect(await listStoredPaths()).toHaveLength(1);
 });
 
 test('a file that the server lacks is requested once', async () => {
-  const { launch, downloadFile } = await createRestoredDevice();
+  const { launchMedia, downloadFile } = await createRestoredDevice();
   downloadFile.mockResolvedValue({ status: 404 });
-  await launch();
+  await launchMedia();
   await advanceTime(LONG_DELAY_MS);
   expect(downloadFile).toHaveBeenCalledTimes(1);
 });
 
 test('a download that the user cancelled does not restart', async () => {
-  const { launch, downloadFile, id } = await createRestoredDevice();
+  const { launchMedia, downloadFile, id } = await createRestoredDevice();
   downloadFile.mockImplementation(stallTransfer);
-  (await launch()).cancelDownload(id);
+  (await launchMedia()).cancelDownload(id);
   await advanceTime(LONG_DELAY_MS);
   expect(downloadFile).toHaveBeenCalledTimes(1);
 });
 
 test('downloads leave the reserved storage free', async () => {
-  const { launch, services, downloadFile } = await createRestoredDevice();
+  const { launchMedia, services, downloadFile } = await createRestoredDevice();
   services.files.setFreeBytes(RESERVED_BYTES);
-  await launch();
+  await launchMedia();
   expect(downloadFile).not.toHaveBeenCalled();
 });

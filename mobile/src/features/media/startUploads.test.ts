@@ -32,38 +32,38 @@ async function createQueuedUpload() {
 }
 
 test('an upload stores the key that the server returns', async () => {
-  const { launch, uploadFile, findRow, id } = await createQueuedUpload();
+  const { launchMedia, uploadFile, findRow, id } = await createQueuedUpload();
   uploadFile.mockResolvedValue({ status: 200, body: '{"remoteKey":"key-1"}' });
-  await launch();
+  await launchMedia();
   expect(await findRow(id)).toMatchObject({ uploadState: 'done', remoteKey: 'key-1' });
 });
 
 test('an upload waits while the create of its row is not accepted', async () => {
-  const { launch, uploadFile, database, id } = await createQueuedUpload();
+  const { launchMedia, uploadFile, database, id } = await createQueuedUpload();
   await database.query(`UPDATE outbox SET rejectionCode = 'invalid' WHERE id = ?`, [id]);
-  await launch();
+  await launchMedia();
   expect(uploadFile).not.toHaveBeenCalled();
 });
 
 test('a running upload publishes its progress', async () => {
-  const { launch, uploadFile, getFirstRequest, id } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest, id } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  const media = await launch();
+  const media = await launchMedia();
   getFirstRequest()?.onProgress(250);
   expect(media.progress.getFraction(id)).toBe(0.25);
 });
 
 test('an upload that a kill interrupted restarts at launch', async () => {
-  const { launch, database, getUploadState } = await createQueuedUpload();
+  const { launchMedia, database, getUploadState } = await createQueuedUpload();
   await database.query(`UPDATE attachments SET uploadState = 'uploading'`);
-  await launch();
+  await launchMedia();
   expect(await getUploadState()).toBe('done');
 });
 
 test('a retry waits for the backoff', async () => {
-  const { launch, uploadFile } = await createQueuedUpload();
+  const { launchMedia, uploadFile } = await createQueuedUpload();
   uploadFile.mockResolvedValue(buildError(500, 'internal'));
-  await launch();
+  await launchMedia();
   await advanceTime(499);
   expect(uploadFile).toHaveBeenCalledTimes(1);
 });
@@ -72,9 +72,9 @@ test.each([
   ['a server error', buildError(500, 'internal')],
   ['a 200 that does not match the schema', { status: 200, body: '<html>' }],
 ])('%s fails the upload after 5 retries', async (_subject, response) => {
-  const { launch, uploadFile, getUploadState } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getUploadState } = await createQueuedUpload();
   uploadFile.mockResolvedValue(response);
-  await launch();
+  await launchMedia();
   await advanceTime(LONG_DELAY_MS);
   expect(uploadFile).toHaveBeenCalledTimes(MAX_ATTEMPTS);
   expect(await getUploadState()).toBe('failed');
@@ -84,16 +84,16 @@ test.each([
   ['tooLarge', { status: 413, body: 'Request Entity Too Large' }],
   ['quotaExceeded', buildError(413, 'quota_exceeded')],
 ])('a 413 fails the upload at once, as %s', async (uploadFailure, response) => {
-  const { launch, uploadFile, database } = await createQueuedUpload();
+  const { launchMedia, uploadFile, database } = await createQueuedUpload();
   uploadFile.mockResolvedValue(response);
-  await launch();
+  await launchMedia();
   expect(await listFailedUploads(database, null)).toMatchObject([{ uploadFailure }]);
 });
 
 test('Retry gives a failed upload its 5 retries again', async () => {
-  const { launch, uploadFile, database } = await createQueuedUpload();
+  const { launchMedia, uploadFile, database } = await createQueuedUpload();
   uploadFile.mockResolvedValue(buildError(500, 'internal'));
-  await launch();
+  await launchMedia();
   await advanceTime(LONG_DELAY_MS);
   await requeueFailedUploads(database, null);
   await advanceTime(LONG_DELAY_MS);
@@ -101,49 +101,49 @@ test('Retry gives a failed upload its 5 retries again', async () => {
 });
 
 test('a failed upload in Trash is not reported', async () => {
-  const { launch, uploadFile, database, id } = await createQueuedUpload();
+  const { launchMedia, uploadFile, database, id } = await createQueuedUpload();
   uploadFile.mockResolvedValue(buildError(413, 'quota_exceeded'));
-  await launch();
+  await launchMedia();
   await moveToTrash(database, { entity: 'attachment', id });
   expect(await listFailedUploads(database, null)).toEqual([]);
 });
 
 test('a failing upload does not delay the next one', async () => {
-  const { launch, uploadFile, attachPdf, listRows } = await createQueuedUpload();
+  const { launchMedia, uploadFile, attachPdf, listRows } = await createQueuedUpload();
   await attachPdf();
   uploadFile.mockResolvedValueOnce(buildError(500, 'internal'));
-  await launch();
+  await launchMedia();
   expect((await listRows()).map((row) => row.uploadState).sort()).toEqual(['done', 'pending']);
 });
 
 test('a 401 expires the session', async () => {
-  const { launch, uploadFile, account } = await createQueuedUpload();
+  const { launchMedia, uploadFile, account } = await createQueuedUpload();
   uploadFile.mockResolvedValue(buildError(401, 'unauthorized'));
-  await launch();
+  await launchMedia();
   expect(account.state.get().status).toBe('expired');
 });
 
 test('an upload that got a 401 completes after the next sign-in', async () => {
-  const { launch, uploadFile, account, getUploadState } = await createQueuedUpload();
+  const { launchMedia, uploadFile, account, getUploadState } = await createQueuedUpload();
   uploadFile.mockResolvedValueOnce(buildError(401, 'unauthorized'));
-  await launch();
+  await launchMedia();
   await account.signIn(buildSession(), 'upload');
   await advanceTime();
   expect(await getUploadState()).toBe('done');
 });
 
 test('15 s without progress aborts an upload', async () => {
-  const { launch, uploadFile, getFirstRequest } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   await advanceTime(REQUEST_TIMEOUT_MS);
   expect(getFirstRequest()?.signal.aborted).toBe(true);
 });
 
 test('progress restarts the timeout', async () => {
-  const { launch, uploadFile, getFirstRequest } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   await advanceTime(REQUEST_TIMEOUT_MS - 1);
   getFirstRequest()?.onProgress(1);
   await advanceTime(REQUEST_TIMEOUT_MS - 1);
@@ -154,27 +154,27 @@ test.each([
   [COMPLETION_TIMEOUT_MS - 1, false],
   [COMPLETION_TIMEOUT_MS, true],
 ])('%d ms after the socket accepted the last byte, aborted is %s', async (delayMs, isAborted) => {
-  const { launch, uploadFile, getFirstRequest } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   getFirstRequest()?.onProgress(FILE_BYTES);
   await advanceTime(delayMs);
   expect(getFirstRequest()?.signal.aborted).toBe(isAborted);
 });
 
 test('the timeout does not run in the background', async () => {
-  const { launch, uploadFile, getFirstRequest, services } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest, services } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   services.lifecycle.emit('background');
   await advanceTime(LONG_DELAY_MS);
   expect(getFirstRequest()?.signal.aborted).toBe(false);
 });
 
 test('going offline during an upload uses no retry', async () => {
-  const { launch, uploadFile, getUploadState, services } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getUploadState, services } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   for (let outageCount = 0; outageCount < MAX_ATTEMPTS; outageCount += 1) {
     services.network.setState(OFFLINE);
     await advanceTime(LONG_DELAY_MS);
@@ -185,9 +185,9 @@ test('going offline during an upload uses no retry', async () => {
 });
 
 test('an unreachable server uses no retry', async () => {
-  const { launch, uploadFile, sendSyncRequest } = await createQueuedUpload();
+  const { launchMedia, uploadFile, sendSyncRequest } = await createQueuedUpload();
   uploadFile.mockResolvedValue(buildError(500, 'internal')).mockImplementationOnce(stallTransfer);
-  await launch();
+  await launchMedia();
   sendSyncRequest.mockRejectedValue(new Error('ECONNREFUSED'));
   await advanceTime(LONG_DELAY_MS);
   stubRequests();
@@ -196,9 +196,9 @@ test('an unreachable server uses no retry', async () => {
 });
 
 test('signing out aborts the running upload', async () => {
-  const { launch, uploadFile, getFirstRequest, account } = await createQueuedUpload();
+  const { launchMedia, uploadFile, getFirstRequest, account } = await createQueuedUpload();
   uploadFile.mockImplementation(stallTransfer);
-  await launch();
+  await launchMedia();
   await account.signOutAndWipe();
   expect(getFirstRequest()?.signal.aborted).toBe(true);
 });

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/database';
 
 /** Where a page stands within its day, and its neighbours in its Tab across days. */
-export interface PagePosition {
+interface PagePosition {
   /** Counted from 1. */
   pageNumber: number;
   pageCount: number;

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import type { PageSummary } from './pagesRepository';
 
-export interface PagePreview {
+interface PagePreview {
   title: string;
   /** The first line of text that `title` does not already show. */
   firstLine: string | undefined;

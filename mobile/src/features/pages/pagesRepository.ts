@@ -156,7 +156,7 @@ function listSortOrders(source: Queryable, { tabId, date }: PageLocation): Promi
   );
 }
 
-export type NewPage = PageLocation & { content?: PageContent };
+type NewPage = PageLocation & { content?: PageContent };
 
 /** Adds a page after the others of its day, and returns its id. */
 export async function appendPage(

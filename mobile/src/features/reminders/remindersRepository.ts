@@ -2,10 +2,10 @@ import type { Queryable } from '../../db/database';
 import { shiftDays, toLocalDate, type LocalDate } from '../calendar/localDate';
 import { createAllDayDue, createTimedDue, getDueDate, type Due } from '../tasks/dueDate';
 
-export const ALL_DAY_REMINDER_TIME = '09:00';
+const ALL_DAY_REMINDER_TIME = '09:00';
 
 /** iOS keeps 64 pending notifications and drops the others. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 interface DueTask extends Due {
   id: string;

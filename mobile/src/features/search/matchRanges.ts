@@ -1,7 +1,7 @@
 import { normalizeText } from './normalizeText';
 
 /** UTF-16 offsets. `end` is excluded. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

@@ -40,7 +40,7 @@ interface SessionDependencies {
   >;
 }
 
-export interface SavedSketch {
+interface SavedSketch {
   id: string;
   /** Differs from the target's if that page was purged while the canvas was open. */
   pageId: string;

@@ -11,7 +11,7 @@ const CHARACTER_WIDTH_EM = 0.62;
 const CASCADE_STEP = 80;
 const CASCADE_LENGTH = 5;
 
-export type LabelContent = Pick<SketchLabel, 'text' | 'colour' | 'fontSize'>;
+type LabelContent = Pick<SketchLabel, 'text' | 'colour' | 'fontSize'>;
 
 export function getImageFrame({ x, y, scale, aspectRatio }: SketchImage): Frame {
   const width = scale * DOCUMENT_SIZE.width;

@@ -7,7 +7,7 @@ const THINNING = { pen: 0.25, highlighter: 0 };
 /** How much the line is smoothed, at the cost of cutting corners. */
 const STREAMLINE = 0.35;
 
-export type Segment = [start: Point, end: Point];
+type Segment = [start: Point, end: Point];
 
 interface Bounds {
   left: number;

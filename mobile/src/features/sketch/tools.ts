@@ -1,4 +1,4 @@
-export type DrawingTool = 'pen' | 'highlighter' | 'eraser';
+type DrawingTool = 'pen' | 'highlighter' | 'eraser';
 export type Tool = DrawingTool | 'move';
 
 /** A sketch is a picture, so its colours are the same in light and dark mode. */

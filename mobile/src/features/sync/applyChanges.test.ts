@@ -11,7 +11,7 @@ const ROW_FIELDS = { sortOrder: 0, updatedAt: '2027-01-01T00:00:00.000Z', delete
 async function openNotebook() {
   const notebook = await createSyncedNotebook();
   const { database, pageId: id, tabId } = notebook;
-  const pull = (change: Change) =>
+  const pullChange = (change: Change) =>
     database.runTransaction(async (transaction) => {
       await applyChanges(transaction, [change]);
       transaction.markChanged('syncState');
@@ -28,10 +28,10 @@ async function openNotebook() {
   };
   return {
     ...notebook,
-    pull,
+    pullChange,
     pullPage: (fields: Partial<PageRow> = {}) =>
-      pull({ entity: 'page', id, row: { ...row, ...fields } }),
-    pullTombstone: () => pull({ entity: 'page', id, row: null }),
+      pullChange({ entity: 'page', id, row: { ...row, ...fields } }),
+    pullTombstone: () => pullChange({ entity: 'page', id, row: null }),
   };
 }
 
@@ -46,10 +46,10 @@ test('a pulled row overwrites only the fields that have no outbox entry', async 
 });
 
 test('a page that precedes its Tab shows once the Tab arrives', async () => {
-  const { database, pageId, pull, pullPage } = await openNotebook();
+  const { database, pageId, pullChange, pullPage } = await openNotebook();
   await pullPage({ tabId: 'late' });
   expect(await findPageSummary(database, pageId)).toBeNull();
-  await pull({
+  await pullChange({
     entity: 'tab',
     id: 'late',
     row: { ...ROW_FIELDS, id: 'late', userId: 'user-1', name: 'Late', colour: '#2563eb' },
@@ -58,8 +58,8 @@ test('a page that precedes its Tab shows once the Tab arrives', async () => {
 });
 
 test('a tombstone erases only its own row', async () => {
-  const { database, pageId, tabId, pull } = await openNotebook();
-  await pull({ entity: 'tab', id: tabId, row: null });
+  const { database, pageId, tabId, pullChange } = await openNotebook();
+  await pullChange({ entity: 'tab', id: tabId, row: null });
   expect(await findPageContent(database, pageId)).not.toBeNull();
 });
 

@@ -5,10 +5,10 @@ import { computeRetryDelayMs } from '../../lib/backoff';
 import { createTimer } from '../../lib/timer';
 
 /** The server repeats its cursor every 25 s. A longer silence means that the connection is dead. */
-export const HEARTBEAT_TIMEOUT_MS = 60_000;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const EVENTS_PATH: keyof paths = '/sync/events';
 
-export interface EventStream {
+interface EventStream {
   /** Replaces the current connection, and reconnects after each failure until `disconnect`. */
   connect: () => void;
   disconnect: () => void;

@@ -78,7 +78,7 @@ export function enqueueUpdates(
   return enqueueStoredFields(transaction, rows, { op: 'update', fields: [...fields, 'updatedAt'] });
 }
 
-export interface BodyUpdate {
+interface BodyUpdate {
   bodyJson: string;
   plainText: string;
   updatedAt: string;

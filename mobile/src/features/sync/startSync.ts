@@ -22,7 +22,7 @@ export function startSync(database: Database, services: SyncServices, account: A
   const lastOutcome = createObservable<CycleOutcome | null>(null);
   let session: SyncSession | null = null;
 
-  function followAccount(state: AccountState): void {
+  function restartSession(state: AccountState): void {
     session?.stop();
     session = null;
     lastOutcome.set(null);
@@ -33,8 +33,8 @@ export function startSync(database: Database, services: SyncServices, account: A
     });
   }
 
-  followAccount(account.state.get());
-  const unsubscribe = account.state.subscribe(followAccount);
+  restartSession(account.state.get());
+  const unsubscribe = account.state.subscribe(restartSession);
   return {
     lastOutcome,
     syncNow: async () => session?.requestCycle(),

@@ -18,7 +18,7 @@ export interface SyncSummary {
   storedPageCount: number;
 }
 
-export interface RejectedChange {
+interface RejectedChange {
   sequence: number;
   entity: Entity;
   /** The row's name or title. Empty if it has none or was erased. */

@@ -2,11 +2,11 @@ import { computeRetryDelayMs } from '../../lib/backoff';
 import { createTimer } from '../../lib/timer';
 
 /** The shortest time between two pushes during continuous typing. */
-export const PUSH_INTERVAL_MS = 10_000;
+const PUSH_INTERVAL_MS = 10_000;
 /** Longer than the gap between two autosaves, so it elapses only when the typing has stopped. */
-export const WRITE_IDLE_MS = 3200;
+const WRITE_IDLE_MS = 3200;
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves after a cycle that started after this call. It ignores the backoff and never rejects. */
   requestCycle: () => Promise<void>;
   /** Resolves when no cycle is running. */

@@ -18,7 +18,7 @@ export type SyncStatusName =
   | 'uploadFailed'
   | 'synced';
 
-export interface SyncStatus {
+interface SyncStatus {
   name: SyncStatusName;
   label: string;
 }

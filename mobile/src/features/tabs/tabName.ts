@@ -1,7 +1,7 @@
 import { MAX_TAB_NAME_LENGTH } from '../../db/limits';
 import { countCodePoints } from '../../lib/codePoints';
 
-export type TabNameError = 'nameEmpty' | 'nameTooLong';
+type TabNameError = 'nameEmpty' | 'nameTooLong';
 
 export function validateTabName(name: string): TabNameError | null {
   if (name === '') return 'nameEmpty';

@@ -5,7 +5,7 @@ import { insertRow, updateRow } from '../../db/writeRow';
 import { getSettings } from '../settings/settingsRepository';
 
 export type Tab = Pick<TabRow, 'id' | 'name' | 'colour' | 'sortOrder'>;
-export type TabFields = Pick<Tab, 'name' | 'colour'>;
+type TabFields = Pick<Tab, 'name' | 'colour'>;
 
 export function listTabs(source: Queryable): Promise<Tab[]> {
   return source.query('SELECT id, name, colour, sortOrder FROM liveTabs ORDER BY sortOrder, id');

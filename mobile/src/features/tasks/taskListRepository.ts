@@ -87,7 +87,7 @@ export async function listTasksDueOn(
   return sortTasks(tasks.filter(isIncluded), 'due');
 }
 
-export interface OpenTaskCounts {
+interface OpenTaskCounts {
   total: number;
   byTabId: Record<string, number>;
 }

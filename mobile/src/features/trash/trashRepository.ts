@@ -75,10 +75,7 @@ export function moveToTrash(database: Database, { entity, id }: RowReference): P
 }
 
 /** Restores the row's ancestors too, so that it is visible again. */
-export async function restoreLineage(
-  transaction: Transaction,
-  reference: RowReference,
-): Promise<void> {
+async function restoreLineage(transaction: Transaction, reference: RowReference): Promise<void> {
   for (const { entity, id } of await listTrashedLineage(transaction, reference)) {
     await updateRow(transaction, entity, id, { deletedAt: null });
   }

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 
-export interface Explanation {
+interface Explanation {
   icon: LucideIcon;
   text: string;
 }

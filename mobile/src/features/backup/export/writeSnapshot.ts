@@ -12,7 +12,7 @@ import {
 import { readParts, type BackupDirectory } from '../readParts';
 import { countExportedRows, readExportedRows } from './exportRepository';
 
-export interface Snapshot {
+interface Snapshot {
   manifest: Manifest;
   /** The attachments whose files are not on this device. */
   missingFileNames: string[];

@@ -5,7 +5,7 @@ import { DATA_DIRECTORY, FILES_DIRECTORY, MANIFEST_PATH } from '../format';
 /** An absolute path, a drive letter, or a ".." segment. */
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:\/|(^|\/)\.\.(\/|$)/i;
 
-export interface BackupLocation {
+interface BackupLocation {
   /** The directories that enclose the backup, with a trailing slash. Empty in an original zip. */
   prefix: string;
   dataBytes: number;
