@@ -86,7 +86,7 @@ export function EditorSheets({
     case 'outline':
       return (
         <OutlineSheet
-          headings={listHeadings(bridge.session.getBlocks())}
+          headings={isEditable ? listHeadings(bridge.session.getBlocks()) : []}
           onSelect={(index) => bridge.sendRequest({ type: 'scrollToHeading', index })}
           onClosed={onClosed}
         />
