@@ -8,6 +8,12 @@ export async function eraseRows(
   { entity, ids }: RowGroup,
 ): Promise<void> {
   const idsJson = JSON.stringify(ids);
+  // The rows' trigger would delete these in id order, and FTS5 writes a segment at each lower key.
+  await transaction.query(
+    `DELETE FROM searchEntries WHERE key IN (
+       SELECT key FROM searchEntries WHERE entity = ? AND id IN (SELECT value FROM json_each(?)))`,
+    [entity, idsJson],
+  );
   await transaction.query(
     `DELETE FROM ${ENTITY_DEFINITIONS[entity].table} WHERE id IN (SELECT value FROM json_each(?))`,
     [idsJson],

@@ -23,16 +23,25 @@ export async function listSubtree(source: Queryable, roots: RowGroup): Promise<R
   return groups;
 }
 
-/** Returns the distinct ids of `roots` and of all their descendants. */
-export async function listSubtreeIds(
+/** As `listSubtree`, for `roots` of any entity. A row under two of them is listed twice. */
+export async function listSubtrees(
   source: Queryable,
   roots: { entity: Entity; id: string }[],
-): Promise<string[]> {
+): Promise<RowGroup[]> {
   const groups: RowGroup[] = [];
   for (const entity of ENTITIES) {
     const ids = roots.filter((root) => root.entity === entity).map(({ id }) => id);
     groups.push(...(await listSubtree(source, { entity, ids })));
   }
+  return groups;
+}
+
+/** Returns the distinct ids of `roots` and of all their descendants. */
+export async function listSubtreeIds(
+  source: Queryable,
+  roots: { entity: Entity; id: string }[],
+): Promise<string[]> {
+  const groups = await listSubtrees(source, roots);
   return [...new Set(groups.flatMap(({ ids }) => ids))];
 }
 

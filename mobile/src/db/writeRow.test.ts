@@ -1,5 +1,5 @@
 import { createNotebook } from '../../test/notebook';
-import { purgeRow, updateRow } from './writeRow';
+import { purgeRows, updateRow } from './writeRow';
 
 test('updatedAt advances by 1 ms when the clock is behind the row', async () => {
   const { services, database, tabId } = await createNotebook();
@@ -34,7 +34,7 @@ test('a purge records the ids of the row and its descendants', async () => {
   const { database, tabId, addPage } = await createNotebook();
   const pageId = await addPage();
   await database.runTransaction((transaction) =>
-    purgeRow(transaction, { entity: 'tab', id: tabId }),
+    purgeRows(transaction, [{ entity: 'tab', id: tabId }]),
   );
   expect(await database.query('SELECT entity, id FROM erasedRows ORDER BY entity')).toEqual([
     { entity: 'page', id: pageId },

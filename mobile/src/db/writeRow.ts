@@ -14,7 +14,7 @@ import {
   type Timestamp,
 } from './entities';
 import { eraseRows } from './eraseRows';
-import { listSubtree } from './hierarchy';
+import { listSubtrees } from './hierarchy';
 
 export type NewRow<Name extends Entity> = Omit<EntityRows[Name], 'updatedAt' | 'deletedAt'>;
 type RowChanges<Name extends Entity> = Partial<Omit<EntityRows[Name], 'id' | 'updatedAt'>>;
@@ -91,12 +91,11 @@ function computeUpdatedAt(now: Timestamp, storedUpdatedAt: Timestamp): Timestamp
   return new Date(Math.max(Date.parse(now), Date.parse(storedUpdatedAt) + 1)).toISOString();
 }
 
-/** Erases a row and its descendants: at once with no account, and otherwise through the server. */
-export async function purgeRow(transaction: Transaction, root: RowReference): Promise<void> {
+/** Erases rows and their descendants: at once with no account, and otherwise through the server. */
+export async function purgeRows(transaction: Transaction, roots: RowReference[]): Promise<void> {
   if (await hasAccount(transaction)) {
-    await enqueuePurge(transaction, root);
+    for (const root of roots) await enqueuePurge(transaction, root);
     return;
   }
-  const groups = await listSubtree(transaction, { entity: root.entity, ids: [root.id] });
-  for (const group of groups) await eraseRows(transaction, group);
+  for (const group of await listSubtrees(transaction, roots)) await eraseRows(transaction, group);
 }

@@ -2,7 +2,7 @@
 import type { Transaction } from '../../db/database';
 import type { RowReference } from '../../db/entities';
 import { computeLastSortOrder } from '../../db/sortOrder';
-import { insertRow, purgeRow } from '../../db/writeRow';
+import { insertRow, purgeRows } from '../../db/writeRow';
 import { getTabColour } from '../../theme/palette';
 import { toLocalDate } from '../calendar/localDate';
 import type { PageBody } from '../editor/body';
@@ -27,7 +27,7 @@ export async function assignAccount(
   const hiddenRows = await transaction.query<RowReference>(
     'DELETE FROM hiddenRows RETURNING entity, id',
   );
-  for (const row of hiddenRows) await purgeRow(transaction, row);
+  await purgeRows(transaction, hiddenRows);
   // The new account may hold rows with ids that the previous one erased.
   await transaction.query('DELETE FROM erasedRows');
   await insertSyncState(transaction, owner);

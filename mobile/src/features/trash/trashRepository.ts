@@ -1,7 +1,7 @@
 import type { Database, Queryable, Transaction } from '../../db/database';
 import type { RowReference, Timestamp } from '../../db/entities';
 import { listTrashedLineage } from '../../db/hierarchy';
-import { purgeRow, updateRow } from '../../db/writeRow';
+import { purgeRows, updateRow } from '../../db/writeRow';
 import type { LocalDate } from '../calendar/localDate';
 import { PAGE_EXCERPT_SQL } from '../pages/pagesRepository';
 import { listHiddenIds } from '../sync/purge';
@@ -86,9 +86,7 @@ export function restoreFromTrash(database: Database, reference: RowReference): P
 }
 
 export function purgeTrashItems(database: Database, references: RowReference[]): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    for (const reference of references) await purgeRow(transaction, reference);
-  });
+  return database.runTransaction((transaction) => purgeRows(transaction, references));
 }
 
 /** Does nothing with an account, because the server then purges. */
@@ -96,8 +94,8 @@ export function purgeExpiredTrash(database: Database): Promise<void> {
   return database.runTransaction(async (transaction) => {
     if (await hasAccount(transaction)) return;
     const cutoff = computeExpiryCutoff(new Date(transaction.startedAt));
-    for (const item of await listTrashItems(transaction)) {
-      if (item.deletedAt <= cutoff) await purgeRow(transaction, item);
-    }
+    const items = await listTrashItems(transaction);
+    const expiredItems = items.filter(({ deletedAt }) => deletedAt <= cutoff);
+    await purgeRows(transaction, expiredItems);
   });
 }
