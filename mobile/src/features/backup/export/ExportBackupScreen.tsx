@@ -26,7 +26,7 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>):
   ];
   if (downloadableBytes > 0) {
     const size = formatFileSize(downloadableBytes);
-    explanations.push({ icon: CloudDownload, text: t('backup.export.downloads', { size }) });
+    explanations.unshift({ icon: CloudDownload, text: t('backup.export.downloads', { size }) });
   }
   return (
     <ExportSteps backupExport={backupExport} onDone={() => navigation.goBack()}>
