@@ -59,6 +59,8 @@ export function EditorHost({ ref, html, onEvent, onCrash }: EditorHostProps): Re
     <iframe
       ref={frameRef}
       title="Page editor"
+      // Without it, closing a modal sets -1 when it returns the focus here.
+      tabIndex={0}
       sandbox="allow-scripts"
       srcDoc={source}
       style={{ flex: 1, minHeight: 0, border: 0 }}

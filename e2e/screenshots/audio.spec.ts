@@ -1,27 +1,14 @@
-import type { Locator } from '@playwright/test';
-import { expect } from '../support/fixtures';
-import { test as screenshotTest } from '../support/screenshotFixtures';
+import { test } from '../support/screenshotFixtures';
 
 const MINUTE_MS = 60_000;
+// The level meter never settles.
+const FROZEN = { isClockPaused: true };
 
-const test = screenshotTest.extend<{
-  /** Stops the page's timers for the capture, because the level meter never settles. */
-  captureFrozen: (name: string, landmark: Locator) => Promise<void>;
-}>({
-  captureFrozen: ({ capture, page }, use) =>
-    use(async (name, landmark) => {
-      await expect(landmark).toBeVisible();
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
-      await capture(name, landmark);
-      await page.clock.resume();
-    }),
-});
-
-test('recorder', async ({ app, audio, capture, captureFrozen, editor, page }) => {
+test('recorder', async ({ app, audio, capture, editor, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await audio.startRecording(9);
   await app.setControls({ recordingOffsetMs: 12.6 * MINUTE_MS });
-  await captureFrozen('audio-recording', audio.bar);
+  await capture('audio-recording', audio.bar, FROZEN);
   await editor.body.click();
   await app.press('Pause recording');
   await capture('audio-paused-typing', audio.bar.getByText('Paused'));
@@ -38,16 +25,16 @@ test('recorder', async ({ app, audio, capture, captureFrozen, editor, page }) =>
   await app.pressInSheet('Cancel');
   await app.setControls({ isCallActive: false });
   await app.press('Launch jingle');
-  await captureFrozen('audio-player-blocked', page.getByRole('alert'));
+  await capture('audio-player-blocked', page.getByRole('alert'), FROZEN);
   await app.press('Back');
   // A tablet's editor has no Back button, so it opens another page.
   await app.getButton('Back').or(app.getCard('Vendor call')).click();
-  await captureFrozen('audio-compact', audio.bar);
+  await capture('audio-compact', audio.bar, FROZEN);
   await app.setControls({ recordingOffsetMs: 180 * MINUTE_MS });
   await capture('audio-limit', page.getByRole('alert'));
 });
 
-test('recorder failures', async ({ app, audio, capture, captureFrozen, page }) => {
+test('recorder failures', async ({ app, audio, capture, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await app.setControls({ microphonePermission: 'denied' });
   await app.press('Record audio');
@@ -55,7 +42,7 @@ test('recorder failures', async ({ app, audio, capture, captureFrozen, page }) =
   await app.pressInSheet('Cancel');
   await app.setControls({ microphonePermission: 'foregroundOnly' });
   await audio.startRecording(2);
-  await captureFrozen('audio-foreground-only', page.getByRole('alert'));
+  await capture('audio-foreground-only', page.getByRole('alert'), FROZEN);
   await app.setControls({ freeBytes: 90_000_000 });
   await capture('audio-low-storage', page.getByText(/^Less than 100 MB/));
   await app.press('Record audio');

@@ -7,7 +7,7 @@ const DEFAULT_INSETS = { top: 47, bottom: 24 };
 
 interface Fixtures {
   /** Waits for `landmark` and for a stable image, then writes screenshots/<device>/<name>.png. */
-  capture: (name: string, landmark: Locator) => Promise<void>;
+  capture: (name: string, landmark: Locator, options?: { isClockPaused: boolean }) => Promise<void>;
 }
 
 export const test = appTest.extend<Fixtures>({
@@ -16,11 +16,14 @@ export const test = appTest.extend<Fixtures>({
     const insets = viewport?.width === 320 ? SMALL_PHONE_INSETS : DEFAULT_INSETS;
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-    await use(async (name, landmark) => {
+    await use(async (name, landmark, options) => {
       await expect(landmark).toBeVisible();
       // A spinner would keep the image from becoming stable.
       await page.addStyleTag({ content: '[role=progressbar] * { animation: none !important }' });
       const path = `screenshots/${project.name.replace('screenshots-', '')}/${name}.png`;
+      if (options?.isClockPaused) {
+        await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      }
       let image = await page.screenshot();
       await expect
         .poll(async () => {
@@ -29,6 +32,7 @@ export const test = appTest.extend<Fixtures>({
           return image.equals(previousImage);
         })
         .toBe(true);
+      if (options?.isClockPaused) await page.clock.resume();
       if (process.env.CHECK_ACCESSIBILITY) {
         expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
       }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import * as z from 'zod/mini';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useSheet } from '../../components/useSheet';
@@ -60,7 +60,8 @@ export function NotesServiceSheet({ onSaved, onClosed }: NotesServiceSheetProps)
     </>
   );
   return (
-    <Sheet
+    <FormSheet
+      hasUnsavedChanges={input.trim() !== (initialAddress ?? '')}
       sheet={sheet}
       title={t('export.notesService.title')}
       footer={footer}
@@ -90,7 +91,7 @@ export function NotesServiceSheet({ onSaved, onClosed }: NotesServiceSheetProps)
           {t('export.notesService.hint')}
         </Text>
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -25,6 +25,9 @@ export function Scrubber({ player }: { player: Player }): ReactElement {
       <Slider
         tapToSeek
         accessibilityLabel={t('audio.player.position')}
+        aria-valuemin={0}
+        aria-valuemax={Math.round(player.durationSec)}
+        aria-valuenow={Math.round(positionSec)}
         value={positionSec}
         maximumValue={player.durationSec}
         minimumTrackTintColor={colors.accent}

@@ -83,6 +83,7 @@ export function UnlockForm({ record, isInteractive }: UnlockFormProps): ReactEle
         placeholder={t('lock.password')}
         enterKeyHint="go"
         readOnly={isBlocked}
+        aria-disabled={isBlocked}
         value={password}
         error={describeError()}
         onChangeText={setPassword}
