@@ -3,6 +3,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
 import { ValueRow } from '../../../components/ValueRow';
@@ -66,6 +67,7 @@ export function ShareStep({ backup, onDone }: ShareStepProps): ReactElement {
           value={formatFileSize(backup.sizeBytes)}
         />
       </RowGroup>
+      {backup.isPartial && <Banner message={t('backup.export.partial')} />}
       <MissingFilesNotice
         fileNames={backup.missingFileNames}
         explanation={t('backup.export.missingFiles')}

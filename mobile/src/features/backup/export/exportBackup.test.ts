@@ -1,9 +1,11 @@
+import { buildSession } from '../../../../test/account';
 import {
   createAbortingOptions,
   createBackupNotebook,
   readDeviceState,
 } from '../../../../test/backup';
 import { listZipEntries, readZipText } from '../../../../test/backupFixture';
+import { openAccount } from '../../auth/account';
 import { moveToTrash } from '../../trash/trashRepository';
 import { BATCH_TEXT_BYTES, MAX_BATCH_ROW_COUNT } from './exportRepository';
 
@@ -106,4 +108,11 @@ test('an aborted export leaves no files', async () => {
   const stateBefore = await readDeviceState(notebook);
   await expect(notebook.exportZip(createAbortingOptions(0.3))).rejects.toThrow();
   expect(await readDeviceState(notebook)).toEqual(stateBefore);
+});
+
+test('an export before the first download has finished is reported as partial', async () => {
+  const { exportZip, database, services } = await createBackupNotebook();
+  const account = await openAccount(database, services);
+  await account.signIn(buildSession(), 'upload');
+  expect((await exportZip()).isPartial).toBe(true);
 });

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../../calendar/localDate';
+import { findSyncState } from '../../sync/syncState';
 import { assertFreeStorage } from '../BackupError';
 import {
   reportProgress,
@@ -21,6 +22,8 @@ export interface ExportedBackup {
   fileName: string;
   sizeBytes: number;
   missingFileNames: string[];
+  /** The first download was unfinished, so the account may have rows that the backup lacks. */
+  isPartial: boolean;
 }
 
 /** Writes the notebook to one zip. A failure rejects with a BackupError and leaves no files. */
@@ -38,6 +41,7 @@ export function exportBackup(
       SIMULTANEOUS_COPY_COUNT * (await measureExportedBytes(database)),
     );
 
+    const isPartial = (await findSyncState(database))?.lastPulledAt === null;
     const { manifest, missingFileNames } = await writeSnapshot(
       context,
       contentsPath,
@@ -54,6 +58,7 @@ export function exportBackup(
       fileName: `Daybinder ${toLocalDate(new Date(manifest.createdAt))}.zip`,
       sizeBytes: (await files.getSizeBytes(files.getUri(archivePath))) ?? 0,
       missingFileNames,
+      isPartial,
     };
   });
 }
