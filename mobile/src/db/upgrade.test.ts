@@ -6,7 +6,7 @@ import type { Mutation, PushRequest, PushResponse } from '../api/generated/schem
 import { listAttachments } from '../features/attachments/attachmentsRepository';
 import { listPendingRecordings } from '../features/audio/recordingsRepository';
 import { parseBlocks, serializeBody } from '../features/editor/body';
-import { listPagesByDate } from '../features/pages/pagesRepository';
+import { listPagesByDate } from '../features/pages/pageListRepository';
 import { searchNotebook } from '../features/search/searchRepository';
 import { getSettings } from '../features/settings/settingsRepository';
 import { parseSketchDoc, type SketchDocColumns } from '../features/sketch/sketchDoc';

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useObservable } from '../../lib/observable';
 import { useRuntime } from '../../startup/runtime';
+import type { PageSummary } from '../pages/pageListRepository';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
-import type { PageSummary } from '../pages/pagesRepository';
 import type { RecordingSession } from './RecordingSession';
 
 export function useRecordingSession(): RecordingSession | null {

@@ -16,7 +16,7 @@ import { useRecordingSession } from '../audio/useRecordingSession';
 import { useCalendar } from '../calendar/CalendarContext';
 import { ExportSheets, type ExportSheetName } from '../export/ExportSheets';
 import { MovePageSheet } from '../pages/MovePageSheet';
-import type { PageSummary } from '../pages/pagesRepository';
+import type { PageSummary } from '../pages/pageListRepository';
 import type { Tab } from '../tabs/tabsRepository';
 import { listHeadings } from './body';
 import type { EditorBridge } from './EditorBridge';

@@ -7,7 +7,7 @@ import { useRuntime } from '../../startup/runtime';
 import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
 import { RecorderDock } from '../audio/bar/RecorderDock';
-import type { PageSummary } from '../pages/pagesRepository';
+import type { PageSummary } from '../pages/pageListRepository';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import type { Tab } from '../tabs/tabsRepository';
 import { useMoveToTrash } from '../trash/useMoveToTrash';

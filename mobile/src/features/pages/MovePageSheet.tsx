@@ -11,8 +11,8 @@ import { useCalendar } from '../calendar/CalendarContext';
 import { CalendarPicker } from '../calendar/CalendarPicker';
 import { TabChip } from '../tabs/TabChip';
 import { useListTabsQuery } from '../tabs/tabsApi';
+import type { PageSummary } from './pageListRepository';
 import { useMovePageMutation } from './pagesApi';
-import type { PageSummary } from './pagesRepository';
 import { useMonthPageCounts } from './useMonthPageCounts';
 
 interface MovePageSheetProps {

@@ -10,8 +10,8 @@ import { spacing } from '../../theme/tokens';
 import { PageThumbnail } from '../attachments/PageThumbnail';
 import { ConflictBadge } from '../sync/ConflictBadge';
 import { PageCardDetails } from './PageCardDetails';
+import type { PageSummary } from './pageListRepository';
 import { getPagePreview } from './pagePreview';
-import type { PageSummary } from './pagesRepository';
 
 interface PageCardProps {
   page: PageSummary;

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { i18n } from '../../i18n/i18n';
 import { formatDuration } from '../../lib/formatDuration';
 import { spacing } from '../../theme/tokens';
-import type { PageSummary } from './pagesRepository';
+import type { PageSummary } from './pageListRepository';
 
 interface Detail {
   icon: LucideIcon;

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n/i18n';
-import type { PageSummary } from './pagesRepository';
+import type { PageSummary } from './pageListRepository';
 
 interface PagePreview {
   title: string;

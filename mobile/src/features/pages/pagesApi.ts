@@ -1,18 +1,16 @@
 import type { ChangeTag } from '../../db/database';
 import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
-import { findPagePosition } from './pagePositionRepository';
 import {
   countPagesByDate,
   countPagesInTab,
-  createPage,
   findNearestDateWithPages,
   findLatestPage,
   findPageSummary,
   listPagesByDate,
   listPagesOfEarlierYears,
-  movePage,
-  reorderPage,
-} from './pagesRepository';
+} from './pageListRepository';
+import { findPagePosition } from './pagePositionRepository';
+import { createPage, movePage, reorderPage } from './pagesRepository';
 
 /** What a PageSummary is read from. */
 export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page', 'attachment'];

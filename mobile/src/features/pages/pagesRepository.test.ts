@@ -7,7 +7,7 @@ import {
   findPageSummary,
   listPagesByDate,
   listPagesOfEarlierYears,
-} from './pagesRepository';
+} from './pageListRepository';
 
 test('lists the pages of one Tab and day in creation order', async () => {
   const { database, tabId, addTab, addPage } = await createNotebook();

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/database';
 import type { AttachmentRow, TaskRow, Timestamp } from '../../db/entities';
 import type { LocalDate } from '../calendar/localDate';
-import { PAGE_EXCERPT_SQL, SELECT_SUMMARIES, type PageSummary } from '../pages/pagesRepository';
+import { PAGE_EXCERPT_SQL, SELECT_SUMMARIES, type PageSummary } from '../pages/pageListRepository';
 import { prepareMatchQuery, SEARCH_BATCH_SIZE, type SearchRequest } from './matchQuery';
 import { TASK_DATE_SQL } from './searchEntries';
 

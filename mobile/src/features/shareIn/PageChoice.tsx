@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
+import type { PageSummary } from '../pages/pageListRepository';
 import { getPagePreview } from '../pages/pagePreview';
-import type { PageSummary } from '../pages/pagesRepository';
 
 interface PageChoiceProps {
   pages: PageSummary[];

@@ -3,7 +3,8 @@ import { buildParagraph, TODAY } from '../../../test/notebook';
 import type { Change, PageRow } from '../../api/generated/schema';
 import { serializeBody } from '../editor/body';
 import { createEditorSessions } from '../editor/editorSessions';
-import { findPageContent, findPageSummary, savePageContent } from '../pages/pagesRepository';
+import { findPageSummary } from '../pages/pageListRepository';
+import { findPageContent, savePageContent } from '../pages/pagesRepository';
 import { applyChanges } from './applyChanges';
 
 const ROW_FIELDS = { sortOrder: 0, updatedAt: '2027-01-01T00:00:00.000Z', deletedAt: null };

@@ -19,7 +19,7 @@ import { spacing } from '../../theme/tokens';
 import type { LocalDate } from '../calendar/localDate';
 import { PageCard } from '../pages/PageCard';
 import type { PageListProps } from '../pages/pageListProps';
-import type { PageSummary } from '../pages/pagesRepository';
+import type { PageSummary } from '../pages/pageListRepository';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { useFindLaterStartDateQuery, useGetTimelineInfiniteQuery } from './timelineApi';
 import type { TimelineStart } from './timelineRepository';

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/database';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
-import { buildTabFilterSql, SELECT_SUMMARIES, type PageSummary } from '../pages/pagesRepository';
+import { buildTabFilterSql, SELECT_SUMMARIES, type PageSummary } from '../pages/pageListRepository';
 
 const BATCH_SIZE = 30;
 /** About one screen of cards. */

@@ -1,5 +1,5 @@
 import { createNotebook, TODAY } from '../../../test/notebook';
-import { findPageSummary, listPagesByDate } from '../pages/pagesRepository';
+import { findPageSummary, listPagesByDate } from '../pages/pageListRepository';
 import { listTabs } from '../tabs/tabsRepository';
 import {
   listTrashItems,

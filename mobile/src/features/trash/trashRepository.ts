@@ -3,7 +3,7 @@ import type { RowReference, Timestamp } from '../../db/entities';
 import { listTrashedLineage } from '../../db/hierarchy';
 import { purgeRows, updateRow } from '../../db/writeRow';
 import type { LocalDate } from '../calendar/localDate';
-import { PAGE_EXCERPT_SQL } from '../pages/pagesRepository';
+import { PAGE_EXCERPT_SQL } from '../pages/pageListRepository';
 import { listHiddenIds } from '../sync/purge';
 import { hasAccount } from '../sync/syncState';
 import { computeExpiryCutoff } from './retention';
