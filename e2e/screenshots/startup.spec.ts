@@ -10,7 +10,11 @@ test('a database that does not open', async ({ app, capture }) => {
   await capture('startup-database-error', app.getButton('Retry'));
 });
 
-test('the error boundary', async ({ app, capture }) => {
-  await app.launch({ controls: { failingSql: 'FROM settings' } });
+test('the error boundary', async ({ app, page, capture }) => {
+  await app.launchSample();
+  await page.getByText('Chapter notes').waitFor();
+  // The Day view constructs a date format while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'DateTimeFormat'));
+  await app.openCard('Work');
   await capture('startup-crash', app.getHeading('Something went wrong'));
 });

@@ -5,6 +5,7 @@ import {
   readDeviceState,
 } from '../../../../test/backup';
 import { listZipEntries, readZipText } from '../../../../test/backupFixture';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { openAccount } from '../../auth/account';
 import { moveToTrash } from '../../trash/trashRepository';
 import { BATCH_TEXT_BYTES, MAX_BATCH_ROW_COUNT } from './exportRepository';
@@ -111,8 +112,8 @@ test('an aborted export leaves no files', async () => {
 });
 
 test('an export before the first download has finished is reported as partial', async () => {
-  const { exportZip, database, services } = await createBackupNotebook();
-  const account = await openAccount(database, services);
+  const { exportZip, database } = await createBackupNotebook();
+  const account = await openAccount(database, createFakeServices());
   await account.signIn(buildSession(), 'upload');
   expect((await exportZip()).isPartial).toBe(true);
 });

@@ -57,7 +57,7 @@ export function ItemOverlay({
       accessible
       role="button"
       aria-label={item.accessibilityLabel}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       accessibilityActions={[
         { name: 'activate' },
         ...actions.map(({ name }) => ({ name, label: t(name) })),
