@@ -9,6 +9,8 @@ export async function listAccessibilityViolations(page: Page) {
     .withTags(WCAG_AA_TAGS)
     // The editor document follows the system's text size instead of pinch zoom.
     .disableRules('meta-viewport')
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }

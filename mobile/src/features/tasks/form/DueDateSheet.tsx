@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { Sheet } from '../../../components/Sheet';
 import { useSheet } from '../../../components/useSheet';
 import { spacing } from '../../../theme/tokens';
 import { useCalendar } from '../../calendar/CalendarContext';
 import { CalendarPicker } from '../../calendar/CalendarPicker';
 import { shiftDays, toLocalDate, type LocalDate } from '../../calendar/localDate';
-import { ChipGroup } from '../../../components/ChipGroup';
 
 interface DueDateSheetProps {
   selectedDate: LocalDate | null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { PRIORITIES } from '../taskFields';
-import { ChipGroup } from '../../../components/ChipGroup';
 import type { TaskFieldsProps } from './useTaskDraft';
 
 export function PriorityField({ fields, onChange }: TaskFieldsProps): ReactElement {

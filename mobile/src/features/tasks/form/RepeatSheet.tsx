@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useSheet } from '../../../components/useSheet';
@@ -9,7 +10,6 @@ import { MAX_RECUR_INTERVAL } from '../../../db/limits';
 import { spacing } from '../../../theme/tokens';
 import { NO_RECURRENCE, type Recurrence } from '../recurrence';
 import { parseRecurInterval } from '../taskFields';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { NextOccurrence } from './NextOccurrence';
 import type { TaskFieldsProps } from './useTaskDraft';
 
