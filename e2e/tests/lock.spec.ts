@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { PASSWORD } from '../support/LockDriver';
 
-test('five wrong passwords block input for 30 s, then the correct one opens the app', async ({
+test('acceptance 8: five wrong passwords block input for 30 s, then the correct one opens the app', async ({
   app,
   lock,
   page,

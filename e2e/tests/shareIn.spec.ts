@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { buildPdfFile, buildTextFile } from '../support/testFiles';
 
-test('acceptance check 10: a shared PDF is attached on the chosen date and opens', async ({
+test('acceptance 10: a shared PDF is attached on the chosen date and opens', async ({
   app,
   attachments,
   page,

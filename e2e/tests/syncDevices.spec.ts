@@ -29,7 +29,10 @@ async function appendText({ app, editor, page }: Device, text: string) {
   await editor.type(text);
 }
 
-test('an offline edit reaches the second device after a reconnect', async ({ phone, tablet }) => {
+test('acceptance 9: an offline edit reaches the second device after a reconnect', async ({
+  phone,
+  tablet,
+}) => {
   await phone.context.setOffline(true);
   await appendText(phone, ' offline');
   await phone.editor.waitUntilSaved();
