@@ -25,8 +25,9 @@ test('long titles', async ({ app, capture }) => {
 
 test('a day that is loading', async ({ app, page, capture }) => {
   await app.launchSample('Work');
+  await app.getCard('Vendor call').waitFor();
   await app.setControls({ blockedSql: DAY_QUERY });
-  await app.press('Previous day');
+  await app.choose('Wednesday 6 January');
   await capture('day-loading', page.getByRole('progressbar'));
 });
 

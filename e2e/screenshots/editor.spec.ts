@@ -33,7 +33,7 @@ test('a failed save', async ({ app, editor, page, capture }) => {
   await app.setControls({ isDiskFull: true });
   await editor.type('Snow overnight.');
   await capture('editor-save-failed', app.getButton('Retry'));
-  await app.press('Back');
+  await editor.frame.getByLabel('Previous page').click();
   await capture('editor-closed-unsaved', page.getByText('A page couldn’t be saved'));
 });
 

@@ -1,5 +1,5 @@
 import { test } from '../support/screenshotFixtures';
-import { scrollToResult, searchFor } from '../support/search';
+import { searchFor } from '../support/search';
 
 test('Search', async ({ app, page, editor, capture }) => {
   await app.launchSample();
@@ -22,9 +22,11 @@ test('Search with long names and many results', async ({ app, page, capture }) =
   await searchFor(app, '预算 roof');
   await capture('search-extreme', app.getHeading(/^Renovation/));
   await page.getByRole('searchbox').fill('e');
-  await scrollToResult(app, 'Swim 25');
-  await app.getHeading(/and earlier$/).scrollIntoViewIfNeeded();
-  await capture('search-older-results', app.getHeading(/and earlier$/));
+  const olderHeading = app.getHeading(/and earlier$/);
+  await page.getByLabel(/^Results for/).hover();
+  while (!(await olderHeading.isVisible())) await page.mouse.wheel(0, 300);
+  await olderHeading.scrollIntoViewIfNeeded();
+  await capture('search-older-results', olderHeading);
 });
 
 test('Search that fails, then loads', async ({ app, page, capture }) => {

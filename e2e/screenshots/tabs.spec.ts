@@ -26,6 +26,6 @@ test('Tabs home', async ({ app, page, capture }) => {
 test('a long Tab name', async ({ app, page, capture }) => {
   await app.launch({ sample: 'extreme' });
   await capture('tabs-long-text', app.getCard('Work'));
-  await app.press('Open menu');
+  await app.openDrawer();
   await capture('drawer', page.getByRole('link', { name: 'Settings' }));
 });

@@ -74,9 +74,13 @@ export class AppDriver {
     await this.getCard(title).click();
   }
 
-  async openFromDrawer(name: string) {
+  async openDrawer() {
     const windowWidth = this.page.viewportSize()?.width ?? 0;
     if (windowWidth < breakpoint.permanentDrawer) await this.press('Open menu');
+  }
+
+  async openFromDrawer(name: string) {
+    await this.openDrawer();
     await this.page.getByRole('link', { name }).click();
   }
 
