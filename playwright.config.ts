@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import path from 'node:path';
 import which from 'which';
+import type { ScreenshotOptions } from './e2e/support/screenshotFixtures';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
@@ -17,9 +18,10 @@ const SCREENSHOT_DEVICES = {
   dark: { viewport: PHONE, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 } },
   tablet: { viewport: { width: 1194, height: 834 } },
+  'large-text': { viewport: PHONE, fontScale: 2 },
 } as const;
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, type ColorName } from '../theme/theme';
-import { typography } from '../theme/tokens';
+import { maxFontScale, typography } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -16,7 +16,11 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <NativeText style={[variantStyles[variant], { color: colors[color] }, style]} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale[variant]}
+      style={[variantStyles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
   );
 }
 

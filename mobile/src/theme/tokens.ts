@@ -59,3 +59,13 @@ export const typography = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** Headlines grow less than body text, as in both platforms' type scales, so that a word fits a line. */
+export const maxFontScale: Partial<Record<keyof typeof typography, number>> = {
+  hero: 1.15,
+  display: 1.25,
+  title: 1.4,
+  heading: 1.55,
+  cardTitle: 1.65,
+  barTitle: COMPACT_MAX_FONT_SCALE,
+};
