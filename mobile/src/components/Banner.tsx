@@ -6,6 +6,7 @@ import { useTheme } from '../theme/theme';
 import { radius, size, spacing } from '../theme/tokens';
 import { useContentVisibility } from './contentVisibility';
 import { Icon } from './Icon';
+import { messageLayout } from './messageLayout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,16 +38,18 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon icon={icon} color={color} />
-      <Text role="alert" variant="chip" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={color}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={messageLayout.row}>
+        <Text role="alert" variant="chip" color={color} style={messageLayout.text}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={color}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -59,10 +62,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
   action: {
+    flexShrink: 1,
     minWidth: size.touchTarget,
     minHeight: size.touchTarget,
+    marginLeft: spacing.md,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -46,6 +46,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.round,
   },

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { CONTENT_COLUMN } from '../components/useListContentStyle';
-import { COMPACT_MAX_FONT_SCALE, size, spacing } from '../theme/tokens';
+import { size, spacing } from '../theme/tokens';
 import { BackButton } from './BackButton';
 import { MenuButton } from './MenuButton';
 import { useIsDrawerPermanent } from './useIsDrawerPermanent';
@@ -21,13 +21,7 @@ export function TopLevelHeader({
     <View style={styles.header}>
       {!isDrawerPermanent && button}
       {title !== undefined && (
-        <Text
-          role="heading"
-          variant="display"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text role="heading" variant="display" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
       )}

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
   },
   summary: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import type { DragProps } from '../../components/SortableRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { getPagePreview } from '../pages/pagePreview';
 import { useFindLatestPageQuery } from '../pages/pagesApi';
@@ -41,7 +41,7 @@ export function TabCard({ tab, dragProps, onOpen, onOpenMenu }: TabCardProps): R
           </Text>
         </View>
         <View style={styles.text}>
-          <Text variant="barTitle" numberOfLines={2}>
+          <Text variant="barTitle" numberOfLines={2} maxFontSizeMultiplier={maxFontScale.heading}>
             {tab.name}
           </Text>
           <Text
