@@ -24,7 +24,18 @@ test('a page moves to another Tab and date', async ({ app, page }) => {
   await expect(app.getCard('Vendor call')).toBeVisible();
 });
 
-test('Undo brings back a deleted page with its last edit', async ({ app, editor }) => {
+test('a toast in the editor is above the attachments strip', async ({ app, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.press(/move page/);
+  await app.choose('Journal');
+  await app.pressInSheet('Move to Journal, 8 Jan');
+  const toast = page.getByRole('status').filter({ hasText: 'Moved to Journal' });
+  const toastBottom = await toast.evaluate((element) => element.getBoundingClientRect().bottom);
+  const stripBox = await page.getByRole('group', { name: 'Attachments' }).boundingBox();
+  expect(stripBox?.y).toBeGreaterThanOrEqual(toastBottom);
+});
+
+test('Undo restores a deleted page with its last edit', async ({ app, editor }) => {
   await app.launchSample('Journal');
   await editor.startPage();
   await editor.type('Last words');

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { durationMs, radius, size, spacing } from '../theme/tokens';
 import { Button } from './Button';
 import { useContentVisibility } from './contentVisibility';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { messageLayout } from './messageLayout';
 import { Text } from './Text';
 import type { Toasts } from './toasts';
 
@@ -19,6 +20,7 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
   const latestToast = useObservable(toasts.visibleToast);
   // Behind the lock a toast is not announced, and its timeout waits.
   const toast = useContentVisibility() === 'locked' ? null : latestToast;
+  const anchorHeight = useObservable(toasts.anchor)?.height ?? 0;
   const { scheme, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
@@ -33,8 +35,9 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
   if (!toast) return null;
   const { message, action } = toast;
   const invertedTheme = getTheme(scheme === 'dark' ? 'light' : 'dark', APP_ACCENT);
+  const clearance = Math.max(FLOATING_BUTTON_CLEARANCE, anchorHeight + spacing.xs);
   const surfaceStyle = {
-    bottom: Math.max(insets.bottom, keyboardHeight) + FLOATING_BUTTON_CLEARANCE,
+    bottom: Math.max(insets.bottom, keyboardHeight) + clearance,
     backgroundColor: invertedTheme.colors.surface,
     boxShadow: floatingShadow,
   };
@@ -45,17 +48,19 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
         entering={FadeIn.duration(durationMs.short)}
         style={[styles.toast, surfaceStyle]}
       >
-        <Text style={styles.message}>{message}</Text>
-        {action && (
-          <Button
-            variant="link"
-            label={action.label}
-            onPress={() => {
-              toasts.dismiss(toast);
-              action.onPress();
-            }}
-          />
-        )}
+        <View style={messageLayout.row}>
+          <Text style={[messageLayout.text, styles.message]}>{message}</Text>
+          {action && (
+            <Button
+              variant="link"
+              label={action.label}
+              onPress={() => {
+                toasts.dismiss(toast);
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
       </Animated.View>
     </ThemeContext>
   );
@@ -73,5 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.card,
   },
-  message: { flex: 1, padding: spacing.md },
+  message: { paddingHorizontal: spacing.md },
 });

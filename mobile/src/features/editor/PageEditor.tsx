@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
+import { ToastAnchor } from '../../components/ToastAnchor';
 import { useRuntime } from '../../startup/runtime';
 import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
@@ -89,9 +90,11 @@ export function PageEditor({
           )}
           <EditorBanners bridge={bridge} />
           <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
-          <RecorderDock pageId={page.id} isStripVisible={!isTyping} />
-          <AttachmentStrip pageId={page.id} isCollapsed={isTyping} />
-          {!isReadOnly && <FormatToolbar bridge={bridge} />}
+          <ToastAnchor>
+            <RecorderDock pageId={page.id} isStripVisible={!isTyping} />
+            <AttachmentStrip pageId={page.id} isCollapsed={isTyping} />
+            {!isReadOnly && <FormatToolbar bridge={bridge} />}
+          </ToastAnchor>
         </KeyboardAvoidingView>
         {openSheet && (
           <EditorSheets
