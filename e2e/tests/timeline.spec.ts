@@ -27,7 +27,14 @@ test.describe('from an earlier date', () => {
     await expect(app.getCard('Ridge walk')).toBeHidden();
   });
 
-  test('Later pages brings them back', async ({ app }) => {
+  test('a new page is listed', async ({ app, editor }) => {
+    await app.press('Add page');
+    await editor.title.fill('Evening');
+    await app.press('Back');
+    await expect(app.getCard('Evening')).toBeVisible();
+  });
+
+  test('Later pages lists them again', async ({ app }) => {
     await app.press('Later pages');
     await expect(app.getCard('Ridge walk')).toBeVisible();
   });

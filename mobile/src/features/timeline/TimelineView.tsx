@@ -18,7 +18,6 @@ export function TimelineView(props: PageListProps): ReactElement {
   const { tabs, location, onLocationChange, onOpenPage } = props;
   const { t } = useTranslation();
   const { today } = useCalendar();
-  const addPage = useAddPage({ tabId: location.tabId, date: today }, onOpenPage);
   const [showsAllTabs, setShowsAllTabs] = useState(false);
   const [visibleDate, setVisibleDate] = useState<LocalDate>();
   // Part of the list's key, so that every jump scrolls to the top.
@@ -55,6 +54,12 @@ export function TimelineView(props: PageListProps): ReactElement {
     },
     [onLocationChange],
   );
+
+  const addPage = useAddPage({ tabId: location.tabId, date: today }, (pageId) => {
+    // A timeline that starts before today would not list the new page.
+    if (location.date < today) selectStartDate(today);
+    onOpenPage(pageId);
+  });
 
   return (
     <TabAccent colour={selectedEntry.colour}>
