@@ -84,3 +84,24 @@ test('dragging works after a visit to an empty day', async ({ app, page }) => {
     'Quarterly planning',
   ]);
 });
+
+test.describe('at 320 wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(({ app }) => app.launchSample('Work'));
+
+  test('a day of the date strip is a full touch target', async ({ page }) => {
+    const box = await page.getByRole('radio', { checked: true }).boundingBox();
+    expect(box?.width).toBeGreaterThanOrEqual(44);
+  });
+
+  test('a day of the calendar is a full touch target', async ({ app, page }) => {
+    await app.press(/choose a date/);
+    const box = await page.getByRole('radio', { name: 'Friday 15 January' }).boundingBox();
+    expect(box?.width).toBeGreaterThanOrEqual(44);
+  });
+
+  test('Previous day moves one day', async ({ app }) => {
+    await app.press('Previous day');
+    await expect(app.getHeading('Thursday 7 Jan')).toBeVisible();
+  });
+});

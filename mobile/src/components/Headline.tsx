@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/tokens';
+import { size, spacing } from '../theme/tokens';
 import { useIsCompactWindow } from '../theme/useIsCompactWindow';
 import { Text } from './Text';
 
@@ -8,7 +8,8 @@ interface HeadlineProps {
   caption: string;
   captionColor?: 'secondary' | 'accent';
   title: string;
-  trailing?: ReactNode;
+  /** Shown at the end of the caption's line, so that `title` has the full width. */
+  controls?: ReactElement;
 }
 
 /** The serif title at the top of a list, under a short caption. */
@@ -16,35 +17,40 @@ export function Headline({
   caption,
   captionColor = 'secondary',
   title,
-  trailing,
+  controls,
 }: HeadlineProps): ReactElement {
   const isCompact = useIsCompactWindow();
   return (
     <View style={styles.headline}>
-      <View style={styles.text}>
+      <View style={controls ? styles.captionWithControls : styles.caption}>
         <Text
           variant={captionColor === 'accent' ? 'captionStrong' : 'caption'}
           color={captionColor}
         >
           {caption}
         </Text>
-        <Text role="heading" variant={isCompact ? 'title' : 'display'}>
-          {title}
-        </Text>
+        {controls && <View style={styles.controls}>{controls}</View>}
       </View>
-      {trailing}
+      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+        {title}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: {
+  headline: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  caption: { marginTop: spacing.lg, marginBottom: spacing.xs },
+  captionWithControls: {
+    minHeight: size.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
+    marginTop: spacing.xs,
+    // The touch targets overlap the title's leading.
+    marginBottom: -spacing.sm,
+    zIndex: 1,
   },
-  text: { flex: 1, gap: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

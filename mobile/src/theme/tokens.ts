@@ -11,7 +11,7 @@ export const size = {
   thumbnail: 60,
   drawer: 280,
   permanentDrawer: 248,
-  listPane: 376,
+  listPane: 392,
   dialogWidth: 420,
   textWidth: 680,
 } as const;

@@ -1,25 +1,33 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
 import { SwipeArea } from '../../components/SwipeArea';
 import { createStylesHook } from '../../theme/theme';
 import { size, spacing } from '../../theme/tokens';
 import { useCalendar } from './CalendarContext';
 import { DayCell, type PageCountsByDate } from './DayCell';
+import { DayStepButton } from './DayStepButton';
 import { DAYS_PER_WEEK, listWeekDates, shiftDays, type LocalDate } from './localDate';
 import { WeekdayInitials } from './WeekdayInitials';
+
+const ARROW_OVERLAP = spacing.xs;
+
+/** In a narrower strip, the arrows would make each day narrower than a touch target. */
+export const MIN_STRIP_WIDTH_WITH_ARROWS =
+  (DAYS_PER_WEEK + 2) * size.touchTarget - 2 * ARROW_OVERLAP;
 
 interface DateStripProps {
   selectedDate: LocalDate;
   pageCounts: PageCountsByDate;
+  hasArrows: boolean;
   onSelect: (date: LocalDate) => void;
 }
 
-export function DateStrip({ selectedDate, pageCounts, onSelect }: DateStripProps): ReactElement {
-  const { t } = useTranslation();
+export function DateStrip({
+  selectedDate,
+  pageCounts,
+  hasArrows,
+  onSelect,
+}: DateStripProps): ReactElement {
   const styles = useStyles();
   const { firstWeekday } = useCalendar();
 
@@ -29,14 +37,11 @@ export function DateStrip({ selectedDate, pageCounts, onSelect }: DateStripProps
 
   return (
     <View style={styles.strip}>
-      <IconButton
-        icon={ChevronLeft}
-        iconSize="medium"
-        color="secondary"
-        label={t('calendar.previousDay')}
-        onPress={() => moveSelection(-1)}
-      />
-      <SwipeArea onSwipe={(step) => moveSelection(step * DAYS_PER_WEEK)} style={styles.week}>
+      {hasArrows && <DayStepButton step={-1} onStep={moveSelection} />}
+      <SwipeArea
+        onSwipe={(step) => moveSelection(step * DAYS_PER_WEEK)}
+        style={[styles.week, hasArrows && styles.betweenArrows]}
+      >
         <WeekdayInitials />
         <View role="radiogroup" style={styles.days}>
           {listWeekDates(selectedDate, firstWeekday).map((date) => (
@@ -52,13 +57,7 @@ export function DateStrip({ selectedDate, pageCounts, onSelect }: DateStripProps
           ))}
         </View>
       </SwipeArea>
-      <IconButton
-        icon={ChevronRight}
-        iconSize="medium"
-        color="secondary"
-        label={t('calendar.nextDay')}
-        onPress={() => moveSelection(1)}
-      />
+      {hasArrows && <DayStepButton step={1} onStep={moveSelection} />}
     </View>
   );
 }
@@ -71,11 +70,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  week: {
-    flex: 1,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-    marginHorizontal: -spacing.xs,
-  },
+  week: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  betweenArrows: { marginHorizontal: -ARROW_OVERLAP },
   days: { flexDirection: 'row', marginTop: spacing.xxs },
 }));

@@ -10,6 +10,7 @@ import { useCalendar } from './CalendarContext';
 import { getDayOfMonth, type LocalDate } from './localDate';
 
 const MAX_DOT_COUNT = 3;
+const DOT_DIAMETER = 5;
 
 export type PageCountsByDate = Partial<Record<LocalDate, number>>;
 
@@ -67,7 +68,7 @@ export const DayCell = memo(function DayCell({
       {hasDots && (
         <View style={styles.dots}>
           {Array.from({ length: Math.min(pageCount, MAX_DOT_COUNT) }, (_, index) => (
-            <Dot key={index} diameter={spacing.xs} />
+            <Dot key={index} diameter={DOT_DIAMETER} />
           ))}
         </View>
       )}

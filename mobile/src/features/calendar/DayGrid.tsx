@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { size, spacing } from '../../theme/tokens';
 import { useCalendar } from './CalendarContext';
 import { DayCell, type PageCountsByDate } from './DayCell';
 import {
@@ -48,7 +48,7 @@ export function DayGrid({ month, selectedDate, pageCounts, onSelect }: DayGridPr
   }
 
   return (
-    <>
+    <View style={styles.grid}>
       <WeekdayInitials />
       <View role="radiogroup" style={styles.weeks}>
         {weeks.map((week) => (
@@ -57,11 +57,18 @@ export function DayGrid({ month, selectedDate, pageCounts, onSelect }: DayGridPr
           </View>
         ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phones the grid extends into the padding around it.
+  grid: {
+    flexGrow: 1,
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * size.touchTarget,
+    alignSelf: 'center',
+  },
   weeks: { flexGrow: 1, justifyContent: 'space-around', marginTop: spacing.xs },
   week: { flexDirection: 'row' },
   blankCell: { flex: 1 },

@@ -8,6 +8,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { SortableList } from '../../components/SortableList';
 import { SwipeArea } from '../../components/SwipeArea';
 import { useCalendar } from '../calendar/CalendarContext';
+import { DayStepButton } from '../calendar/DayStepButton';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
 import { usePullToRefresh } from '../sync/usePullToRefresh';
 import { DueThisDay } from '../tasks/DueThisDay';
@@ -22,6 +23,8 @@ import { usePrefetchAdjacentDays } from './usePrefetchAdjacentDays';
 interface DayPageListProps {
   location: PageLocation;
   openPageId: string | undefined;
+  /** Shows the day arrows in the headline, for a date strip that has no room for them. */
+  hasArrows: boolean;
   onSelectDate: (date: LocalDate) => void;
   onOpenPage: (pageId: string) => void;
 }
@@ -29,6 +32,7 @@ interface DayPageListProps {
 export function DayPageList({
   location,
   openPageId,
+  hasArrows,
   onSelectDate,
   onOpenPage,
 }: DayPageListProps): ReactElement {
@@ -41,24 +45,32 @@ export function DayPageList({
   const [reorderPage] = useReorderPageMutation();
   const pages = pagesQuery.currentData;
   const isToday = location.date === today;
+  // `data` is the previous day's while a day loads, so the button does not blink.
+  const hasFloatingButton = Boolean(pagesQuery.data?.length) && !pagesQuery.isError;
 
+  function stepDay(step: 1 | -1): void {
+    onSelectDate(shiftDays(location.date, step));
+  }
+
+  const dayControls = (
+    <>
+      {!isToday && <Chip label={t('calendar.today')} onPress={() => onSelectDate(today)} />}
+      {hasArrows && <DayStepButton step={-1} onStep={stepDay} />}
+      {hasArrows && <DayStepButton step={1} onStep={stepDay} />}
+    </>
+  );
   const headline = (
     <Headline
       caption={formatDistance(location.date)}
       captionColor="accent"
       title={formatDate(location.date, isToday ? 'long' : 'medium')}
-      trailing={
-        !isToday && <Chip label={t('calendar.today')} onPress={() => onSelectDate(today)} />
-      }
+      controls={dayControls}
     />
   );
   const emptyDay = <EmptyDay location={location} onAddPage={addPage} onSelectDate={onSelectDate} />;
   return (
     <>
-      <SwipeArea
-        onSwipe={(step) => onSelectDate(shiftDays(location.date, step))}
-        style={styles.list}
-      >
+      <SwipeArea onSwipe={stepDay} style={styles.list}>
         <SortableList
           scrollResetKey={`${location.tabId}/${location.date}`}
           items={pages ?? []}
@@ -82,7 +94,7 @@ export function DayPageList({
           onReorder={(reordering) => reorderPage({ ...reordering, ...location })}
         />
       </SwipeArea>
-      {Boolean(pagesQuery.data?.length) && (
+      {hasFloatingButton && (
         <FloatingButton
           label={t('pages.page')}
           accessibilityLabel={t('pages.add')}

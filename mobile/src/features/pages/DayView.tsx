@@ -1,8 +1,9 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { HeaderBar } from '../../components/HeaderBar';
 import { TabAccent } from '../../theme/TabAccent';
 import { useCalendar } from '../calendar/CalendarContext';
-import { DateStrip } from '../calendar/DateStrip';
+import { DateStrip, MIN_STRIP_WIDTH_WITH_ARROWS } from '../calendar/DateStrip';
 import { getWeekRange, type LocalDate } from '../calendar/localDate';
 import { TabBar } from '../tabs/TabBar';
 import { DayPageList } from './DayPageList';
@@ -17,6 +18,13 @@ export function DayView(props: PageListProps): ReactElement {
     tabId: tab.id,
     ...getWeekRange(location.date, firstWeekday),
   });
+  const [stripWidth, setStripWidth] = useState(useWindowDimensions().width);
+  const hasStripArrows = stripWidth >= MIN_STRIP_WIDTH_WITH_ARROWS;
+
+  function measureStrip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden pane has a width of 0.
+    if (layout.width > 0) setStripWidth(layout.width);
+  }
 
   // These are stable, so that a change of day renders neither the Tab bar nor the other days.
   const selectDate = useCallback(
@@ -31,10 +39,18 @@ export function DayView(props: PageListProps): ReactElement {
         <MonthButton tab={tab} selectedDate={location.date} onSelect={selectDate} />
       </HeaderBar>
       <TabBar tabs={tabs} selectedTabId={tab.id} onSelect={selectTab} />
-      <DateStrip selectedDate={location.date} pageCounts={pageCounts} onSelect={selectDate} />
+      <View onLayout={measureStrip}>
+        <DateStrip
+          selectedDate={location.date}
+          pageCounts={pageCounts}
+          hasArrows={hasStripArrows}
+          onSelect={selectDate}
+        />
+      </View>
       <DayPageList
         location={location}
         openPageId={props.openPageId}
+        hasArrows={!hasStripArrows}
         onSelectDate={selectDate}
         onOpenPage={props.onOpenPage}
       />
