@@ -33,16 +33,17 @@ export function TrashCard({ item, daysLeft }: TrashCardProps): ReactElement {
   const [purgeTrashItems] = usePurgeTrashItemsMutation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'purge' | null>(null);
   const { icon, name, detail } = describeTrashItem(item, useCalendar());
+  const isContainer = item.entity === 'tab' || item.entity === 'page';
   const clearSheet = (): void => setOpenSheet(null);
 
   async function restoreItem(): Promise<void> {
     const { error } = await restoreFromTrash(item);
-    if (!error)
-      toasts.show({
-        message: t(item.entity === 'tab' ? 'trash.restore.tabDone' : 'trash.restore.done', {
-          tab: item.tabName,
-        }),
-      });
+    if (error) return;
+    toasts.show({
+      message: t(item.entity === 'tab' ? 'trash.restore.tabDone' : 'trash.restore.done', {
+        tab: item.tabName,
+      }),
+    });
   }
 
   const actions = [
@@ -86,7 +87,9 @@ export function TrashCard({ item, daysLeft }: TrashCardProps): ReactElement {
       {openSheet === 'purge' && (
         <ConfirmDialog
           title={t('trash.purge.title')}
-          message={t('trash.purge.message', { name })}
+          message={t(isContainer ? 'trash.purge.containerMessage' : 'trash.purge.message', {
+            name,
+          })}
           confirmLabel={t('trash.purge.action')}
           onConfirm={() => purgeTrashItems([item])}
           onClosed={clearSheet}
