@@ -1,5 +1,7 @@
 import { test } from '../support/screenshotFixtures';
 
+const TIMELINE_QUERY = 'LIMIT 1 OFFSET ?3';
+
 test('the timeline', async ({ app, page, capture }) => {
   await app.launchSample('Journal');
   await app.press('Show timeline');
@@ -14,4 +16,11 @@ test('an empty timeline', async ({ app, capture }) => {
   await app.press(/choose a date/);
   await app.choose('Friday 1 January');
   await capture('timeline-empty', app.getHeading('No pages this far back'));
+});
+
+test('a timeline that is loading', async ({ app, page, capture }) => {
+  await app.launchSample('Work');
+  await app.setControls({ blockedSql: TIMELINE_QUERY });
+  await app.press('Show timeline');
+  await capture('timeline-loading', page.getByRole('progressbar'));
 });

@@ -1,5 +1,7 @@
 import { test } from '../support/screenshotFixtures';
 
+const TRASH_QUERY = "'tab' AS entity";
+
 test('Trash', async ({ app, capture }) => {
   await app.launchSample();
   await app.openFromDrawer('Trash');
@@ -13,4 +15,12 @@ test('Trash', async ({ app, capture }) => {
   await capture('trash-confirm-empty', app.getHeading('Empty Trash?'));
   await app.pressInSheet('Delete forever');
   await capture('trash-empty', app.getHeading('Trash is empty'));
+});
+
+test('Trash that fails to load', async ({ app, capture }) => {
+  await app.launchSample();
+  await app.getCard('Work').waitFor();
+  await app.setControls({ failingSql: TRASH_QUERY });
+  await app.openFromDrawer('Trash');
+  await capture('trash-error', app.getButton('Retry'));
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Headline } from '../../components/Headline';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SortableList } from '../../components/SortableList';
 import { SwipeArea } from '../../components/SwipeArea';
+import { spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { DayStepButton } from '../calendar/DayStepButton';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
@@ -76,10 +77,10 @@ export function DayPageList({
           items={pages ?? []}
           header={headline}
           footer={
-            <>
+            <View style={styles.sections}>
               <DueThisDay location={location} />
               <OnThisDay location={location} onOpenPage={onOpenPage} />
-            </>
+            </View>
           }
           emptyState={pages ? emptyDay : <QueryFallback query={pagesQuery} />}
           renderItem={(page, dragProps) => (
@@ -105,4 +106,8 @@ export function DayPageList({
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  // Cancels the last card's margin, so that every section has the same gap above it.
+  sections: { marginTop: -spacing.md },
+});
