@@ -43,7 +43,7 @@ test.describe('on a tablet', () => {
     await expect(page.getByRole('tab', { selected: true })).toHaveText('Journal');
   });
 
-  test('deleting a page that hid the list ends the hiding', async ({ app }) => {
+  test('deleting the page resets the expanded editor', async ({ app }) => {
     await app.press('Hide the page list');
     await app.press('More actions');
     await app.pressInSheet('Delete page');

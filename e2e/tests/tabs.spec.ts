@@ -46,7 +46,7 @@ test('dragging reorders Tabs', async ({ app, page }) => {
   await expect(page.getByRole('link', { name: /Work|Journal/ })).toContainText(['Journal', 'Work']);
 });
 
-test('Undo brings back a deleted Tab', async ({ app }) => {
+test('Undo restores a deleted Tab', async ({ app }) => {
   await app.launchSample();
   await app.press('Options for Journal');
   await app.pressInSheet('Delete Tab');

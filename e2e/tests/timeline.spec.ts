@@ -22,7 +22,7 @@ test.describe('from an earlier date', () => {
     await app.getButton('Later pages').waitFor();
   });
 
-  test('later pages are left out', async ({ app }) => {
+  test('later pages are excluded', async ({ app }) => {
     await expect(app.getCard('New year')).toBeVisible();
     await expect(app.getCard('Ridge walk')).toBeHidden();
   });

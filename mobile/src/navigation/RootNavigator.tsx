@@ -48,19 +48,17 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
     <NavigationContainer theme={navigationTheme} onReady={onReady}>
       <Drawer.Navigator
         drawerContent={(props) => hasSeenWelcome && <DrawerMenu {...props} />}
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          drawerType:
-            isPermanent &&
-            !FULL_SCREEN_ROUTES.includes(getFocusedRouteNameFromRoute(route) ?? 'TabsHome')
-              ? 'permanent'
-              : 'front',
-          drawerStyle: { width: drawerWidth + insets.left },
-          overlayStyle: { backgroundColor: colors.scrim },
-          swipeEnabled:
-            hasSeenWelcome &&
-            DRAWER_SWIPE_ROUTES.includes(getFocusedRouteNameFromRoute(route) ?? 'TabsHome'),
-        })}
+        screenOptions={({ route }) => {
+          const routeName = getFocusedRouteNameFromRoute(route) ?? 'TabsHome';
+          return {
+            headerShown: false,
+            drawerType:
+              isPermanent && !FULL_SCREEN_ROUTES.includes(routeName) ? 'permanent' : 'front',
+            drawerStyle: { width: drawerWidth + insets.left },
+            overlayStyle: { backgroundColor: colors.scrim },
+            swipeEnabled: hasSeenWelcome && DRAWER_SWIPE_ROUTES.includes(routeName),
+          };
+        }}
       >
         <Drawer.Screen name="Main" component={MainStack} />
       </Drawer.Navigator>

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/database';
 
-/** Where a page stands within its day, and its neighbours in its Tab across days. */
+/** A page's position within its day, and its neighbours in its Tab across days. */
 interface PagePosition {
   /** Counted from 1. */
   pageNumber: number;

@@ -1,6 +1,6 @@
 import { getPagePreview } from './pagePreview';
 
-test('the first line stands in for a missing title', () => {
+test('a missing title falls back to the first line', () => {
   expect(getPagePreview({ title: ' ', excerpt: 'First\n\nSecond' })).toEqual({
     title: 'First',
     firstLine: 'Second',

@@ -7,7 +7,7 @@ interface PagePreview {
   firstLine: string | undefined;
 }
 
-/** The first line stands in for a missing title. */
+/** A missing title falls back to the first line. */
 export function getPagePreview({
   title,
   excerpt,

@@ -3,7 +3,7 @@ import { updateSettings } from '../settings/settingsRepository';
 import { moveToTrash } from '../trash/trashRepository';
 import { findLastUsedTab, listTabs, reorderTab } from './tabsRepository';
 
-test('the first Tab stands in for a last used Tab that is in Trash', async () => {
+test('a last used Tab that is in Trash falls back to the first Tab', async () => {
   const { database, addTab } = await createNotebook();
   const id = await addTab('Journal');
   await updateSettings(database, { lastTabId: id });

@@ -6,8 +6,9 @@ import { getTimelineBatch } from './timelineRepository';
 test('consecutive batches return every page once, newest day first', async () => {
   const { database, tabId, addPage } = await createNotebook();
   const expectedIds: string[] = [];
-  for (let index = 0; index < 70; index += 1)
+  for (let index = 0; index < 70; index += 1) {
     expectedIds.push(await addPage({ date: shiftDays(TODAY, -Math.floor(index / 7)) }));
+  }
 
   const ids: string[] = [];
   let date: string | null = TODAY;
@@ -20,7 +21,7 @@ test('consecutive batches return every page once, newest day first', async () =>
   expect(ids).toEqual(expectedIds);
 });
 
-test('the timeline of all Tabs leaves out a Tab in Trash', async () => {
+test('the timeline of all Tabs excludes a Tab in Trash', async () => {
   const { database, tabId, addTab, addPage } = await createNotebook();
   await addPage();
   await addPage({ title: 'Walk', tabId: await addTab('Journal') });

@@ -16,7 +16,7 @@ test('deleting a Tab hides its pages', async () => {
   expect(await findPageSummary(database, pageId)).toBeNull();
 });
 
-test('restoring a Tab restores only the pages that went with it', async () => {
+test('restoring a Tab restores only the pages that were deleted with it', async () => {
   const { database, tabId, addPage } = await createNotebook();
   await addPage({ title: 'Kept' });
   await moveToTrash(database, { entity: 'page', id: await addPage({ title: 'Deleted earlier' }) });

@@ -21,7 +21,7 @@ test('lists the pages of one Tab and day in creation order', async () => {
   ]);
 });
 
-test('page counts leave out Trash', async () => {
+test('page counts exclude Trash', async () => {
   const { database, tabId, addPage } = await createNotebook();
   await addPage();
   await moveToTrash(database, { entity: 'page', id: await addPage() });
