@@ -13,7 +13,7 @@ describe('start', () => {
     expect([recorder.session.get(), recorder.notice.get()]).toEqual([null, 'permissionDenied']);
   });
 
-  test('without notifications it records in the foreground and says so', async () => {
+  test('without notifications it records in the foreground, with a notice', async () => {
     const { recorder, services, startRecording } = await createRecorderNotebook();
     services.microphone.requestPermission.mockResolvedValue('foregroundOnly');
     const { capture } = await startRecording();
@@ -140,7 +140,7 @@ describe('recovery', () => {
     expect(await listRows()).toMatchObject([{ kind: 'audio', durationSec: 10 }]);
   });
 
-  test('attaches a recording that outlasted a sign-in that erased the notes', async () => {
+  test('attaches a pending recording after a sign-in that erased the notes', async () => {
     const { database, services, relaunch } = await createActiveRecording();
     await (await openAccount(database, services)).signIn(buildSession(), 'erase');
     expect(await relaunch().recoverRecordings()).toHaveLength(1);
@@ -152,13 +152,13 @@ describe('recovery', () => {
     expect(await relaunch().recoverRecordings()).toEqual([]);
   });
 
-  test('leaves the recording in progress alone', async () => {
+  test('skips the recording in progress', async () => {
     const { recorder, listCaptureFiles } = await createActiveRecording();
     expect(await recorder.recoverRecordings()).toEqual([]);
     expect(await listCaptureFiles()).toHaveLength(1);
   });
 
-  test('the cleanup of attachments leaves a pending recording alone', async () => {
+  test('the cleanup of attachments keeps a pending recording', async () => {
     const { storage, listCaptureFiles } = await createActiveRecording();
     await storage.deleteOrphanedFiles();
     expect(await listCaptureFiles()).toHaveLength(1);
@@ -166,11 +166,17 @@ describe('recovery', () => {
 });
 
 describe('reset', () => {
-  test('after a wipe it releases the microphone and deletes the audio', async () => {
-    const { recorder, database, capture, listCaptureFiles } = await createActiveRecording();
+  test('releases the microphone', async () => {
+    const { recorder, capture } = await createActiveRecording();
+    await recorder.reset();
+    expect(capture.getState()).toBe('ended');
+  });
+
+  test('after a wipe it deletes the audio', async () => {
+    const { recorder, database, listCaptureFiles } = await createActiveRecording();
     await database.runTransaction(deleteAllRows);
     await recorder.reset();
-    expect([capture.getState(), await listCaptureFiles()]).toEqual(['ended', []]);
+    expect(await listCaptureFiles()).toEqual([]);
   });
 
   test('without a wipe it leaves the recording for the next launch', async () => {

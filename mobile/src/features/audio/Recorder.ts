@@ -36,7 +36,7 @@ export class Recorder {
     return this.runExclusively(async () => {
       if (this.session.get()) return;
       try {
-        this.notice.set(await this.startIfAllowed(pageId));
+        this.notice.set(await this.startSessionIfAllowed(pageId));
       } catch {
         this.notice.set('microphoneUnavailable');
       }
@@ -93,7 +93,7 @@ export class Recorder {
     if (this.notice.get() === notice) this.notice.set(null);
   }
 
-  private async startIfAllowed(pageId: string): Promise<RecorderNotice | null> {
+  private async startSessionIfAllowed(pageId: string): Promise<RecorderNotice | null> {
     const maxSizeBytes = await computeMaxSizeBytes(this.services.files);
     if (maxSizeBytes <= 0) return 'notEnoughStorage';
     const permission = await this.services.microphone.requestPermission();

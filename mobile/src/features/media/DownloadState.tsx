@@ -16,7 +16,7 @@ import type { Attachment } from '../attachments/attachmentsRepository';
 import { formatFileSize } from '../attachments/fileType';
 import type { DownloadFailure } from './downloader';
 import { useDownload } from './useDownload';
-import { useTransferFraction } from './useFileStatus';
+import { useTransferFraction } from './useTransferFraction';
 
 const PROGRESS_BAR_WIDTH = 220;
 

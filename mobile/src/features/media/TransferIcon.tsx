@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
-import { useTransferFraction } from './useFileStatus';
+import { useTransferFraction } from './useTransferFraction';
 
 type TransferIconProps = ComponentProps<typeof Icon> & { attachmentId: string };
 

@@ -39,10 +39,10 @@ export function createDownloader(context: MediaContext): Downloader {
   const { files, network } = context.services;
   const downloadsById = new Map<string, ActiveDownload>();
   // If this fails, the next launch repeats it.
-  const recovery = attachmentStorage.runExclusively(recoverAtLaunch).catch(() => undefined);
+  const reconciliation = attachmentStorage.runExclusively(reconcileFiles).catch(() => undefined);
 
   /** A device restore can bring the database without the files, and a kill leaves partial downloads. */
-  async function recoverAtLaunch(): Promise<void> {
+  async function reconcileFiles(): Promise<void> {
     await clearLocalUrisExcept(database, await files.listFiles(ATTACHMENTS_DIRECTORY));
     await files.deleteDirectory(DOWNLOADS_DIRECTORY);
   }
@@ -65,7 +65,7 @@ export function createDownloader(context: MediaContext): Downloader {
   }
 
   async function attemptDownload(id: string, signal: AbortSignal): Promise<DownloadOutcome> {
-    await recovery;
+    await reconciliation;
     const attachment = await findAttachment(database, id);
     if (attachment?.localUri && (await getSizeBytes(attachment.localUri)) !== null) return 'stored';
     if (!attachment?.remoteKey) return 'unavailable';
@@ -109,7 +109,7 @@ export function createDownloader(context: MediaContext): Downloader {
   }
 
   return {
-    waitUntilReady: () => recovery,
+    waitUntilReady: () => reconciliation,
     downloadFile: (id) => (downloadsById.get(id) ?? startDownload(id)).outcome,
     cancelDownload: (id) => downloadsById.get(id)?.controller.abort(),
     cancelAllDownloads() {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import { MAX_ATTACHMENT_MEGABYTES } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
 import { size, spacing } from '../../theme/tokens';
+import { describeAttachFailure } from '../attachments/describeAttachFailure';
 import { formatTypeAndSize } from '../attachments/fileType';
 import { FileTypeIcon } from '../attachments/FileTypeIcon';
 import { Thumbnail } from '../attachments/Thumbnail';
@@ -16,7 +16,6 @@ const COLLAPSED_FILE_COUNT = 3;
 const LINK_PATTERN = /^https?:\/\/\S+$/;
 
 function FileRow({ file }: { file: SharedFile }): ReactElement {
-  const { t } = useTranslation();
   const { failureReason } = file;
   return (
     <View style={styles.row}>
@@ -31,10 +30,7 @@ function FileRow({ file }: { file: SharedFile }): ReactElement {
         </Text>
         <Text variant="caption" color={failureReason ? 'danger' : 'secondary'}>
           {failureReason
-            ? t(`attachments.failure.${failureReason}`, {
-                name: file.name,
-                limit: MAX_ATTACHMENT_MEGABYTES,
-              })
+            ? describeAttachFailure(file.name, failureReason)
             : formatTypeAndSize(file)}
         </Text>
       </View>

@@ -5,10 +5,10 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { MAX_ATTACHMENT_MEGABYTES } from '../../../db/limits';
 import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
 import { size, spacing } from '../../../theme/tokens';
+import { describeAttachFailure } from '../describeAttachFailure';
 import type { ImportJob } from '../fileImporter';
 
 const MAX_FAILURES_HEIGHT = 200;
@@ -41,9 +41,7 @@ export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
   const jobs = useObservable(fileImporter.activeJobs).filter((job) => job.pageId === pageId);
   const failureMessages = useObservable(fileImporter.failures)
     .filter((failure) => failure.pageId === pageId)
-    .map(({ name, reason }) =>
-      t(`attachments.failure.${reason}`, { name, limit: MAX_ATTACHMENT_MEGABYTES }),
-    );
+    .map(({ name, reason }) => describeAttachFailure(name, reason));
   return (
     <>
       {failureMessages.length > 0 && (

@@ -3,10 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { MAX_ATTACHMENT_MEGABYTES, MAX_SKETCH_PHOTO_COUNT } from '../../../db/limits';
+import { MAX_SKETCH_PHOTO_COUNT } from '../../../db/limits';
 import type { SourceFile } from '../../../device/files';
 import { useServices } from '../../../device/ServicesContext';
 import { getFailureReason } from '../../attachments/attachFailure';
+import { describeAttachFailure } from '../../attachments/describeAttachFailure';
 import { PhotoAccessDialog, type PhotoSource } from '../../attachments/PhotoAccessDialog';
 import { useOpenPicker } from '../../attachments/useOpenPicker';
 import type { SketchSession } from '../SketchSession';
@@ -46,8 +47,7 @@ export function usePhotoInsertion(
     try {
       if (checkPhotoCount()) onInserted(await session.insertPhoto(uri));
     } catch (error) {
-      const values = { name: name ?? t('sketch.photo.unnamed'), limit: MAX_ATTACHMENT_MEGABYTES };
-      onError(t(`attachments.failure.${getFailureReason(error)}`, values));
+      onError(describeAttachFailure(name ?? t('sketch.photo.unnamed'), getFailureReason(error)));
     }
     files.discardTemporaryFile(uri);
   }
