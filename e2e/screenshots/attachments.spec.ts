@@ -1,8 +1,6 @@
 import { test } from '../support/screenshotFixtures';
 import { buildPdfFile, buildTextFile } from '../support/testFiles';
 
-const LONG_PRESS_MS = 800;
-
 test('Attachments strip', async ({ app, attachments, capture, editor, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await capture('attachments-strip', editor.body);
@@ -24,9 +22,9 @@ test('Attachments strip', async ({ app, attachments, capture, editor, page }) =>
   await capture('attachments-importing', page.getByText('Adding 3 of 3…'));
 });
 
-test('Attachment actions', async ({ app, capture, page }) => {
+test('Attachment actions', async ({ app, attachments, capture, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
-  await app.getButton('Forecast.pdf').click({ delay: LONG_PRESS_MS });
+  await attachments.openTileMenu('Forecast.pdf');
   await capture('attachments-menu', app.getButton('Rename'));
   await app.pressInSheet('Rename');
   await page.getByRole('textbox', { name: 'Name' }).clear();

@@ -84,8 +84,8 @@ test('player', async ({ app, audio, capture }) => {
   await capture('audio-player', app.getButton('Play'));
 });
 
-test('damaged recording', async ({ app, audio, capture }) => {
-  await audio.damageSampleRecording('not audio');
+test('damaged recording', async ({ app, attachments, capture }) => {
+  await attachments.launchWithDamagedFiles();
   await app.press('Launch jingle');
   await capture('audio-damaged', app.getHeading('Can’t play this recording'));
 });

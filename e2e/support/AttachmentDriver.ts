@@ -3,6 +3,8 @@ import { buffer } from 'node:stream/consumers';
 import type { AppDriver } from './AppDriver';
 import type { TestFile } from './testFiles';
 
+const LONG_PRESS_MS = 800;
+
 type AddAction = 'Take photo' | 'Choose photos' | 'Choose files';
 
 /** The steps that move files into and out of the app. */
@@ -27,6 +29,27 @@ export class AttachmentDriver {
   async openNewFile(file: TestFile) {
     await this.pickFiles([file]);
     await this.app.press(file.name);
+  }
+
+  async openTileMenu(name: string | RegExp) {
+    await this.app.getButton(name).click({ delay: LONG_PRESS_MS });
+  }
+
+  /** Overwrites every sample file with `text`, and relaunches on the page "Quarterly planning". */
+  async launchWithDamagedFiles(text = 'damaged') {
+    await this.app.launchSample('Work');
+    await this.page.evaluate(async (content) => {
+      const root = await navigator.storage.getDirectory();
+      const documents = await root.getDirectoryHandle('documents');
+      const directory = await documents.getDirectoryHandle('attachments');
+      for await (const name of directory.keys()) {
+        const writable = await (await directory.getFileHandle(name)).createWritable();
+        await new Blob([content]).stream().pipeTo(writable);
+      }
+    }, text);
+    await this.page.reload();
+    await this.app.openCard('Work');
+    await this.app.openCard('Quarterly planning');
   }
 
   /** Shares from another app. In the preview that is a drop on the window. */

@@ -53,24 +53,6 @@ export class AudioDriver {
     await this.app.press('Back 15 seconds');
   }
 
-  /** Overwrites the sample recording with text, and relaunches on its page. */
-  async damageSampleRecording(text: string) {
-    await this.app.launchSample('Work');
-    await this.app.page.evaluate(async (content) => {
-      const root = await navigator.storage.getDirectory();
-      const documents = await root.getDirectoryHandle('documents');
-      const directory = await documents.getDirectoryHandle('attachments');
-      for await (const name of directory.keys()) {
-        if (!name.endsWith('.wav')) continue;
-        const writable = await (await directory.getFileHandle(name)).createWritable();
-        await new Blob([content]).stream().pipeTo(writable);
-      }
-    }, text);
-    await this.app.page.reload();
-    await this.app.openCard('Work');
-    await this.app.openCard('Quarterly planning');
-  }
-
   /** Decodes the file that the player has open, and counts its seconds that are not silent. */
   async countAudibleSeconds() {
     const peaks = await this.element.evaluate(async ({ src }: HTMLAudioElement) => {

@@ -42,8 +42,8 @@ test.describe('on cellular', () => {
     await expect(app.getButton('Play')).toBeVisible();
   });
 
-  test('a photo downloads when it is annotated', async ({ app, page }) => {
-    await app.getButton('Whiteboard.jpg, not on this device').click({ delay: 800 });
+  test('a photo downloads when it is annotated', async ({ app, attachments, page }) => {
+    await attachments.openTileMenu('Whiteboard.jpg, not on this device');
     await app.pressInSheet('Annotate');
     await expect(page.getByRole('radio', { name: 'Highlighter' })).toBeVisible();
   });

@@ -86,7 +86,7 @@ test('a sketch reopens with its photo on a second device that is on cellular', a
   const expectedFrame = await phoneSketch.getItemFrame('Photo 1');
   await phoneSketch.saveSketch();
 
-  await tablet.app.getButton(/^Sketch .*\.png/).click({ delay: 800 });
+  await tablet.attachments.openTileMenu(/^Sketch .*\.png/);
   await tablet.app.pressInSheet('Edit');
   await tablet.page.setViewportSize({ width: 834, height: 1194 });
   const tabletSketch = new SketchDriver(tablet.app);

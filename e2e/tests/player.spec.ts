@@ -6,15 +6,20 @@ test('a recording’s tile starts playing it', async ({ app, page }) => {
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
 });
 
-test('a damaged recording shows an error and keeps its bytes', async ({
-  app,
-  attachments,
-  audio,
-}) => {
-  await audio.damageSampleRecording('not audio');
-  await app.press('Launch jingle');
-  await expect(app.getHeading('Can’t play this recording')).toBeVisible();
-  expect((await attachments.receiveFile('Share')).bytes.toString()).toBe('not audio');
+test.describe('a damaged recording', () => {
+  test.beforeEach(async ({ app, attachments }) => {
+    await attachments.launchWithDamagedFiles('not audio');
+    await app.press('Launch jingle');
+  });
+
+  test('shows an error', async ({ app }) => {
+    await expect(app.getHeading('Can’t play this recording')).toBeVisible();
+  });
+
+  test('keeps its bytes', async ({ app, attachments }) => {
+    await app.getButton('Retry').waitFor();
+    expect((await attachments.receiveFile('Share')).bytes.toString()).toBe('not audio');
+  });
 });
 
 test.describe('a paused player', () => {
