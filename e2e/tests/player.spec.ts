@@ -57,6 +57,23 @@ test.describe('a paused player', () => {
     expect((await attachments.receiveFile('Share')).name).toBe('Theme tune.wav');
   });
 
+  test.describe('whose name ends like an extension', () => {
+    test.beforeEach(async ({ app, page }) => {
+      await app.press('Rename');
+      await page.getByRole('textbox', { name: 'Name' }).fill('Talk on Node.js');
+      await app.pressInSheet('Save');
+    });
+
+    test('shares with the extension of its format', async ({ attachments }) => {
+      expect((await attachments.receiveFile('Share')).name).toBe('Talk on Node.js.wav');
+    });
+
+    test('offers the whole name for editing', async ({ app, page }) => {
+      await app.press('Rename');
+      await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Talk on Node.js');
+    });
+  });
+
   test('Delete closes the file', async ({ app, audio, page }) => {
     await app.press('Delete');
     await expect(page.getByText('Recording moved to Trash')).toBeVisible();

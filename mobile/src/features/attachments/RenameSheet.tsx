@@ -7,11 +7,11 @@ import { TextField } from '../../components/TextField';
 import { useSheet } from '../../components/useSheet';
 import { MAX_ATTACHMENT_NAME_LENGTH } from '../../db/limits';
 import { countCodePoints } from '../../lib/codePoints';
-import { splitFileName } from '../../lib/fileName';
 import { normalizeLine } from '../../lib/normalizeLine';
 import { spacing } from '../../theme/tokens';
 import { useRenameAttachmentMutation } from './attachmentsApi';
 import type { Attachment } from './attachmentsRepository';
+import { splitAttachmentName } from './splitAttachmentName';
 
 interface RenameSheetProps {
   attachment: Attachment;
@@ -24,7 +24,7 @@ export function RenameSheet({ attachment, onClosed }: RenameSheetProps): ReactEl
   const sheet = useSheet(onClosed);
   const inputRef = useRef<TextInput>(null);
   const [renameAttachment, { isError }] = useRenameAttachmentMutation();
-  const { stem: savedStem, extension } = splitFileName(attachment.name);
+  const { stem: savedStem, extension } = splitAttachmentName(attachment);
   const [stemInput, setStemInput] = useState(savedStem);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
