@@ -1,5 +1,5 @@
 import { test } from '../support/screenshotFixtures';
-import { buildPdfFile, buildTextFile } from '../support/testFiles';
+import { buildPdfFile, buildTextFile, OVERSIZED_TEXT } from '../support/testFiles';
 
 test('Share-in', async ({ app, attachments, capture, page }) => {
   await app.launchSample();
@@ -19,4 +19,16 @@ test('Share-in without a Tab', async ({ app, attachments, capture }) => {
   await attachments.shareIn({ text: 'https://example.com/guides/oiling-an-oak-worktop' });
   await app.press('Use offline only');
   await capture('share-in-no-tab', app.getButton('Create a Tab first'));
+});
+
+test('Share-in errors, with the longest names', async ({ app, attachments, capture, page }) => {
+  await app.launch({ sample: 'extreme' });
+  await attachments.shareIn({ text: 'Ask the surveyor about the chimney' });
+  await app.setControls({ isDiskFull: true });
+  await app.press(/^Add to /);
+  await capture('share-in-save-failed', page.getByRole('alert'));
+  await app.press('Cancel');
+  await attachments.shareIn({ text: OVERSIZED_TEXT });
+  await app.press(/^Add to /);
+  await capture('share-in-too-long', page.getByRole('alert'));
 });

@@ -13,6 +13,9 @@ const EXIF_ORIENTATION_6 = Buffer.from(
   'hex',
 );
 
+/** Exceeds the size limit of a page's body. */
+export const OVERSIZED_TEXT = 'The meeting continued.\n'.repeat(100_000);
+
 export function buildTextFile(name: string, text: string): TestFile {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) };
 }

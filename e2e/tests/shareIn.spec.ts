@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { buildPdfFile, buildTextFile } from '../support/testFiles';
+import { buildPdfFile, buildTextFile, OVERSIZED_TEXT } from '../support/testFiles';
 
 test('acceptance 10: a shared PDF is attached on the chosen date and opens', async ({
   app,
@@ -81,4 +81,25 @@ test('a share of only an empty file cannot be added', async ({ app, attachments,
   await attachments.shareIn({ files: [buildTextFile('Blank.pdf', '')] });
   await expect(page.getByText('“Blank.pdf” is empty.')).toBeVisible();
   await expect(app.getButton('Add to Work')).toBeDisabled();
+});
+
+test.describe('text that is too long for the chosen page', () => {
+  test.beforeEach(async ({ app, attachments, page }) => {
+    await app.launchSample();
+    await attachments.shareIn({ text: OVERSIZED_TEXT });
+    await app.choose('Vendor call');
+    await app.press('Add to Work');
+    await expect(page.getByRole('alert')).toContainText('Try a new page');
+  });
+
+  test('loses its error when another page is chosen', async ({ app, page }) => {
+    await app.choose('New page');
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+
+  test('gets other advice if a new page is too small as well', async ({ app, page }) => {
+    await app.choose('New page');
+    await app.press('Add to Work');
+    await expect(page.getByRole('alert')).toContainText('Share it in parts');
+  });
 });

@@ -34,7 +34,7 @@ export function ShareInScreen({ navigation, route }: ScreenProps<'ShareIn'>): Re
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const files = useSharedFiles(content.files);
-  const { submitShare, errorKey } = useSubmitShare({ navigation, route });
+  const { submitShare, failure } = useSubmitShare({ navigation, route });
   const { lastTabId } = useSettings();
   const [chosenTabId, setChosenTabId] = useState<string | null>(null);
   const [date, setDate] = useState(useCalendar().today);
@@ -92,7 +92,7 @@ export function ShareInScreen({ navigation, route }: ScreenProps<'ShareIn'>): Re
           <PageChoice pages={pages} selectedPageId={pageId} onSelect={setChosenPageId} />
         </ScreenScrollView>
         <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-          {errorKey && <Banner message={t(errorKey)} />}
+          {failure?.pageId === pageId && <Banner message={failure.message} />}
           <Button
             label={tab ? t('shareIn.confirm', { tab: tab.name }) : t('shareIn.needsTab')}
             disabled={!tab || !hasUsableContent}

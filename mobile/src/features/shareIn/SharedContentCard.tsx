@@ -13,6 +13,8 @@ import { Thumbnail } from '../attachments/Thumbnail';
 import type { SharedFile } from './useSharedFiles';
 
 const COLLAPSED_FILE_COUNT = 3;
+/** Fills the preview's lines. Layout would otherwise measure the whole text, which can be megabytes. */
+const MAX_PREVIEW_LENGTH = 500;
 const LINK_PATTERN = /^https?:\/\/\S+$/;
 
 function FileRow({ file }: { file: SharedFile }): ReactElement {
@@ -48,7 +50,7 @@ function TextRow({ content: { title, text } }: { content: SharedContent }): Reac
           {title || t(LINK_PATTERN.test(text) ? 'shareIn.link' : 'shareIn.text')}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={3}>
-          {text}
+          {text.slice(0, MAX_PREVIEW_LENGTH)}
         </Text>
       </View>
     </View>

@@ -4,7 +4,7 @@ import { MAX_BODY_BYTES } from '../../db/limits';
 import type { SharedContent } from '../../device/shareIntents';
 import { UnreadableBodyError } from '../editor/body';
 import { createEditorSessions } from '../editor/editorSessions';
-import { getPageContent, savePageContent } from '../pages/pagesRepository';
+import { createPage, getPageContent, savePageContent } from '../pages/pagesRepository';
 import { BodyTooLargeError, saveSharedContent } from './saveSharedContent';
 
 async function createShareTarget() {
@@ -34,6 +34,13 @@ test('text follows the unsaved edits of an open page', async () => {
   session.applySplice({ index: 0, deleteCount: 1, blocks: [buildParagraph('Unsaved')] });
   await saveShare({ text: 'One\r\n\r\nTwo' }, pageId);
   expect((await getPageContent(database, pageId)).plainText).toBe('Unsaved\nOne\n\nTwo');
+});
+
+test('text starts on the first line of an empty page', async () => {
+  const { database, tabId, saveShare } = await createShareTarget();
+  const pageId = await createPage(database, { tabId, date: TODAY });
+  await saveShare({ text: 'Shared' }, pageId);
+  expect((await getPageContent(database, pageId)).plainText).toBe('Shared');
 });
 
 test('refuses text that exceeds the size limit of a page', async () => {

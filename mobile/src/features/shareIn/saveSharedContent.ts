@@ -6,7 +6,7 @@ import { exceedsUtf8Bytes, takeCodePoints } from '../../lib/codePoints';
 import { splitFileName } from '../../lib/fileName';
 import { normalizeLine } from '../../lib/normalizeLine';
 import type { FileImporter } from '../attachments/fileImporter';
-import { isTextOverLimit, serializeBody, type BodyNode } from '../editor/body';
+import { EMPTY_BODY, isTextOverLimit, serializeBody, type BodyNode } from '../editor/body';
 import type { EditorSessions } from '../editor/editorSessions';
 import { createPage, type PageLocation } from '../pages/pagesRepository';
 
@@ -77,7 +77,9 @@ async function appendText(
     const blocks = toParagraphs(text);
     const existingBlocks = session.getBlocks();
     assertBodyFits(existingBlocks.concat(blocks));
-    session.applySplice({ index: existingBlocks.length, deleteCount: 0, blocks });
+    // An empty body has one empty paragraph, which the text replaces.
+    const deleteCount = serializeBody(existingBlocks).bodyJson === EMPTY_BODY.bodyJson ? 1 : 0;
+    session.applySplice({ index: existingBlocks.length - deleteCount, deleteCount, blocks });
   } finally {
     await editorSessions.release(session);
   }

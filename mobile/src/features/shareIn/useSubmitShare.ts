@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../device/ServicesContext';
+import { i18n } from '../../i18n/i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../startup/runtime';
 import { UnreadableBodyError } from '../editor/body';
@@ -8,14 +9,26 @@ import { BodyTooLargeError, saveSharedContent, type ShareDestination } from './s
 /** The routes that can have an editor mounted. */
 const EDITOR_ROUTE_NAMES = ['Day', 'Page'];
 
-interface ShareSubmission {
-  submitShare: (destination: ShareDestination) => Promise<void>;
-  errorKey: 'shareIn.textTooLong' | 'shareIn.pageReadOnly' | 'common.writeFailed' | null;
+interface ShareFailure {
+  /** The destination that failed. Null is a new page. */
+  pageId: string | null;
+  message: string;
 }
 
-function getErrorKey(error: unknown): ShareSubmission['errorKey'] {
-  if (error instanceof BodyTooLargeError) return 'shareIn.textTooLong';
-  return error instanceof UnreadableBodyError ? 'shareIn.pageReadOnly' : 'common.writeFailed';
+interface ShareSubmission {
+  submitShare: (destination: ShareDestination) => Promise<void>;
+  failure: ShareFailure | null;
+}
+
+function describeError(error: unknown, pageId: string | null): string {
+  if (error instanceof BodyTooLargeError) {
+    return i18n.t(
+      pageId === null ? 'shareIn.textTooLong.newPage' : 'shareIn.textTooLong.existingPage',
+    );
+  }
+  return i18n.t(
+    error instanceof UnreadableBodyError ? 'shareIn.pageReadOnly' : 'common.writeFailed',
+  );
 }
 
 /** Saves the share and opens its page. Leaving the screen without that discards the shared files. */
@@ -24,7 +37,7 @@ export function useSubmitShare({ navigation, route }: ScreenProps<'ShareIn'>): S
   const runtime = useRuntime();
   const { files } = useServices();
   const isSubmitted = useRef(false);
-  const [errorKey, setErrorKey] = useState<ShareSubmission['errorKey']>(null);
+  const [failure, setFailure] = useState<ShareFailure | null>(null);
 
   useEffect(
     () =>
@@ -55,9 +68,10 @@ export function useSubmitShare({ navigation, route }: ScreenProps<'ShareIn'>): S
       openPage(await saveSharedContent(runtime, content, destination), destination);
     } catch (error) {
       isSubmitted.current = false;
-      setErrorKey(getErrorKey(error));
+      const { pageId } = destination;
+      setFailure({ pageId, message: describeError(error, pageId) });
     }
   }
 
-  return { submitShare, errorKey };
+  return { submitShare, failure };
 }
