@@ -70,6 +70,13 @@ test('invalid files are named, and the rest of the selection is attached', async
   await expect(attachments.strip.getByRole('button', { name: /\./ })).toHaveText([/Notes.txt/]);
 });
 
+test('a dialog lists more than two invalid files', async ({ app, attachments, page }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await attachments.pickFiles(['A.pdf', 'B.pdf', 'C.pdf'].map((name) => buildTextFile(name, '')));
+  await app.press('See why');
+  await expect(page.getByRole('dialog').getByText(/is empty/)).toHaveCount(3);
+});
+
 test('a full disk is reported and leaves no file', async ({ app, attachments, page }) => {
   await app.launchSample('Work', 'Vendor call');
   const initialFileCount = await attachments.countStoredFiles();

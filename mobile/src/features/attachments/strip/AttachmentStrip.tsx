@@ -9,6 +9,7 @@ import { useListAttachmentsQuery } from '../attachmentsApi';
 import type { Attachment } from '../attachmentsRepository';
 import { RenameSheet } from '../RenameSheet';
 import { AddAttachmentButton } from './AddAttachmentButton';
+import { ImportFailures } from './ImportFailures';
 import { ImportStatus } from './ImportStatus';
 import { TileList } from './TileList';
 import { TileMenu } from './TileMenu';
@@ -33,6 +34,7 @@ export function AttachmentStrip({ pageId, isCollapsed }: AttachmentStripProps): 
     >
       <DraftBanners pageId={pageId} />
       <FailedUploadsBanner pageId={pageId} style={styles.banner} />
+      <ImportFailures pageId={pageId} />
       <ImportStatus pageId={pageId} />
       <View style={styles.row}>
         <AddAttachmentButton pageId={pageId} isLabelled={attachments?.length === 0} />

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
 import { size, spacing } from '../../../theme/tokens';
-import { describeAttachFailure } from '../describeAttachFailure';
 import type { ImportJob } from '../fileImporter';
-
-const MAX_FAILURES_HEIGHT = 200;
 
 function ImportProgress({ job }: { job: ImportJob }): ReactElement {
   const { t } = useTranslation();
@@ -34,24 +30,13 @@ function ImportProgress({ job }: { job: ImportJob }): ReactElement {
   );
 }
 
-/** Shows the page's imports in progress, and the files that could not be attached. */
+/** Shows the page's imports in progress. */
 export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
   const { t } = useTranslation();
   const { fileImporter } = useRuntime();
   const jobs = useObservable(fileImporter.activeJobs).filter((job) => job.pageId === pageId);
-  const failureMessages = useObservable(fileImporter.failures)
-    .filter((failure) => failure.pageId === pageId)
-    .map(({ name, reason }) => describeAttachFailure(name, reason));
   return (
     <>
-      {failureMessages.length > 0 && (
-        <ScrollView alwaysBounceVertical={false} style={styles.failures}>
-          <Banner
-            message={failureMessages.join('\n')}
-            action={{ label: t('common.ok'), onPress: () => fileImporter.dismissFailures(pageId) }}
-          />
-        </ScrollView>
-      )}
       {jobs.map((job) => (
         <ImportProgress key={job.id} job={job} />
       ))}
@@ -60,7 +45,6 @@ export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  failures: { maxHeight: MAX_FAILURES_HEIGHT, marginHorizontal: spacing.lg },
   job: {
     minHeight: size.touchTarget,
     flexDirection: 'row',

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useSheet } from '../../../components/useSheet';
+import { spacing } from '../../../theme/tokens';
+
+interface FailureListDialogProps {
+  messages: string[];
+  onClosed: () => void;
+}
+
+export function FailureListDialog({ messages, onClosed }: FailureListDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet(onClosed);
+  return (
+    <Sheet
+      isDialog
+      sheet={sheet}
+      title={t('attachments.import.failuresTitle')}
+      footer={<Button label={t('common.ok')} onPress={() => sheet.close()} />}
+    >
+      <View style={styles.list}>
+        {messages.map((message, index) => (
+          <Text key={index} color="secondary">
+            {message}
+          </Text>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.md, marginHorizontal: spacing.xs } });
