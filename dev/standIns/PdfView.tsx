@@ -15,7 +15,8 @@ export function PdfView(props: PdfViewProps): ReactElement {
     <iframe
       title="PDF"
       srcDoc={FRAME_HTML}
-      style={{ flex: 1, border: 0 }}
+      // A frame is transparent only if its element has the colour scheme of its document.
+      style={{ flex: 1, border: 0, colorScheme: 'light' }}
       onLoad={({ currentTarget }) =>
         void (currentTarget.contentWindow as PdfFrameWindow).showPdf(props)
       }

@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { createStylesHook } from '../../theme/theme';
 import { radius, size } from '../../theme/tokens';
 
@@ -18,19 +20,26 @@ export function Thumbnail({
   edgeLength = size.thumbnail,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  function renderContent(): ReactNode {
+    if (uri === null) return placeholder;
+    if (uri === failedUri) return <Icon icon={ImageOff} size="large" color="secondary" />;
+    // Decoded at the size of the frame. A disk cache would keep a copy after a purge.
+    return (
+      <Image
+        enforceEarlyResizing
+        cachePolicy="memory"
+        source={{ uri }}
+        style={StyleSheet.absoluteFill}
+        onError={() => setFailedUri(uri)}
+      />
+    );
+  }
+
   return (
     <View aria-hidden style={[styles.frame, { width: edgeLength, height: edgeLength }]}>
-      {uri === null ? (
-        placeholder
-      ) : (
-        // Decoded at the size of the frame. A disk cache would keep a copy after a purge.
-        <Image
-          enforceEarlyResizing
-          cachePolicy="memory"
-          source={{ uri }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {renderContent()}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { getTabColour } from '../../../theme/palette';
 import { TabAccent } from '../../../theme/TabAccent';
 import { RecordingPlayer } from '../../audio/player/RecordingPlayer';
@@ -11,6 +10,7 @@ import { formatTypeAndSize, getFileType } from '../fileType';
 import { toOutgoingFile } from '../toOutgoingFile';
 import { useFileUri } from '../useFileUri';
 import { PdfContent } from './PdfContent';
+import { StateScrollView } from './StateScrollView';
 import { SystemViewerButton } from './SystemViewerButton';
 import { ViewerFrame } from './ViewerFrame';
 
@@ -27,9 +27,9 @@ function FileContent({ attachment, shouldAutoplay }: FileViewerProps): ReactElem
 
   if (uri === null) {
     return (
-      <ScreenScrollView>
+      <StateScrollView>
         <MissingFileState attachment={attachment} />
-      </ScreenScrollView>
+      </StateScrollView>
     );
   }
   if (attachment.kind === 'audio') {
@@ -38,7 +38,7 @@ function FileContent({ attachment, shouldAutoplay }: FileViewerProps): ReactElem
   const file = toOutgoingFile(attachment, uri);
   if (fileType.name === 'pdf') return <PdfContent file={file} />;
   return (
-    <ScreenScrollView>
+    <StateScrollView>
       <TabAccent colour={getTabColour(fileType.accentName)}>
         <EmptyState
           icon={fileType.icon}
@@ -48,7 +48,7 @@ function FileContent({ attachment, shouldAutoplay }: FileViewerProps): ReactElem
           <SystemViewerButton file={file} label={t('attachments.systemViewer.open')} />
         </EmptyState>
       </TabAccent>
-    </ScreenScrollView>
+    </StateScrollView>
   );
 }
 

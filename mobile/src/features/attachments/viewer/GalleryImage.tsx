@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { EmptyState } from '../../../components/EmptyState';
+import { spacing } from '../../../theme/tokens';
 import type { Attachment } from '../attachmentsRepository';
 import { useFileUri } from '../useFileUri';
 
@@ -18,11 +19,13 @@ export function GalleryImage({ image }: { image: Attachment }): ReactElement | n
   if (uri === null) return null;
   if (uri === failedUri) {
     return (
-      <EmptyState
-        icon={ImageOff}
-        title={t('attachments.damagedImage.title')}
-        message={t('attachments.damagedImage.message')}
-      />
+      <View style={{ width: windowSize.width, paddingHorizontal: spacing.lg }}>
+        <EmptyState
+          icon={ImageOff}
+          title={t('attachments.damagedImage.title')}
+          message={t('attachments.damagedImage.message')}
+        />
+      </View>
     );
   }
   return (

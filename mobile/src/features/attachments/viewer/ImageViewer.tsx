@@ -4,7 +4,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../../components/IconButton';
 import { APP_ACCENT } from '../../../theme/palette';
@@ -15,6 +14,7 @@ import type { Attachment } from '../attachmentsRepository';
 import { formatFileSize } from '../fileType';
 import { useFileUri } from '../useFileUri';
 import { GalleryImage } from './GalleryImage';
+import { StateScrollView } from './StateScrollView';
 import { ViewerFrame } from './ViewerFrame';
 
 const MAX_ZOOM_SCALE = 4;
@@ -88,13 +88,11 @@ export function ImageViewer({
       >
         {/* Not a gallery item, because the gallery's gesture layer would cover its buttons. */}
         {isMissing && (
-          <View style={styles.missingFile}>
+          <StateScrollView>
             <MissingFileState key={visibleImage.id} attachment={visibleImage} />
-          </View>
+          </StateScrollView>
         )}
       </ViewerFrame>
     </ThemeContext>
   );
 }
-
-const styles = StyleSheet.create({ missingFile: { marginVertical: 'auto' } });

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
-import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Text } from '../../../components/Text';
 import type { OutgoingFile } from '../../../device/fileSharing';
 import type { PdfFailure, PdfPosition } from '../../../device/pdfView';
@@ -11,6 +10,7 @@ import { useServices } from '../../../device/ServicesContext';
 import { createStylesHook } from '../../../theme/theme';
 import { radius, spacing } from '../../../theme/tokens';
 import { PdfPasswordForm } from './PdfPasswordForm';
+import { StateScrollView } from './StateScrollView';
 import { SystemViewerButton } from './SystemViewerButton';
 
 export function PdfContent({ file }: { file: OutgoingFile }): ReactElement {
@@ -31,7 +31,7 @@ export function PdfContent({ file }: { file: OutgoingFile }): ReactElement {
   }
   if (failure === 'damaged') {
     return (
-      <ScreenScrollView>
+      <StateScrollView>
         <EmptyState
           icon={TriangleAlert}
           title={t('attachments.pdf.damaged.title')}
@@ -39,7 +39,7 @@ export function PdfContent({ file }: { file: OutgoingFile }): ReactElement {
         >
           <SystemViewerButton file={file} label={t('attachments.pdf.damaged.action')} />
         </EmptyState>
-      </ScreenScrollView>
+      </StateScrollView>
     );
   }
   return (
