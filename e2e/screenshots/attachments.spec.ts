@@ -1,6 +1,8 @@
 import { test } from '../support/screenshotFixtures';
 import { buildPdfFile, buildTextFile } from '../support/testFiles';
 
+const LIST_SQL = 'SELECT * FROM liveAttachments';
+
 test('Attachments strip', async ({ app, attachments, capture, editor, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await capture('attachments-strip', editor.body);
@@ -60,6 +62,9 @@ test('File viewer', async ({ app, attachments, capture, page }) => {
   await app.press('Back');
   await attachments.openNewFile(await buildPdfFile('Payslip.pdf', { password: 'oak' }));
   await capture('viewer-pdf-password', app.getButton('Open PDF'));
+  await page.getByLabel('PDF password').fill('elm');
+  await app.press('Open PDF');
+  await capture('viewer-pdf-wrong-password', page.getByRole('alert'));
   await app.press('Back');
   await attachments.openNewFile(
     buildTextFile('Budget for the second half of the financial year.xlsx', 'x'),
@@ -80,6 +85,39 @@ test('Files that are not on the device', async ({ app, capture, editor }) => {
   await app.press('Back');
   await app.press('Warehouse.jpg, not on this device');
   await capture('viewer-photo-missing', app.getHeading('Not on this device'));
+});
+
+test('A damaged picture', async ({ app, attachments, capture, editor }) => {
+  await attachments.launchWithDamagedFiles();
+  await capture('attachments-damaged', editor.body);
+  await app.press('Whiteboard.jpg');
+  await capture('viewer-photo-damaged', app.getHeading('Couldn’t show this picture'));
+});
+
+test('Attachments that do not load', async ({ app, capture, editor, page }) => {
+  await app.launchSample('Work');
+  await app.setControls({ failingSql: LIST_SQL });
+  await app.openCard('Vendor call');
+  await editor.body.waitFor();
+  await capture('attachments-load-failed', app.getButton('Retry'));
+  await page.reload();
+  await app.openCard('Work');
+  await app.openCard('Quarterly planning');
+  await app.getButton('Forecast.pdf').waitFor();
+  await app.setControls({ failingSql: LIST_SQL });
+  await app.press('Forecast.pdf');
+  await capture('viewer-load-failed', app.getHeading('Couldn’t load this'));
+});
+
+test('Many files on a full disk', async ({ app, attachments, capture, page }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await app.setControls({ isDiskFull: true });
+  await attachments.pickFiles(
+    Array.from({ length: 12 }, (_, index) => buildTextFile(`Invoice ${index + 1}.pdf`, 'x')),
+  );
+  await capture('attachments-disk-full', page.getByText('12 files couldn’t be attached.'));
+  await app.press('See why');
+  await capture('attachments-failure-list', app.getHeading('Not attached'));
 });
 
 test('A pasted image', async ({ app, capture, editor, page }) => {

@@ -38,7 +38,7 @@ test('recorder failures', async ({ app, audio, capture, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await app.setControls({ microphonePermission: 'denied' });
   await app.press('Record audio');
-  await capture('audio-permission', app.getHeading('Allow the microphone'));
+  await capture('audio-permission', app.getHeading('Microphone access is off'));
   await app.pressInSheet('Cancel');
   await app.setControls({ microphonePermission: 'foregroundOnly' });
   await audio.startRecording(2);
@@ -67,7 +67,7 @@ test('recording ended by the system', async ({ app, audio, capture, page }) => {
   await app.launchSample('Work', 'Quarterly planning');
   await audio.startRecording(2);
   await app.setControls({ isCaptureEnded: true });
-  await capture('audio-ended-by-system', page.getByText(/stopped outside Daybinder/));
+  await capture('audio-ended-by-system', page.getByText(/^Your device stopped/));
 });
 
 test('empty recording', async ({ app, audio, capture, page }) => {

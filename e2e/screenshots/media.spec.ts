@@ -1,4 +1,6 @@
 import { mergeTests } from '@playwright/test';
+import { AccountDriver } from '../support/AccountDriver';
+import { AppDriver } from '../support/AppDriver';
 import { launchWithRemoteFiles } from '../support/mediaSteps';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
@@ -67,4 +69,23 @@ test('downloads', async ({ app, account, capture, context, mockServer, page }) =
   mockServer.setFault({ status: 401 });
   await context.setOffline(false);
   await capture('media-download-signed-out', app.getHeading('Sign in to download'));
+});
+
+test('a file of another device', async ({ app, account, browser, capture, mockServer, page }) => {
+  const otherApp = new AppDriver(await browser.newPage());
+  const server = { url: mockServer.url, readCode: () => Promise.resolve(TEST_LOGIN.code) };
+  const otherAccount = new AccountDriver(otherApp, server);
+  await otherAccount.launch({ sample: 'default', controls: { heldTransferBytes: 0 } });
+  await otherAccount.openAccount();
+  await otherAccount.signIn(TEST_LOGIN.email);
+  await account.launchSignedIn(TEST_LOGIN.email);
+  for (const device of [app, otherApp]) {
+    await device.openCard('Work');
+    await device.openCard('Quarterly planning');
+    await device.press(/^Forecast\.pdf/);
+  }
+  await capture('media-not-uploaded', page.getByText('another device'));
+  await otherApp.press('Delete');
+  await capture('viewer-deleted', app.getHeading('This attachment was deleted'));
+  await otherApp.page.close();
 });
