@@ -81,7 +81,7 @@ func TestServerKilledDuringPushesAndUploads(t *testing.T) {
 	}
 
 	fileCountBeforeCleanup := len(listMediaFiles(t, device.Server))
-	device.Server.AdvanceClock(day)
+	device.Server.AdvanceClock(leaseDuration)
 	device.Server.RunJob(jobs.TypeDeleteMedia)
 	state := device.PullAll()
 	remoteKeys := map[string]string{}

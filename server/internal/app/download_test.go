@@ -23,20 +23,29 @@ func TestDownloadReturnsTheUploadedBytes(t *testing.T) {
 	}
 }
 
-func TestDownloadIsNeverRenderedAndKeepsTheNameAsText(t *testing.T) {
-	const name = "смета \"50%\"\r\nSet-Cookie: a=b.html"
+func fetchDownloadHeader(t *testing.T, attachmentFields fields) http.Header {
 	device, _, page := startDeviceWithPage(t)
-	attachment := overrideFields(buildAttachment(page, 3), fields{"name": name, "mime": "text/html"})
+	attachment := overrideFields(buildAttachment(page, 3), attachmentFields)
 	device.MustPush(attachment)
+	return device.Get(getDownloadPath(t, uploadContent(device, attachment, "<p>"))).Header
+}
 
-	header := device.Get(getDownloadPath(t, uploadContent(device, attachment, "<p>"))).Header
+func TestDownloadIsNeverRendered(t *testing.T) {
+	header := fetchDownloadHeader(t, fields{"name": "Plan.html", "mime": "text/html"})
 
-	disposition, parameters, err := mime.ParseMediaType(header.Get("Content-Disposition"))
-	require.NoError(t, err)
-	assert.Equal(t, "attachment", disposition)
-	assert.Equal(t, name, parameters["filename"])
+	assert.Equal(t, "attachment; filename=Plan.html", header.Get("Content-Disposition"))
 	assert.Equal(t, "application/octet-stream", header.Get("Content-Type"))
 	assert.Equal(t, "nosniff", header.Get("X-Content-Type-Options"))
+}
+
+func TestDownloadKeepsTheNameAsText(t *testing.T) {
+	const name = "смета \"50%\"\r\nSet-Cookie: a=b.html"
+
+	header := fetchDownloadHeader(t, fields{"name": name})
+
+	_, parameters, err := mime.ParseMediaType(header.Get("Content-Disposition"))
+	require.NoError(t, err)
+	assert.Equal(t, name, parameters["filename"])
 }
 
 func TestDownloadHonoursOneByteRange(t *testing.T) {

@@ -2,13 +2,11 @@ package app_test
 
 import (
 	"fmt"
-	"io"
 	"net"
 	"net/http"
 	"path/filepath"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -44,31 +42,10 @@ func listMediaFiles(t *testing.T, server *testserver.Server) []string {
 	return files
 }
 
-// openRawRequest writes the start of a request. rest follows the Authorization header.
-func openRawRequest(t *testing.T, device *testserver.Client, methodAndPath, rest string) *net.TCPConn {
-	conn, err := new(net.Dialer).DialContext(t.Context(), "tcp", device.Server.Address)
-	require.NoError(t, err)
-	t.Cleanup(func() { _ = conn.Close() })
-	require.NoError(t, conn.SetDeadline(time.Now().Add(testserver.Timeout)))
-	_, err = fmt.Fprintf(conn, "%s HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer %s\r\n%s", methodAndPath, device.Token, rest)
-	require.NoError(t, err)
-	return conn.(*net.TCPConn)
-}
-
 // startPartialUpload sends the first half of sizeBytes, and waits until the server is storing it.
 func startPartialUpload(t *testing.T, device *testserver.Client, attachment mutation, sizeBytes int) *net.TCPConn {
 	conn := openRawRequest(t, device, "PUT /media/"+attachment.ID,
 		fmt.Sprintf("Content-Length: %d\r\n\r\n%s", sizeBytes, strings.Repeat("a", sizeBytes/2)))
 	testserver.WaitUntil(t, func() bool { return len(listMediaFiles(t, device.Server)) == 1 })
 	return conn
-}
-
-// finishRawRequest sends byteCount more bytes, ends the input and returns all that the server sent.
-func finishRawRequest(t *testing.T, conn *net.TCPConn, byteCount int) string {
-	_, err := conn.Write(make([]byte, byteCount))
-	require.NoError(t, err)
-	require.NoError(t, conn.CloseWrite())
-	response, err := io.ReadAll(conn)
-	require.NoError(t, err)
-	return string(response)
 }

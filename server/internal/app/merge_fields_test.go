@@ -126,7 +126,7 @@ func TestUpdatedAtIsTheHighestFieldTimestamp(t *testing.T) {
 	assert.Equal(t, buildTime(2), device.PullAll().Tabs[tab.ID].UpdatedAt)
 }
 
-func TestNullClearsAFieldAndAbsenceKeepsIt(t *testing.T) {
+func TestNullClearsOnlyItsOwnField(t *testing.T) {
 	device, tab, page := startDeviceWithPage(t)
 	task := overrideFields(buildTask(tab), fields{"pageId": page.ID, "dueAt": buildTime(9)})
 	device.MustPush(task)

@@ -111,7 +111,7 @@ func TestPurgeIncludesTheAttachmentsOfAPageMovedInTheSamePush(t *testing.T) {
 	assert.Contains(t, device.PullAll().Tombstones, attachment.Key())
 }
 
-func TestPurgeSparesAPageMovedOutInTheSamePush(t *testing.T) {
+func TestPurgeKeepsAPageMovedOutInTheSamePush(t *testing.T) {
 	device, tab, page := startDeviceWithPage(t)
 	otherTab := buildTab()
 

@@ -32,18 +32,29 @@ func startS3(t *testing.T) (settings testserver.Settings, countObjects func() in
 	}
 }
 
-func TestS3BucketStoresServesAndDeletesAFile(t *testing.T) {
+// startDeviceWithS3File uploads content to a new bucket.
+func startDeviceWithS3File(t *testing.T, content string) (device *testserver.Client, downloadPath string, countObjects func() int) {
 	settings, countObjects := startS3(t)
 	device, tab := testserver.Start(t, settings).NewDevice(ownerEmail), buildTab()
 	page := buildPage(tab, "text")
 	device.MustPush(tab, page)
+	_, downloadPath = attachFile(t, device, page, content)
+	require.Equal(t, 1, countObjects())
+	return device, downloadPath, countObjects
+}
 
-	_, path := attachFile(t, device, page, strings.Repeat("a", 20<<20)+"end")
-	assert.Equal(t, 1, countObjects())
+func TestS3BucketServesARangeOfAMultipartFile(t *testing.T) {
+	device, path, _ := startDeviceWithS3File(t, strings.Repeat("a", 20<<20)+"end")
 
 	device.Header.Set("Range", "bytes=-4")
+
 	assert.Equal(t, "aend", string(device.Get(path).Body))
+}
+
+func TestDeletingAnAccountEmptiesItsS3Prefix(t *testing.T) {
+	device, _, countObjects := startDeviceWithS3File(t, "content")
 
 	device.Send(http.MethodDelete, "/account", nil)
+
 	assert.Zero(t, countObjects())
 }

@@ -72,6 +72,18 @@ func TestCompletedUploadSurvivesTheDeletionJob(t *testing.T) {
 	assert.Equal(t, "content", string(device.Get(path).Body))
 }
 
+func TestReplacedFileSurvivesTheDeletionJob(t *testing.T) {
+	device, _, page := startDeviceWithPage(t)
+	attachment, path := attachFile(t, device, page, "content")
+	require.NoError(t, os.Remove(listMediaFiles(t, device.Server)[0]))
+	uploadContent(device, attachment, "content")
+
+	device.Server.AdvanceClock(day)
+	device.Server.RunJob(jobs.TypeDeleteMedia)
+
+	assert.Equal(t, "content", string(device.Get(path).Body))
+}
+
 func TestUploadOfAnotherSizeIsRefused(t *testing.T) {
 	device, attachment := startDeviceWithAttachment(t, 5)
 
@@ -82,7 +94,7 @@ func TestUploadOfAnotherSizeIsRefused(t *testing.T) {
 	assert.Empty(t, listMediaFiles(t, device.Server))
 }
 
-func TestInterruptedUploadLeavesNothingBehind(t *testing.T) {
+func TestInterruptedUploadStoresNoFile(t *testing.T) {
 	device, attachment := startDeviceWithAttachment(t, uploadBytes)
 	upload := startPartialUpload(t, device, attachment, uploadBytes)
 
@@ -93,7 +105,7 @@ func TestInterruptedUploadLeavesNothingBehind(t *testing.T) {
 	assert.Nil(t, device.PullAll().Attachments[attachment.ID].RemoteKey)
 }
 
-func TestPurgeDuringAnUploadLeavesNothingBehind(t *testing.T) {
+func TestPurgeDuringAnUploadStoresNoFile(t *testing.T) {
 	device, attachment := startDeviceWithAttachment(t, uploadBytes)
 	upload := startPartialUpload(t, device, attachment, uploadBytes)
 	deleteAndPurge(device, attachment)

@@ -18,9 +18,12 @@ import (
 // with the change that releases the objects, so it depends on neither Redis nor the blob store.
 type deletion struct {
 	KeyPrefix string `gorm:"primaryKey"`
-	// DueAt is the zero time for a deletion that is due at once.
+	// DueAt is dueImmediately, unless the deletion is a lease.
 	DueAt time.Time
 }
+
+// dueImmediately is the zero time.
+var dueImmediately time.Time
 
 // TableName implements GORM's Tabler.
 func (deletion) TableName() string { return "media_deletions" }
@@ -49,8 +52,12 @@ func (s *Service) RunAccountDeletion(ctx context.Context, userID string) error {
 
 // RunDueDeletions performs the recorded deletions that are due. A failed one stays recorded.
 func (s *Service) RunDueDeletions(ctx context.Context) error {
+	db := s.db.WithContext(ctx)
+	if err := expireLeases(db, s.now()); err != nil {
+		return fmt.Errorf("expire upload leases: %w", err)
+	}
 	var deletions []deletion
-	if err := s.db.WithContext(ctx).Find(&deletions, "due_at <= ?", s.now()).Error; err != nil {
+	if err := db.Find(&deletions, "due_at = ?", dueImmediately).Error; err != nil {
 		return fmt.Errorf("list media deletions: %w", err)
 	}
 	failures := make([]error, len(deletions))

@@ -30,6 +30,8 @@ const s3PartBytes = 5 << 20
 // Upload stores body as the attachment's file and returns its remoteKey. If the attachment has a
 // file already, that file stays.
 func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body io.Reader) (string, error) {
+	ctx, stopLeaseRenewal := context.WithCancel(ctx)
+	defer stopLeaseRenewal()
 	db := s.db.WithContext(ctx)
 	attachment, err := findAttachment(db, userID, "id", attachmentID)
 	if err != nil {
@@ -43,18 +45,18 @@ func (s *Service) Upload(ctx context.Context, userID, attachmentID string, body 
 		return "", err
 	}
 
-	// Each attempt writes its own object. The deletion is recorded first and cancelled by the
-	// commit, so not even a crash leaves an unreferenced object.
+	// Each attempt writes its own object. The lease is acquired first and released by the commit,
+	// so not even a crash leaves an unreferenced object.
 	candidateKey := uuid.NewString()
-	cleanup := deletion{KeyPrefix: buildObjectKey(userID, candidateKey), DueAt: s.now().Add(2 * TransferTimeout)}
-	if err := db.Create(&cleanup).Error; err != nil {
+	cleanup := deletion{KeyPrefix: buildObjectKey(userID, candidateKey)}
+	if err := s.acquireLease(ctx, cleanup.KeyPrefix); err != nil {
 		return "", err
 	}
 	if err := s.writeObject(ctx, cleanup.KeyPrefix, body, attachment.SizeBytes); err != nil {
 		return "", errors.Join(err, s.runDeletion(ctx, cleanup))
 	}
 	remoteKey, err := s.commitUpload(ctx, userID, attachmentID, candidateKey)
-	// After any other error the commit may have succeeded, so only the scheduled deletion is safe.
+	// After any other error the commit may have succeeded, so only the lease's expiry is safe.
 	if _, isRefused := errors.AsType[*apierr.Error](err); isRefused || remoteKey != candidateKey {
 		err = errors.Join(err, s.runDeletion(ctx, cleanup))
 	}
@@ -68,10 +70,14 @@ func (s *Service) repeatUpload(ctx context.Context, attachment *model.Attachment
 	if err != nil {
 		return fmt.Errorf("check object %s: %w", key, err)
 	}
-	if !exists {
-		return s.writeObject(ctx, key, body, attachment.SizeBytes)
+	if exists {
+		return discardBody(body)
 	}
-	return discardBody(body)
+	// This prefix matches only fileblob's partial files, <key>.<time>.tmp, so the lease needs no release.
+	if err := s.acquireLease(ctx, key+"."); err != nil {
+		return err
+	}
+	return s.writeObject(ctx, key, body, attachment.SizeBytes)
 }
 
 // discardBody lets a phone receive the response, which it reads only after it has sent all of body.
@@ -151,7 +157,7 @@ func (s *Service) commitUpload(ctx context.Context, userID, attachmentID, candid
 		if err := s.checkLimits(tx, attachment); err != nil {
 			return err
 		}
-		if err := tx.Delete(&deletion{KeyPrefix: buildObjectKey(userID, candidateKey)}).Error; err != nil {
+		if err := releaseLease(tx, buildObjectKey(userID, candidateKey)); err != nil {
 			return err
 		}
 		return tx.Model(attachment).Updates(map[string]any{"remote_key": candidateKey, "sequence": user.AllocateSequence()}).Error

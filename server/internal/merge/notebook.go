@@ -78,15 +78,15 @@ func (n *Notebook) insertRow(row model.Row) {
 	n.markChanged(row.Key())
 }
 
-// listLineage returns the row and its ancestors.
-func (n *Notebook) listLineage(row model.Row) []model.Row {
-	lineage := []model.Row{row}
+// listWithAncestors returns the row and its ancestors.
+func (n *Notebook) listWithAncestors(row model.Row) []model.Row {
+	rows := []model.Row{row}
 	for _, key := range row.ParentKeys() {
 		if parent := n.Rows[key]; parent != nil {
-			lineage = append(lineage, n.listLineage(parent)...)
+			rows = append(rows, n.listWithAncestors(parent)...)
 		}
 	}
-	return lineage
+	return rows
 }
 
 func newRowMeta(id string, updatedAt time.Time) model.RowMeta {

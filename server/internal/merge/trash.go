@@ -32,7 +32,7 @@ func (n *Notebook) mergeDeletedAt(write fieldWrite, deletedAt *time.Time) {
 // restoreRow takes the row and its ancestors out of Trash. It leaves their field timestamps
 // unchanged: a first upload creates a Tab's pages before it sends the Tab's older delete.
 func (n *Notebook) restoreRow(row model.Row) {
-	for _, member := range n.listLineage(row) {
+	for _, member := range n.listWithAncestors(row) {
 		if meta := member.Meta(); meta.DeletedAt != nil {
 			meta.DeletedAt, meta.DeleteReceivedAt = nil, nil
 			n.markChanged(member.Key())
@@ -41,7 +41,7 @@ func (n *Notebook) restoreRow(row model.Row) {
 }
 
 func (n *Notebook) isInTrash(row model.Row) bool {
-	return slices.ContainsFunc(n.listLineage(row), func(member model.Row) bool {
+	return slices.ContainsFunc(n.listWithAncestors(row), func(member model.Row) bool {
 		return member.Meta().DeletedAt != nil
 	})
 }

@@ -13,6 +13,10 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
+// messageTimeout exceeds Timeout because each delivery attempt computes a bcrypt hash, which is slow
+// under the race detector.
+const messageTimeout = 2 * time.Minute
+
 var codePattern = regexp.MustCompile(`\d{6}`)
 
 // Message is a received email.
@@ -52,8 +56,8 @@ func (i *Inbox) ReceiveMessage() Message {
 	select {
 	case message := <-i.messages:
 		return message
-	case <-time.After(Timeout):
-		require.FailNow(i.t, "no message arrived within "+Timeout.String())
+	case <-time.After(messageTimeout):
+		require.FailNow(i.t, "no message arrived within "+messageTimeout.String())
 		return Message{}
 	}
 }

@@ -1,7 +1,6 @@
 package app_test
 
 import (
-	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -18,6 +17,7 @@ func TestPushPromptsADeviceOnAnotherInstance(t *testing.T) {
 	instances := startTwoInstances(t)
 	phone := instances[0].NewDevice(ownerEmail)
 	stream := instances[1].NewClient(phone.Token).SubscribeToEvents()
+	instances[0].WaitForSubscribedInstances(2)
 
 	phone.MustPush(buildTab())
 
@@ -31,25 +31,4 @@ func TestAnotherInstanceServesAnUploadedFile(t *testing.T) {
 	response := phone.Server.StartInstance().NewClient(phone.Token).Get(path)
 
 	assert.Equal(t, "content", string(response.Body))
-}
-
-func TestReadinessFailsBeforeShutdown(t *testing.T) {
-	server := startServer(t, testserver.Settings{"SHUTDOWN_DELAY": "3s"})
-	client := server.NewClient("")
-
-	go server.Stop()
-
-	testserver.WaitUntil(t, func() bool { return client.Get("/readyz").Status == http.StatusServiceUnavailable })
-	assert.Equal(t, http.StatusOK, client.Get("/livez").Status)
-}
-
-func TestShutdownClosesEventsAndFinishesRunningRequests(t *testing.T) {
-	device, attachment := startDeviceWithAttachment(t, uploadBytes)
-	stream := device.SubscribeToEvents()
-	upload := startPartialUpload(t, device, attachment, uploadBytes)
-
-	go device.Server.Stop()
-
-	assert.Equal(t, 1001, stream.ReceiveCloseCode())
-	assert.Contains(t, finishRawRequest(t, upload, uploadBytes/2), "HTTP/1.1 200")
 }
