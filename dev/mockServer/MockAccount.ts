@@ -54,7 +54,7 @@ export class MockAccount {
     this.changesByKey.set(key, { sequence: ++this.lastSequence, entity, id, row });
   }
 
-  announceCursor(): void {
+  notifyCursorListeners(): void {
     for (const listener of this.cursorListeners) listener();
   }
 

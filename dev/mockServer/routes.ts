@@ -92,7 +92,7 @@ function deleteAccount(state: MockState, account: MockAccount): MockResponse {
 
 function pushMutations(account: MockAccount, { mutations }: PushRequest): MockResponse {
   for (const mutation of mutations) account.applyMutation(mutation);
-  account.announceCursor();
+  account.notifyCursorListeners();
   return {
     status: 200,
     body: { results: mutations.map(({ mutationId }) => ({ mutationId, status: 'accepted' })) },
@@ -104,7 +104,7 @@ function transferMedia(account: MockAccount, { method, url, body }: MockRequest)
   if (method === 'PUT') {
     account.mediaByKey.set(remoteKey, body);
     account.writeFields('attachment', remoteKey, { remoteKey });
-    account.announceCursor();
+    account.notifyCursorListeners();
     return { status: 200, body: { remoteKey } };
   }
   const media = account.mediaByKey.get(remoteKey);

@@ -9,6 +9,7 @@ import {
 import { describeSourceFile } from '@daybinder/mobile/src/features/attachments/describeSourceFile';
 import { subSeconds } from 'date-fns/subSeconds';
 import { SAMPLE_AUDIO_DURATION_SEC } from './buildSampleAudio';
+import { getPageId } from './getPageId';
 import { drawPicture, PINES, RIDGE, SUNSET, TILES, WHITEBOARD, type Picture } from './pictures';
 
 interface SampleAttachment {
@@ -38,14 +39,6 @@ const MISSING_ATTACHMENTS: SampleAttachment[] = [
 ];
 
 const ALBUM_PHOTO_COUNT = 200;
-
-export async function getPageId(database: Database, title: string): Promise<string> {
-  const [page] = await database.query<{ id: string }>('SELECT id FROM pages WHERE title = ?', [
-    title,
-  ]);
-  if (!page) throw new Error(`no sample page has the title "${title}"`);
-  return page.id;
-}
 
 /** The added rows share the file of the page's first photo, which keeps seeding fast. */
 async function fillAlbum(database: Database, pageId: string): Promise<void> {

@@ -10,9 +10,9 @@ import { getTabColour } from '@daybinder/mobile/src/theme/palette';
 import { subDays } from 'date-fns/subDays';
 import { buildParagraph } from './blocks';
 import { EXTREME_TABS, SAMPLE_TABS, type SampleTab } from './sampleTabs';
-import { seedSampleTasks } from './sampleTasks';
 import { seedSampleAttachments } from './seedSampleAttachments';
 import { seedSampleSketches } from './seedSampleSketches';
+import { seedSampleTasks } from './seedSampleTasks';
 
 async function applyDeletion(
   transaction: Transaction,

@@ -27,15 +27,15 @@ import {
   PAPER_COLOUR,
 } from '@daybinder/mobile/src/features/sketch/tools';
 import { createCanvasContext } from '../standIns/imageProcessor';
+import { getPageId } from './getPageId';
 import { drawPicture, RIDGE } from './pictures';
-import { getPageId } from './seedSampleAttachments';
 
 const PAGE_TITLE = 'Three things to keep';
 const POINT_COUNT = 48;
 const { black, red, yellow } = INK_COLOURS;
 
 /** `getPoint` receives fractions from 0 to 1. */
-function traceStroke(colour: string, getPoint: (fraction: number) => Point): Stroke {
+function buildStroke(colour: string, getPoint: (fraction: number) => Point): Stroke {
   const points = Array.from({ length: POINT_COUNT }, (_, index) =>
     getPoint(index / (POINT_COUNT - 1)),
   );
@@ -52,22 +52,22 @@ const LABEL: SketchLabel = {
   fontSize: 56,
 };
 const STROKES: Stroke[] = [
-  traceStroke(red, (fraction) => [
+  buildStroke(red, (fraction) => [
     380 + 110 * Math.sin(fraction * 6.8),
     370 - (90 + 12 * fraction) * Math.cos(fraction * 6.8),
   ]),
-  traceStroke(red, (fraction) => [
+  buildStroke(red, (fraction) => [
     330 + 40 * fraction - 80 * Math.sin(fraction * Math.PI),
     500 + 490 * fraction,
   ]),
-  traceStroke(red, (fraction) => [300 + 72 * fraction, 972 + 20 * fraction]),
-  traceStroke(red, (fraction) => [372, 918 + 74 * fraction]),
+  buildStroke(red, (fraction) => [300 + 72 * fraction, 972 + 20 * fraction]),
+  buildStroke(red, (fraction) => [372, 918 + 74 * fraction]),
   {
-    ...traceStroke(yellow, (fraction) => [420 + 410 * fraction, 1042]),
+    ...buildStroke(yellow, (fraction) => [420 + 410 * fraction, 1042]),
     tool: 'highlighter',
     width: 72,
   },
-  traceStroke(black, (fraction) => [
+  buildStroke(black, (fraction) => [
     150 + 700 * fraction,
     1300 - 65 * Math.sin(fraction * 13.5 - 0.6),
   ]),
@@ -93,7 +93,7 @@ const DAMAGED_DRAFT = { strokesJson: '[', imagesJson: '[]', labelsJson: '[]', ph
 /** Adds a dot with so many points that no further stroke fits. */
 function fillToSizeLimit(strokes: Stroke[]): Stroke[] {
   const point: Point = [150.5, 1336.5];
-  const dot = traceStroke(black, () => point);
+  const dot = buildStroke(black, () => point);
   const freeBytes = MAX_STROKES_BYTES - serializeStrokes([...strokes, dot]).length;
   const pointCount = POINT_COUNT + Math.floor(freeBytes / `${JSON.stringify(point)},`.length);
   return [...strokes, { ...dot, points: new Array<Point>(pointCount).fill(point) }];

@@ -20,15 +20,6 @@ import type { StackUrls } from './signIn';
 
 type Cleanup = () => Promise<void>;
 
-interface ServerStackOptions {
-  /** Each port defaults to a free one. */
-  apiPort?: number;
-  smtpPort?: number;
-  inboxPort?: number;
-  /** Overrides the server's environment variables, for example `MEDIA_QUOTA_BYTES`. */
-  settings?: Record<string, string>;
-}
-
 export interface ServerStack extends StackUrls {
   databaseUrl: string;
   mediaDirectory: string;
@@ -40,7 +31,7 @@ export interface ServerStack extends StackUrls {
  * Builds and starts the real server with an SMTP inbox. Each stack has its own temporary database,
  * media directory and Redis namespace, so any number can run at once.
  */
-export async function startServerStack(options: ServerStackOptions = {}): Promise<ServerStack> {
+export async function startServerStack(): Promise<ServerStack> {
   const settings = loadServerSettings();
   const name = `daybinder_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(settings.DATABASE_URL, name);
@@ -58,8 +49,8 @@ export async function startServerStack(options: ServerStackOptions = {}): Promis
     const directory = await mkdtemp(path.join(tmpdir(), 'daybinder-'));
     cleanups.push(() => rm(directory, { recursive: true }));
 
-    const smtpPort = options.smtpPort ?? (await findFreePort());
-    const inboxPort = options.inboxPort ?? (await findFreePort());
+    const smtpPort = await findFreePort();
+    const inboxPort = await findFreePort();
     const inboxUrl = `http://127.0.0.1:${inboxPort}`;
     const inbox = startProcess(
       process.execPath,
@@ -73,7 +64,7 @@ export async function startServerStack(options: ServerStackOptions = {}): Promis
     cleanups.push(inbox.stop);
     await inbox.waitUntilReady(`${inboxUrl}/healthz`);
 
-    const listenAddress = `127.0.0.1:${options.apiPort ?? (await findFreePort())}`;
+    const listenAddress = `127.0.0.1:${await findFreePort()}`;
     const apiUrl = `http://${listenAddress}`;
     const mediaDirectory = path.join(directory, 'media');
     const server = startProcess(executable, [], {
@@ -84,7 +75,6 @@ export async function startServerStack(options: ServerStackOptions = {}): Promis
       MEDIA_BUCKET_URL: pathToFileURL(mediaDirectory).href,
       LISTEN_ADDR: listenAddress,
       LOG_LEVEL: 'warn',
-      ...options.settings,
     });
     cleanups.push(server.stop);
     await server.waitUntilReady(`${apiUrl}/readyz`);

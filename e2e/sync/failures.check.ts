@@ -33,16 +33,30 @@ async function restoreServer(userId: string, lostPageId: string) {
   );
 }
 
-void test('a rejected entry is kept and listed, its descendants wait, and the others sync', async () => {
+/** The phone has pushed an invalid Tab with the page "waiting", and the valid page "two". */
+async function syncWithRejectedTab() {
   const { phone, tablet, tabId } = await openTwoDevices();
   await addPage(phone.database, await addTab(phone.database, INVALID_TAB_NAME), 'waiting');
   await addPage(phone.database, tabId, 'two');
   await syncInOrder(phone, tablet);
+  return { phone, tablet };
+}
+
+void test('a rejected entry does not stop unrelated entries', async () => {
+  const { tablet } = await syncWithRejectedTab();
   assert.deepEqual(await listPages(tablet), ['Work: one', 'Work: two']);
+});
+
+void test('a rejected entry is listed', async () => {
+  const { phone } = await syncWithRejectedTab();
   assert.deepEqual(
     (await listRejectedChanges(phone.database)).map(({ name }) => name),
     [INVALID_TAB_NAME],
   );
+});
+
+void test('a rejected entry and its descendant stay pending', async () => {
+  const { phone } = await syncWithRejectedTab();
   assert.equal((await getSyncSummary(phone.database)).pendingCount, 2);
 });
 

@@ -37,18 +37,18 @@ export class SimulatedLink {
 
   private async runCycle() {
     try {
-      await this.device.sync((client) => this.intercept(client));
+      await this.device.sync((client) => this.interceptRequests(client));
     } catch (error) {
       if (getApiErrorCode(error) !== 'network') this.currentStep?.reject(error);
     }
     this.currentStep?.resolve();
   }
 
-  private intercept(client: SyncClient): SyncClient {
+  private interceptRequests(client: SyncClient): SyncClient {
     return {
-      pushMutations: (body) => this.exchange(() => client.pushMutations(body)),
+      pushMutations: (body) => this.exchangeMessages(() => client.pushMutations(body)),
       pullChanges: (query) =>
-        this.exchange(async () => {
+        this.exchangeMessages(async () => {
           const response = await client.pullChanges({ ...query, limit: this.pullLimit });
           this.history.recordPull(response.changes);
           return response;
@@ -56,7 +56,7 @@ export class SimulatedLink {
     };
   }
 
-  private async exchange<Response>(sendRequest: () => Promise<Response>) {
+  private async exchangeMessages<Response>(sendRequest: () => Promise<Response>) {
     await this.waitForDelivery();
     const response = await sendRequest();
     await this.waitForDelivery();

@@ -43,7 +43,7 @@ type Action = (actor: Actor) => unknown;
 type LiveView = 'liveTabs' | 'livePages' | 'liveTasks' | 'liveAttachments';
 
 /** Makes an action on a random row of `view`. It does nothing if there is none. */
-function withRow(view: LiveView, run: (actor: Actor, id: string) => unknown): Action {
+function buildRowAction(view: LiveView, run: (actor: Actor, id: string) => unknown): Action {
   return async (actor) => {
     // The order must not depend on the ids, because the server draws its own at random.
     const rows = await actor.database.query<{ id: string }>(
@@ -53,21 +53,21 @@ function withRow(view: LiveView, run: (actor: Actor, id: string) => unknown): Ac
   };
 }
 
-function withTrashItem(run: (actor: Actor, item: RowReference) => unknown): Action {
+function buildTrashItemAction(run: (actor: Actor, item: RowReference) => unknown): Action {
   return async (actor) => {
     const items = await listTrashItems(actor.database);
     if (items.length > 0) await run(actor, actor.random.drawItem(items));
   };
 }
 
-function buildTrashAction(view: LiveView, entity: RowReference['entity']): Action {
-  return withRow(view, async ({ database, editor }, id) => {
+function buildDeleteAction(view: LiveView, entity: RowReference['entity']): Action {
+  return buildRowAction(view, async ({ database, editor }, id) => {
     await editor.close();
     await moveToTrash(database, { entity, id });
   });
 }
 
-const openPage = withRow('livePages', ({ editor }, id) => editor.open(id));
+const openPage = buildRowAction('livePages', ({ editor }, id) => editor.open(id));
 
 async function typeWord(actor: Actor) {
   if (!actor.editor.isOpen()) await openPage(actor);
@@ -123,61 +123,61 @@ const ACTIONS = {
   addTab: [2, ({ database, generateWord }) => addTab(database, generateWord())],
   renameTab: [
     1,
-    withRow('liveTabs', ({ database, generateWord }, id) =>
+    buildRowAction('liveTabs', ({ database, generateWord }, id) =>
       updateTab(database, { id, name: generateWord(), colour: '#047857' }),
     ),
   ],
   reorderTab: [
     1,
-    withRow('liveTabs', ({ database }, id) => reorderTab(database, { id, toIndex: 0 })),
+    buildRowAction('liveTabs', ({ database }, id) => reorderTab(database, { id, toIndex: 0 })),
   ],
   addPage: [
     3,
-    withRow('liveTabs', async ({ database, generateWord, history }, tabId) => {
+    buildRowAction('liveTabs', async ({ database, generateWord, history }, tabId) => {
       const plainText = generateWord();
       history.savedBodies.push({ id: await addPage(database, tabId, plainText), plainText });
     }),
   ],
   renamePage: [
     1,
-    withRow('livePages', ({ database, generateWord }, id) =>
+    buildRowAction('livePages', ({ database, generateWord }, id) =>
       savePageContent(database, id, { title: generateWord() }),
     ),
   ],
   movePage: [
     3,
-    withRow('livePages', (actor, id) =>
-      withRow('liveTabs', ({ database, random }, tabId) =>
+    buildRowAction('livePages', (actor, id) =>
+      buildRowAction('liveTabs', ({ database, random }, tabId) =>
         movePage(database, { id, tabId, date: `2027-01-1${random.drawInteger(3)}` }),
       )(actor),
     ),
   ],
-  addSketch: [1, withRow('livePages', ({ database }, id) => addSketch(database, id))],
+  addSketch: [1, buildRowAction('livePages', ({ database }, id) => addSketch(database, id))],
   addTask: [
     1,
-    withRow('liveTabs', ({ database, generateWord }, tabId) =>
+    buildRowAction('liveTabs', ({ database, generateWord }, tabId) =>
       addDailyTask(database, tabId, generateWord()),
     ),
   ],
   editTask: [
     1,
-    withRow('liveTasks', ({ database, generateWord }, id) =>
+    buildRowAction('liveTasks', ({ database, generateWord }, id) =>
       updateTask(database, { id, notes: generateWord() }),
     ),
   ],
-  completeTask: [4, withRow('liveTasks', ({ database }, id) => completeTask(database, id))],
-  reopenTask: [1, withRow('liveTasks', ({ database }, id) => reopenTask(database, id))],
+  completeTask: [4, buildRowAction('liveTasks', ({ database }, id) => completeTask(database, id))],
+  reopenTask: [1, buildRowAction('liveTasks', ({ database }, id) => reopenTask(database, id))],
   deleteTask: [
     1,
-    withRow('liveTasks', ({ database, random }, id) =>
+    buildRowAction('liveTasks', ({ database, random }, id) =>
       deleteTask(database, { id, scope: random.drawItem(['occurrence', 'series'] as const) }),
     ),
   ],
-  trashTab: [1, buildTrashAction('liveTabs', 'tab')],
-  trashPage: [3, buildTrashAction('livePages', 'page')],
-  trashAttachment: [1, buildTrashAction('liveAttachments', 'attachment')],
-  restoreItem: [2, withTrashItem(({ database }, item) => restoreFromTrash(database, item))],
-  purgeItem: [6, withTrashItem(purgeItem)],
+  trashTab: [1, buildDeleteAction('liveTabs', 'tab')],
+  trashPage: [3, buildDeleteAction('livePages', 'page')],
+  trashAttachment: [1, buildDeleteAction('liveAttachments', 'attachment')],
+  restoreItem: [2, buildTrashItemAction(({ database }, item) => restoreFromTrash(database, item))],
+  purgeItem: [6, buildTrashItemAction(purgeItem)],
 } satisfies Record<string, [weight: number, action: Action]>;
 
 type ActionName = keyof typeof ACTIONS;

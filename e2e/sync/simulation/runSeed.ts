@@ -53,13 +53,13 @@ export async function runSeed(
       nowMs += STEP_DURATION_MS;
       await runAction(actors[0], name);
     }
-    await syncInTurn(actors.slice(0, 2));
+    await runCompleteCycles(actors.slice(0, 2));
 
     for (let step = 0; step < STEP_COUNT; step += 1) {
       nowMs += STEP_DURATION_MS;
       await runAction(random.drawItem(actors));
     }
-    await syncInTurn([...actors, ...actors.slice(0, 2)]);
+    await runCompleteCycles([...actors, ...actors.slice(0, 2)]);
 
     const changes = await listServerChanges(serverUrl, session.token);
     const pages = changes.flatMap((change) => (change.entity === 'page' ? (change.row ?? []) : []));
@@ -80,7 +80,7 @@ export async function runSeed(
 }
 
 /** Gives each actor one complete cycle over a reliable connection. */
-async function syncInTurn(actors: Actor[]) {
+async function runCompleteCycles(actors: Actor[]) {
   for (const { device, editor, link, session } of actors) {
     await link.abortCycle();
     await editor.close();

@@ -4,11 +4,7 @@ import { createApiClient } from '../../../mobile/src/api/apiClient';
 import type { VerifyResponse } from '../../../mobile/src/api/generated/schema';
 import type { Database } from '../../../mobile/src/db/database';
 import { systemClock, type Clock } from '../../../mobile/src/device/clock';
-import {
-  openAccount,
-  type Account,
-  type LocalNotesChoice,
-} from '../../../mobile/src/features/auth/account';
+import { openAccount, type Account } from '../../../mobile/src/features/auth/account';
 import { resolveLocalNotesAction } from '../../../mobile/src/features/auth/localNotes';
 import {
   createEditorSessions,
@@ -55,9 +51,9 @@ export class TestDevice {
     this.editorSessions = createEditorSessions(this.database);
   }
 
-  async signIn(session: VerifyResponse, choice: LocalNotesChoice = 'upload') {
+  async signIn(session: VerifyResponse) {
     const client = createApiClient({ serverUrl: this.services.server.url, token: session.token });
-    const action = await resolveLocalNotesAction(this.database, client, session.user.id, choice);
+    const action = await resolveLocalNotesAction(this.database, client, session.user.id, 'upload');
     await this.account.signIn(session, action);
   }
 

@@ -36,7 +36,7 @@ export function addDailyTask(database: Database, tabId: string, title: string) {
   });
 }
 
-/** Adds a sketch with its document and a photo that it owns. Returns the sketch's id. */
+/** Adds a sketch with its document and a photo that it owns. */
 export function addSketch(database: Database, pageId: string) {
   return database.runTransaction(async (transaction) => {
     const id = transaction.generateId();
@@ -70,6 +70,5 @@ export function addSketch(database: Database, pageId: string) {
       imagesJson: '[]',
       labelsJson: '[]',
     });
-    return id;
   });
 }

@@ -58,6 +58,6 @@ export async function listPages({ database }: TestDevice) {
   return pages.map(({ line }) => line);
 }
 
-export function failRequest(code: ApiError['code'] = 'network'): Promise<never> {
-  return Promise.reject(new ApiError(code, 'the test failed the request'));
+export function failRequest(): Promise<never> {
+  return Promise.reject(new ApiError('network', 'the test failed the request'));
 }

@@ -15,7 +15,7 @@ export type Scenario = (services: DeviceServices) => Promise<() => Promise<unkno
 
 interface Run {
   outcome: 'resolved' | 'rejected' | 'killed';
-  hasMetFault: boolean;
+  isFaultTriggered: boolean;
   /** Every row, file name and secure value after the next launch, as JSON. */
   stateJson: string;
 }
@@ -65,10 +65,10 @@ async function runOnce(scenario: Scenario, fault: Fault, stepCount: number): Pro
     const injector = createFaultInjector(services);
     const runOperation = await scenario({ ...services, ...injector.services });
 
-    let hasMetFault = false;
+    let isFaultTriggered = false;
     const outcome = await new Promise<Run['outcome']>((resolve) => {
       void injector.injectFault(fault, stepCount).then(() => {
-        hasMetFault = true;
+        isFaultTriggered = true;
         if (fault === 'kill') resolve('killed');
       });
       runOperation().then(
@@ -76,7 +76,7 @@ async function runOnce(scenario: Scenario, fault: Fault, stepCount: number): Pro
         () => resolve('rejected'),
       );
     });
-    return { outcome, hasMetFault, stateJson: await readStateAfterLaunch(services) };
+    return { outcome, isFaultTriggered, stateJson: await readStateAfterLaunch(services) };
   } finally {
     rmSync(documentDirectory, { recursive: true });
   }
@@ -95,8 +95,8 @@ export async function runWithFaultAtEachStep(scenario: Scenario, fault: Fault) {
   ]);
   const results = new Map<string, { outcome: Run['outcome']; state: string }>();
   for (let stepCount = 0; ; stepCount += 1) {
-    const { outcome, hasMetFault, stateJson } = await runOnce(scenario, fault, stepCount);
+    const { outcome, isFaultTriggered, stateJson } = await runOnce(scenario, fault, stepCount);
     results.set(outcome + stateJson, { outcome, state: stateNames.get(stateJson) ?? stateJson });
-    if (!hasMetFault) return [...results.values()];
+    if (!isFaultTriggered) return [...results.values()];
   }
 }

@@ -5,7 +5,7 @@ import { appendLevel, SILENT_LEVELS } from './levels';
 import { findReachedStorageLimit, MAX_RECORDING_MS, type RecordingLimit } from './recordingLimits';
 import type { PendingRecording } from './recordingsRepository';
 
-export const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 export const STORAGE_CHECK_INTERVAL_MS = 2000;
 /** The system ends a capture slightly before a limit, and reports no reason. */
 const LIMIT_TOLERANCE = { ms: 1000, bytes: 1024 * 1024 };

@@ -19,7 +19,7 @@ function normalizePassword(password: string): string {
   return password.normalize('NFC');
 }
 
-export function isPasswordTooShort(password: string): boolean {
+export function isBelowMinimumLength(password: string): boolean {
   return countCodePoints(normalizePassword(password)) < MIN_PASSWORD_LENGTH;
 }
 
@@ -39,7 +39,7 @@ export async function hashPassword(
   { hashing, idGenerator }: Pick<DeviceServices, 'hashing' | 'idGenerator'>,
   password: string,
 ): Promise<PasswordHash> {
-  if (isPasswordTooShort(password)) {
+  if (isBelowMinimumLength(password)) {
     throw new RangeError(`password must have at least ${MIN_PASSWORD_LENGTH} code points`);
   }
   const parameters = { salt: idGenerator.generateId(), iterationCount: ITERATION_COUNT };

@@ -29,7 +29,7 @@ const AGE_UNITS = [
   ['minute', millisecondsInMinute],
 ] as const;
 
-function formatAge(time: Timestamp, now: Date): string {
+function formatElapsedTime(time: Timestamp, now: Date): string {
   const ageMs = now.getTime() - Date.parse(time);
   for (const [unit, unitMs] of AGE_UNITS) {
     if (ageMs >= unitMs) return i18n.t(`sync.age.${unit}`, { count: Math.floor(ageMs / unitMs) });
@@ -57,5 +57,5 @@ export function describeSyncStatus(
   if (lastPulledAt === null) return buildStatus('downloading');
   if (queuedUploadCount > 0) return buildStatus('uploadingFiles', { count: queuedUploadCount });
   if (failedUploadCount > 0) return buildStatus('uploadFailed', { count: failedUploadCount });
-  return buildStatus('synced', { age: formatAge(lastPulledAt, now) });
+  return buildStatus('synced', { age: formatElapsedTime(lastPulledAt, now) });
 }

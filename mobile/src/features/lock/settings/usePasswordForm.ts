@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useRuntime } from '../../../startup/runtime';
-import { isPasswordTooShort } from '../password';
+import { isBelowMinimumLength } from '../password';
 
 export type PasswordAction = 'create' | 'change' | 'remove';
 export type FieldName = 'currentPassword' | 'newPassword' | 'confirmation';
@@ -32,7 +32,7 @@ function findFieldError(action: PasswordAction, values: FieldValues): FieldError
     return { field: 'currentPassword', code: 'emptyPassword' };
   }
   if (action === 'remove') return null;
-  if (isPasswordTooShort(values.newPassword)) return { field: 'newPassword', code: 'tooShort' };
+  if (isBelowMinimumLength(values.newPassword)) return { field: 'newPassword', code: 'tooShort' };
   if (values.confirmation !== values.newPassword)
     return { field: 'confirmation', code: 'mismatch' };
   return null;

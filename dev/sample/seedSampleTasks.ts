@@ -11,6 +11,7 @@ import {
   createTask,
   type NewTask,
 } from '@daybinder/mobile/src/features/tasks/tasksRepository';
+import { getPageId } from './getPageId';
 
 interface SampleTask extends Omit<NewTask, 'tabId'> {
   pageTitle?: string;
@@ -69,11 +70,9 @@ function buildTasksByTabName(today: LocalDate): Record<string, SampleTask[]> {
 export async function seedSampleTasks(database: Database, today: LocalDate): Promise<void> {
   const tasksByTabName = buildTasksByTabName(today);
   for (const tab of await listTabs(database)) {
-    for (const { pageTitle = null, isCompleted, ...fields } of tasksByTabName[tab.name] ?? []) {
-      const [page] = await database.query<{ id: string }>('SELECT id FROM pages WHERE title = ?', [
-        pageTitle,
-      ]);
-      const id = await createTask(database, { ...fields, tabId: tab.id, pageId: page?.id ?? null });
+    for (const { pageTitle, isCompleted, ...fields } of tasksByTabName[tab.name] ?? []) {
+      const pageId = pageTitle ? await getPageId(database, pageTitle) : null;
+      const id = await createTask(database, { ...fields, tabId: tab.id, pageId });
       if (isCompleted) await completeTask(database, id);
     }
   }
