@@ -1,13 +1,9 @@
 import type { Database } from '../../db/database';
-import { getTabColour } from '../../theme/palette';
 import { toLocalDate } from '../calendar/localDate';
 import { listHiddenIds } from '../sync/purge';
-import { createTab, listTabs } from '../tabs/tabsRepository';
+import { ensureRecoveredTab } from '../tabs/ensureRecoveredTab';
 import { restoreFromTrash } from '../trash/trashRepository';
 import { createPage, findPageContent } from './pagesRepository';
-
-/** Not translated, because the server finds the Tab by this name. */
-const RECOVERED_TAB_NAME = 'Recovered';
 
 /**
  * Returns the id of a live page for content that was made on `pageId`. As on the server, a page in
@@ -23,8 +19,6 @@ export async function ensureLivePage(
     await restoreFromTrash(database, { entity: 'page', id: pageId });
     return pageId;
   }
-  const tabId =
-    (await listTabs(database)).find(({ name }) => name === RECOVERED_TAB_NAME)?.id ??
-    (await createTab(database, { name: RECOVERED_TAB_NAME, colour: getTabColour('slate') }));
+  const tabId = await database.runTransaction(ensureRecoveredTab);
   return createPage(database, { tabId, date: toLocalDate(createdAt) });
 }

@@ -1,21 +1,16 @@
 // Starts sync over, for a server that does not hold what this device has pushed.
 import type { Transaction } from '../../db/database';
 import type { RowReference } from '../../db/entities';
-import { computeLastSortOrder } from '../../db/sortOrder';
-import { insertRow, purgeRows } from '../../db/writeRow';
-import { getTabColour } from '../../theme/palette';
+import { purgeRows } from '../../db/writeRow';
 import { toLocalDate } from '../calendar/localDate';
 import type { PageBody } from '../editor/body';
 import { appendPage } from '../pages/pagesRepository';
-import { listTabs } from '../tabs/tabsRepository';
+import { ensureRecoveredTab } from '../tabs/ensureRecoveredTab';
 import { enqueueEveryRow } from './enqueueEveryRow';
 import { enqueueMutations, type NewMutation } from './outbox';
 import type { SyncState } from './syncState';
 
 type Owner = Pick<SyncState, 'userId' | 'email'>;
-
-/** The server looks its Tab up by this name, so it is not translated. */
-const RECOVERED_TAB_NAME = 'Recovered';
 
 /** Gives the database to `owner`, and enqueues every row for upload. */
 export async function assignAccount(
@@ -80,18 +75,4 @@ async function recoverBodiesOfErasedPages(transaction: Transaction): Promise<voi
     const tabId = await ensureRecoveredTab(transaction);
     await appendPage(transaction, { tabId, date, content: { title: '', ...body } });
   }
-}
-
-async function ensureRecoveredTab(transaction: Transaction): Promise<string> {
-  const tabs = await listTabs(transaction);
-  const existingTab = tabs.find(({ name }) => name === RECOVERED_TAB_NAME);
-  if (existingTab) return existingTab.id;
-  const id = transaction.generateId();
-  await insertRow(transaction, 'tab', {
-    id,
-    name: RECOVERED_TAB_NAME,
-    colour: getTabColour('slate'),
-    sortOrder: computeLastSortOrder(tabs),
-  });
-  return id;
 }

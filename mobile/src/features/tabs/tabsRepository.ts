@@ -1,4 +1,4 @@
-import type { Database, Queryable } from '../../db/database';
+import type { Database, Queryable, Transaction } from '../../db/database';
 import type { TabRow } from '../../db/entities';
 import { computeLastSortOrder, reorderRow, type Reordering } from '../../db/sortOrder';
 import { insertRow, updateRow } from '../../db/writeRow';
@@ -19,13 +19,18 @@ export async function findLastUsedTab(source: Queryable): Promise<Tab | null> {
 }
 
 /** Returns the new Tab's id. */
-export function createTab(database: Database, { name, colour }: TabFields): Promise<string> {
-  return database.runTransaction(async (transaction) => {
-    const id = transaction.generateId();
-    const sortOrder = computeLastSortOrder(await listTabs(transaction));
-    await insertRow(transaction, 'tab', { id, name, colour, sortOrder });
-    return id;
-  });
+export async function appendTab(
+  transaction: Transaction,
+  { name, colour }: TabFields,
+): Promise<string> {
+  const id = transaction.generateId();
+  const sortOrder = computeLastSortOrder(await listTabs(transaction));
+  await insertRow(transaction, 'tab', { id, name, colour, sortOrder });
+  return id;
+}
+
+export function createTab(database: Database, fields: TabFields): Promise<string> {
+  return database.runTransaction((transaction) => appendTab(transaction, fields));
 }
 
 export function updateTab(
