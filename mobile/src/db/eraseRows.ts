@@ -7,6 +7,7 @@ export async function eraseRows(
   transaction: Transaction,
   { entity, ids }: RowGroup,
 ): Promise<void> {
+  if (ids.length === 0) return;
   const idsJson = JSON.stringify(ids);
   // The rows' trigger would delete these in id order, and FTS5 writes a segment at each lower key.
   await transaction.query(

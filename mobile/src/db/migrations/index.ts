@@ -7,6 +7,7 @@ import { createPendingRecordingsTable } from './006-recordings';
 import { createSketchDraftsTable } from './007-sketchDrafts';
 import { addMediaTransferState } from './008-media';
 import { addMissingSearchEntries } from './009-searchBackfill';
+import { createOutboxBodyTriggers } from './010-outboxBodies';
 
 /** The migration at index N produces schema version N + 1. Never edit a released migration. */
 export const MIGRATIONS: readonly string[] = [
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly string[] = [
   createSketchDraftsTable,
   addMediaTransferState,
   addMissingSearchEntries,
+  createOutboxBodyTriggers,
 ];

@@ -58,6 +58,14 @@ test('a page that precedes its Tab shows once the Tab arrives', async () => {
   expect(await findPageSummary(database, pageId)).toMatchObject({ tabId: 'late' });
 });
 
+test('a pulled page whose content is unchanged still moves to Trash', async () => {
+  const { database, pageId, pullPage } = await openNotebook();
+  const updatedAt = '2027-02-01T00:00:00.000Z';
+  await pullPage({ updatedAt });
+  await pullPage({ updatedAt, deletedAt: updatedAt });
+  expect(await findPageSummary(database, pageId)).toBeNull();
+});
+
 test('a tombstone erases only its own row', async () => {
   const { database, pageId, tabId, pullChange } = await openNotebook();
   await pullChange({ entity: 'tab', id: tabId, row: null });

@@ -4,7 +4,12 @@ import { ENTITIES, ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
 import { eraseRows } from '../../db/eraseRows';
 import type { SqlValue } from '../../device/sqlite';
 import { updateSearchEntries } from '../search/searchEntries';
-import { convertToSqlValue, CREATE_FIELDS, PULLED_FIELDS, type Fields } from './syncedFields';
+import {
+  convertToSqlValue,
+  CREATE_PAYLOAD_FIELDS,
+  PULLED_FIELDS,
+  type Fields,
+} from './syncedFields';
 
 type PulledRow = Record<string, SqlValue | boolean> & { id: string };
 
@@ -44,7 +49,7 @@ async function storeRows(
   );
   const erasedIds = new Set(erasedRows.map(({ id }) => id));
   const rows = pulledRows.filter(({ id }) => !erasedIds.has(id));
-  const changedIds = await listChangedIds(transaction, entity, rows);
+  const changedIds = new Set(await listChangedIds(transaction, entity, rows));
 
   // A pending purge keeps its row in Trash, and so out of every list.
   const pendingRows = await transaction.query<{ id: string; fields: string }>(
@@ -55,27 +60,26 @@ async function storeRows(
   );
   const pendingFieldsById = new Map(pendingRows.map(({ id, fields }) => [id, fields.split(',')]));
 
-  await upsertRows(
-    transaction,
-    entity,
-    rows.filter(({ id }) => !pendingFieldsById.has(id)),
-    [],
-  );
+  const acknowledgedRows = rows.filter(({ id }) => !pendingFieldsById.has(id));
+  const changedRows = acknowledgedRows.filter(({ id }) => changedIds.has(id));
+  const unchangedRows = acknowledgedRows.filter(({ id }) => !changedIds.has(id));
+  await upsertRows(transaction, entity, changedRows, []);
+  await updateMetadata(transaction, entity, unchangedRows);
   for (const row of rows) {
     const pendingFields = pendingFieldsById.get(row.id);
     if (pendingFields) await upsertRows(transaction, entity, [row], pendingFields);
   }
-  await updateSearchEntries(transaction, entity, changedIds);
+  await updateSearchEntries(transaction, entity, [...changedIds]);
   if (entity === 'attachment') await markUploadsDone(transaction, rows);
 }
 
-/** A pull also returns each row that this device pushed. Those need no new search entry. */
+/** A pull also returns each row that this device pushed. Its content needs no second write. */
 async function listChangedIds(
   transaction: Transaction,
   entity: Entity,
   rows: PulledRow[],
 ): Promise<string[]> {
-  const fields = CREATE_FIELDS[entity];
+  const fields = CREATE_PAYLOAD_FIELDS[entity];
   const storedRows = await transaction.query<Fields>(
     `SELECT id, ${fields.join(', ')} FROM ${ENTITY_DEFINITIONS[entity].table}
      WHERE id IN (SELECT value FROM json_each(?))`,
@@ -108,6 +112,24 @@ async function upsertRows(
      VALUES ${rows.map(() => placeholders).join(', ')}
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     rows.flatMap((row) => columns.map((column) => convertToSqlValue(row[column] ?? null))),
+  );
+}
+
+/** Writes only the pulled fields that a `create` lacks, such as `deletedAt` and `version`. */
+async function updateMetadata(
+  transaction: Transaction,
+  entity: Entity,
+  rows: PulledRow[],
+): Promise<void> {
+  const fields = PULLED_FIELDS[entity].filter(
+    (field) => !CREATE_PAYLOAD_FIELDS[entity].includes(field),
+  );
+  if (rows.length === 0 || fields.length === 0) return;
+  const assignments = fields.map((field) => `${field} = pulled.value ->> '${field}'`);
+  await transaction.query(
+    `UPDATE ${ENTITY_DEFINITIONS[entity].table} AS stored SET ${assignments.join(', ')}
+     FROM json_each(?) AS pulled WHERE stored.id = pulled.value ->> 'id'`,
+    [JSON.stringify(rows, ['id', ...fields])],
   );
 }
 

@@ -3,7 +3,7 @@ import type { Mutation } from '../../api/generated/schema';
 import type { Transaction } from '../../db/database';
 import { ENTITY_DEFINITIONS, type Entity } from '../../db/entities';
 import type { RowGroup } from '../../db/hierarchy';
-import { CREATE_FIELDS } from './syncedFields';
+import { BODY_FIELDS, CREATE_PAYLOAD_FIELDS } from './syncedFields';
 
 const INSERT_SQL = 'INSERT INTO outbox (mutationId, entity, id, op, baseBodyHash, payloadJson)';
 
@@ -41,7 +41,8 @@ interface StoredFieldsOptions {
 
 /**
  * Enqueues one mutation for each of `ids`, in their order, with the stored values of `fields`.
- * SQLite builds the payloads, so that a first upload copies no text through JavaScript here.
+ * The body of a `create` is null: the push reads it from the row, and a trigger copies it here if
+ * the row changes first.
  */
 export async function enqueueStoredFields(
   transaction: Transaction,
@@ -49,7 +50,11 @@ export async function enqueueStoredFields(
   { op, fields, baseBodyHash }: StoredFieldsOptions,
 ): Promise<void> {
   if (ids.length === 0) return;
-  const payloadMembers = fields.map((field) => `'${field}', stored.${field}`);
+  const payloadMembers = fields.map((field) =>
+    op === 'create' && BODY_FIELDS.includes(field)
+      ? `'${field}', NULL`
+      : `'${field}', stored.${field}`,
+  );
   if (baseBodyHash !== undefined) payloadMembers.push(`'baseBodyHash', ?4`);
   const entries = ids.map((id) => ({ id, mutationId: transaction.generateId() }));
   await transaction.query(
@@ -66,7 +71,7 @@ export async function enqueueStoredFields(
 export function enqueueCreates(transaction: Transaction, rows: RowGroup): Promise<void> {
   return enqueueStoredFields(transaction, rows, {
     op: 'create',
-    fields: CREATE_FIELDS[rows.entity],
+    fields: CREATE_PAYLOAD_FIELDS[rows.entity],
   });
 }
 

@@ -1,6 +1,9 @@
 import { createSyncedNotebook, listOutboxPayloads } from '../../../test/account';
 import { ApiError, type ApiErrorCode } from '../../api/ApiError';
-import type { PushRequest, PushResponse } from '../../api/generated/schema';
+import type { Mutation, PushRequest, PushResponse } from '../../api/generated/schema';
+import type { Database } from '../../db/database';
+import { eraseRows } from '../../db/eraseRows';
+import { createPage, savePageContent } from '../pages/pagesRepository';
 import { createBatchSize } from './batchSize';
 import { pushOutbox } from './pushOutbox';
 import { listRejectedChanges } from './syncRepository';
@@ -22,6 +25,30 @@ async function prepareFourEntries(maxCount: number, code: ApiErrorCode) {
 
   return { database, sentCounts, push: () => pushOutbox(database, { pushMutations }, batchSize) };
 }
+
+/** Pushes to a server that answers every mutation with `status`, and returns the requests. */
+async function collectBatches(database: Database, status: 'accepted' | 'rejected' = 'accepted') {
+  const batches: Mutation[][] = [];
+  function pushMutations({ mutations }: PushRequest): Promise<PushResponse> {
+    batches.push(mutations);
+    return Promise.resolve({
+      results: mutations.map(({ mutationId }) => ({ mutationId, status })),
+    });
+  }
+  await pushOutbox(database, { pushMutations }, createBatchSize());
+  return batches;
+}
+
+/** Enqueues the `create` of a page with `text`. */
+async function prepareNewPage(text: string) {
+  const { database, tabId } = await createSyncedNotebook();
+  const body = { bodyJson: JSON.stringify({ text }), plainText: text };
+  const content = { title: '', ...body };
+  const pageId = await createPage(database, { tabId, date: '2027-01-08', content });
+  return { database, pageId, body };
+}
+
+const BATCH_FILLING_TEXT = 'a'.repeat(1024 * 1024);
 
 test('a 413 halves the batch at once', async () => {
   const { push, sentCounts } = await prepareFourEntries(2, 'payload_too_large');
@@ -53,4 +80,38 @@ test('a response that lacks a result acknowledges nothing', async () => {
     code: 'network',
   });
   expect(await listOutboxPayloads(database)).toHaveLength(1);
+});
+
+test('a create carries the body of its page', async () => {
+  const { database, body } = await prepareNewPage('one');
+  expect(await collectBatches(database)).toMatchObject([[{ op: 'create', payload: body }]]);
+});
+
+test('a create keeps its body when the page is edited before the push', async () => {
+  const { database, pageId, body } = await prepareNewPage('one');
+  const editedBody = { bodyJson: 'two', plainText: 'two' };
+  await savePageContent(database, pageId, editedBody);
+  expect(await collectBatches(database)).toMatchObject([
+    [{ payload: body }, { payload: editedBody }],
+  ]);
+});
+
+test('a create keeps its body when the page is erased before the push', async () => {
+  const { database, pageId, body } = await prepareNewPage('one');
+  await database.runTransaction((transaction) =>
+    eraseRows(transaction, { entity: 'page', ids: [pageId] }),
+  );
+  expect(await collectBatches(database)).toMatchObject([[{ payload: body }]]);
+});
+
+test('the body of a create counts towards the size of its batch', async () => {
+  const { database, pageId } = await prepareNewPage(BATCH_FILLING_TEXT);
+  await savePageContent(database, pageId, { title: 'Title' });
+  expect(await collectBatches(database)).toMatchObject([[{ op: 'create' }], [{ op: 'update' }]]);
+});
+
+test('a rejection blocks the entries of its row in the next batch', async () => {
+  const { database, pageId } = await prepareNewPage(BATCH_FILLING_TEXT);
+  await savePageContent(database, pageId, { title: 'Title' });
+  expect(await collectBatches(database, 'rejected')).toHaveLength(1);
 });

@@ -2,7 +2,7 @@
 import type { Database, Queryable } from '../../db/database';
 import type { Entity, Timestamp } from '../../db/entities';
 import { IS_UPLOAD_FAILED_SQL, IS_UPLOAD_QUEUED_SQL } from '../media/mediaRepository';
-import type { RejectionCode } from './pushOutbox';
+import type { RejectionCode } from './outboxBatch';
 
 export interface SyncSummary {
   /** Null until the first download completes. */

@@ -10,7 +10,7 @@ import { createSyncScheduler } from './syncScheduler';
 import { findSyncState } from './syncState';
 
 /** Applies in the foreground while the WebSocket is down. */
-export const POLL_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 
 export type SyncServices = Pick<DeviceServices, 'lifecycle' | 'network' | 'server'>;
 

@@ -12,7 +12,7 @@ import type { SqlValue } from '../../device/sqlite';
 export type Fields = Record<string, SqlValue>;
 
 /** The fields of a `create`. The app also owns `deletedAt`, which only an `update` carries. */
-export const CREATE_FIELDS: Record<Entity, string[]> = {
+export const CREATE_PAYLOAD_FIELDS: Record<Entity, string[]> = {
   tab: ['name', 'colour', 'sortOrder', 'updatedAt'] satisfies (keyof TabCreate)[],
   page: [
     'tabId',
@@ -60,11 +60,11 @@ export const CREATE_FIELDS: Record<Entity, string[]> = {
 
 /** The columns that a pull writes. All others stay on the device. */
 export const PULLED_FIELDS: Record<Entity, string[]> = {
-  tab: [...CREATE_FIELDS.tab, 'deletedAt'],
-  page: [...CREATE_FIELDS.page, 'deletedAt', 'version', 'conflictOfPageId'],
-  task: [...CREATE_FIELDS.task, 'deletedAt'],
-  attachment: [...CREATE_FIELDS.attachment, 'deletedAt', 'remoteKey'],
-  sketchDoc: CREATE_FIELDS.sketchDoc,
+  tab: [...CREATE_PAYLOAD_FIELDS.tab, 'deletedAt'],
+  page: [...CREATE_PAYLOAD_FIELDS.page, 'deletedAt', 'version', 'conflictOfPageId'],
+  task: [...CREATE_PAYLOAD_FIELDS.task, 'deletedAt'],
+  attachment: [...CREATE_PAYLOAD_FIELDS.attachment, 'deletedAt', 'remoteKey'],
+  sketchDoc: CREATE_PAYLOAD_FIELDS.sketchDoc,
 };
 
 export const BODY_FIELDS = ['bodyJson', 'plainText'];
@@ -79,7 +79,7 @@ const COUPLED_FIELDS = [
 /** Returns the fields that an update of `changedColumns` sends: the synced ones and their pairs. */
 export function listUpdateFields(entity: Entity, changedColumns: string[]): string[] {
   const fields = changedColumns
-    .filter((column) => column === 'deletedAt' || CREATE_FIELDS[entity].includes(column))
+    .filter((column) => column === 'deletedAt' || CREATE_PAYLOAD_FIELDS[entity].includes(column))
     .flatMap((column) => COUPLED_FIELDS.find((pair) => pair.includes(column)) ?? column);
   return [...new Set(fields)];
 }
@@ -93,8 +93,7 @@ function convertToApiValue(field: string, value: unknown): unknown {
 }
 
 /** The outbox holds values as SQLite stores them. */
-export function convertToPayload(payloadJson: string): unknown {
-  const fields = JSON.parse(payloadJson) as Record<string, unknown>;
+export function convertToPayload(fields: Record<string, unknown>): unknown {
   return Object.fromEntries(
     Object.entries(fields).map(([field, value]) => [field, convertToApiValue(field, value)]),
   );
