@@ -1,9 +1,6 @@
 package replication
 
 import (
-	"database/sql/driver"
-	"strings"
-
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -101,33 +98,4 @@ func upsertRecords[T any](tx *gorm.DB, records []T) error {
 	// The caller's transaction makes the savepoint around several batches redundant.
 	session := tx.Session(&gorm.Session{DisableNestedTransaction: true})
 	return session.Clauses(clause.OnConflict{UpdateAll: true}).Create(records).Error
-}
-
-// uuidArray binds validated UUIDs as one parameter, so that a statement is prepared once for lists
-// of any length.
-type uuidArray []string
-
-// Value implements driver.Valuer.
-func (a uuidArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(a, ",") + "}", nil
-}
-
-func groupIDsByEntity(keys []model.Key) map[api.Entity]uuidArray {
-	ids := map[api.Entity]uuidArray{}
-	isListed := make(map[model.Key]bool, len(keys))
-	for _, key := range keys {
-		if !isListed[key] {
-			isListed[key] = true
-			ids[key.Entity] = append(ids[key.Entity], key.ID)
-		}
-	}
-	return ids
-}
-
-func listKeys(rows []model.Row) []model.Key {
-	keys := make([]model.Key, len(rows))
-	for index, row := range rows {
-		keys[index] = row.Key()
-	}
-	return keys
 }

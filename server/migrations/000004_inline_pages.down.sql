@@ -1,0 +1,1 @@
+ALTER TABLE pages RESET (toast_tuple_target);
