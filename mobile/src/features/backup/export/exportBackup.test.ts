@@ -111,6 +111,25 @@ test('an aborted export leaves no files', async () => {
   expect(await readDeviceState(notebook)).toEqual(stateBefore);
 });
 
+test('a failed export deletes its files only after every write has ended', async () => {
+  const { exportZip, addPage, services } = await createBackupNotebook();
+  await addPage({ title: 'Second' });
+  const { writeText } = services.files;
+  const events: string[] = [];
+  jest.spyOn(services.files, 'getFreeBytes').mockResolvedValue(1e9);
+  jest.spyOn(services.files, 'writeText').mockImplementation(async (path, text) => {
+    if (/\/2( Second)?\.md$/.test(path)) throw new Error('EIO');
+    await writeText(path, text);
+    if (path.endsWith('.md')) events.push('written');
+  });
+  jest.spyOn(services.files, 'deleteDirectory').mockImplementation(() => {
+    events.push('deleted');
+    return Promise.resolve();
+  });
+  await expect(exportZip()).rejects.toThrow();
+  expect(events).toEqual(['written', 'deleted']);
+});
+
 test('an export before the first download has finished is reported as partial', async () => {
   const { exportZip, database } = await createBackupNotebook();
   const account = await openAccount(database, createFakeServices());

@@ -13,6 +13,8 @@ import { listAttachmentsOfPages, readLivePages, type NumberedPage } from './expo
 
 /** Keeps an extracted path below Windows' limit of 260 characters. */
 const MAX_NAME_LENGTH = 50;
+/** Awaiting each write in turn would leave the JavaScript thread idle for most of an export. */
+const CONCURRENT_WRITE_COUNT = 32;
 
 /** The number keeps the user's order, and makes equal names and Windows' reserved names distinct. */
 function formatPathSegment(number: number, name: string): string {
@@ -29,6 +31,12 @@ function getMarkdownPath(page: NumberedPage): string {
 
 function getNumericPath({ tabNumber, date, pageNumber }: NumberedPage): string {
   return `${MARKDOWN_DIRECTORY}/${tabNumber}/${date}/${pageNumber}.md`;
+}
+
+/** Rejects only after every write has ended, so that none recreates a deleted staging directory. */
+async function waitForWrites(writes: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
 }
 
 /** Writes each page that is not in Trash, with links to the files that `contentsPath` already holds. */
@@ -48,6 +56,18 @@ export async function writeMarkdownCopies(
     };
   }
 
+  async function writePage(page: NumberedPage, batchAttachments: AttachmentRow[]): Promise<void> {
+    const attachments = await Promise.all(
+      batchAttachments.filter(({ pageId }) => pageId === page.id).map(describeAttachment),
+    );
+    const caption = `${page.tabName} · ${page.date}`;
+    const markdown = convertPageToMarkdown({ ...page, caption, attachments });
+    await files
+      .writeText(`${contentsPath}/${getMarkdownPath(page)}`, markdown)
+      // A file system can reject a name: APFS rejects a code point that is newer than the OS.
+      .catch(() => files.writeText(`${contentsPath}/${getNumericPath(page)}`, markdown));
+  }
+
   const { page: pageCount } = await countContents(source);
   let writtenCount = 0;
   await readLivePages(source, async (pages) => {
@@ -55,17 +75,10 @@ export async function writeMarkdownCopies(
       source,
       pages.map(({ id }) => id),
     );
-    for (const page of pages) {
-      const attachments = await Promise.all(
-        batchAttachments.filter(({ pageId }) => pageId === page.id).map(describeAttachment),
-      );
-      const caption = `${page.tabName} · ${page.date}`;
-      const markdown = convertPageToMarkdown({ ...page, caption, attachments });
-      await files
-        .writeText(`${contentsPath}/${getMarkdownPath(page)}`, markdown)
-        // A file system can reject a name: APFS rejects a code point that is newer than the OS.
-        .catch(() => files.writeText(`${contentsPath}/${getNumericPath(page)}`, markdown));
-      writtenCount += 1;
+    for (let offset = 0; offset < pages.length; offset += CONCURRENT_WRITE_COUNT) {
+      const chunk = pages.slice(offset, offset + CONCURRENT_WRITE_COUNT);
+      await waitForWrites(chunk.map((page) => writePage(page, batchAttachments)));
+      writtenCount += chunk.length;
       reportProgress(options, writtenCount / pageCount);
     }
   });
