@@ -1,8 +1,7 @@
 import type { Transaction } from '../../../db/database';
-import { ENTITY_DEFINITIONS, type Entity, type EntityRows } from '../../../db/entities';
+import { insertRows } from '../../../db/insertRows';
 import { updateRow } from '../../../db/writeRow';
 import type { Files } from '../../../device/files';
-import type { SqlValue } from '../../../device/sqlite';
 import { getAttachmentPath } from '../../attachments/attachmentStorage';
 import { updateSearchEntries } from '../../search/searchEntries';
 import { writeSettings } from '../../settings/settingsRepository';
@@ -20,27 +19,6 @@ import { deleteStagedFiles } from '../staging';
 import { convertRows, type Conversion } from './convertRows';
 import { createIdMapper, type IdMapper } from './createIdMapper';
 import type { StagedBackup } from './stageBackup';
-
-/** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_STATEMENT = 500;
-
-async function insertRows(
-  transaction: Transaction,
-  entity: Entity,
-  rows: EntityRows[Entity][],
-): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const placeholders = `(${columns.map(() => '?').join(', ')})`;
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(offset, offset + ROWS_PER_STATEMENT);
-    await transaction.query(
-      `INSERT INTO ${ENTITY_DEFINITIONS[entity].table} (${columns.join(', ')})
-       VALUES ${batch.map(() => placeholders).join(', ')}`,
-      batch.flatMap((row) => Object.values(row) as SqlValue[]),
-    );
-  }
-  transaction.markChanged(entity);
-}
 
 async function moveAttachmentFiles(
   files: Files,
