@@ -11,6 +11,8 @@ export interface PreviewControls {
   isFileCopyBlocked?: boolean;
   /** Rendering a PDF waits while this is true. */
   isPdfRenderBlocked?: boolean;
+  /** Rendering a sketch's image fails. */
+  isViewCaptureFailing?: boolean;
   /** The permission for this source of photos is refused. */
   deniedPhotoSource?: 'camera' | 'library';
   /** No installed app can show a file. */

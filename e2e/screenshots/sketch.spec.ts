@@ -1,4 +1,5 @@
 import { MAX_SKETCH_PHOTO_COUNT } from '../../mobile/src/db/limits';
+import { restartWithoutFiles } from '../support/mediaSteps';
 import { test } from '../support/screenshotFixtures';
 
 test('canvas', async ({ app, capture, page, sketch }) => {
@@ -17,7 +18,8 @@ test('canvas', async ({ app, capture, page, sketch }) => {
   await capture('sketch-discard', app.getHeading('Discard changes?'));
   await app.pressInSheet('Cancel');
   await sketch.saveSketch();
-  await app.press(/Next walk\.png/);
+  // Search lists the replaced version until its query has run again.
+  await sketch.launchSampleSketch('Next walk');
   await capture('sketch-viewer', app.getButton('Edit'));
 });
 
@@ -65,6 +67,22 @@ test('saving and drafts', async ({ app, capture, page, sketch }) => {
   await app.openCard('Quarterly planning');
   await page.getByText('Your unsaved sketch was kept.').waitFor({ state: 'hidden' });
   await capture('sketch-draft-banner', page.getByText('Unsaved sketch', { exact: true }));
+});
+
+test('save failures', async ({ app, capture, page, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await sketch.startSketch();
+  await sketch.drawLine(1200);
+  await sketch.insertPhoto(await sketch.buildPhoto('#7593a8'));
+  await app.getButton('Photo 1').waitFor();
+  await sketch.waitForDraftWrite();
+  await app.setControls({ isViewCaptureFailing: true });
+  await app.press('Save');
+  await capture('sketch-save-failed-rendering', page.getByText('so try again'));
+  await restartWithoutFiles(page);
+  await app.press('Continue');
+  await app.press('Save');
+  await capture('sketch-save-failed-photo', page.getByText('a photo can’t be shown'));
 });
 
 test('size limit', async ({ app, capture, page, sketch }) => {

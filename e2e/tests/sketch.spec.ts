@@ -58,7 +58,7 @@ test.describe('a new sketch', () => {
     await expect(sketch.strokes).toBeVisible();
   });
 
-  test('leaving asks first, and Discard leaves no draft', async ({ app, sketch }) => {
+  test('Discard leaves no draft', async ({ app, sketch }) => {
     await sketch.drawLine();
     await app.press('Close');
     await app.pressInSheet('Discard');
@@ -66,11 +66,29 @@ test.describe('a new sketch', () => {
     await expect(sketch.strokes).toHaveCount(0);
   });
 
-  test('a save on a full disk says so, and a later one succeeds', async ({ app, page, sketch }) => {
+  for (const [step, controls] of [
+    ['render', { isViewCaptureFailing: true, freeBytes: 0 }],
+    ['store', { isDiskFull: true }],
+  ] as const) {
+    test(`a save with no storage to ${step} the image names the cause`, async ({
+      app,
+      page,
+      sketch,
+    }) => {
+      await sketch.drawLine();
+      await app.setControls(controls);
+      await app.press('Save');
+      await expect(page.getByRole('alert')).toContainText(
+        'Your sketch is still here. Free up some storage',
+      );
+    });
+  }
+
+  test('a failed save can be repeated', async ({ app, sketch }) => {
     await sketch.drawLine();
     await app.setControls({ isDiskFull: true });
     await app.press('Save');
-    await expect(page.getByRole('alert')).toContainText('Your sketch is still here');
+    await app.getButton('OK').waitFor();
     await app.setControls({ isDiskFull: false });
     await sketch.saveSketch();
     await expect(app.getButton(SKETCH_NAME)).toBeVisible();

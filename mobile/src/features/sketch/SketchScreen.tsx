@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryFallback } from '../../components/QueryFallback';
+import { ErrorState } from '../../components/ErrorState';
 import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { TabAccent } from '../../theme/TabAccent';
@@ -14,6 +14,7 @@ import { useFindDownloadablePhotoQuery } from '../media/mediaApi';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { DeletedItemState } from '../trash/DeletedItemState';
+import { CanvasSkeleton } from './CanvasSkeleton';
 import { SketchEditor } from './editor/SketchEditor';
 import { useDiscardSketchDraftMutation } from './sketchApi';
 import { useSketchLoad } from './useSketchLoad';
@@ -62,10 +63,10 @@ export function SketchScreen({ route, navigation }: ScreenProps<'Sketch'>): Reac
             )}
           </EmptyState>
         );
+      case 'failed':
+        return <ErrorState onRetry={reloadSketch} />;
       default:
-        return (
-          <QueryFallback query={{ isError: result.status === 'failed', refetch: reloadSketch }} />
-        );
+        return <CanvasSkeleton />;
     }
   }
 

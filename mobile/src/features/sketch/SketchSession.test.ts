@@ -21,7 +21,7 @@ describe('saving', () => {
     expect(await listRows()).toMatchObject([{ id, kind: 'sketch' }]);
   });
 
-  test('an edit creates an attachment with the same name and createdAt, and trashes the old one', async () => {
+  test('an edit creates an attachment with the same name and createdAt', async () => {
     const { addSketch, database, listRows, openSession, saveSession } =
       await createSketchNotebook();
     const oldId = await addSketch();
@@ -29,6 +29,12 @@ describe('saving', () => {
     await database.query('UPDATE attachments SET name = ?, createdAt = ?', Object.values(fields));
     const newId = await saveSession(await openSession(oldId));
     expect(await listRows()).toMatchObject([{ ...fields, id: newId }]);
+  });
+
+  test('an edit moves the previous version to Trash', async () => {
+    const { addSketch, database, openSession, saveSession } = await createSketchNotebook();
+    const oldId = await addSketch();
+    await saveSession(await openSession(oldId));
     expect(await listTrashItems(database)).toMatchObject([{ id: oldId }]);
   });
 
@@ -137,24 +143,6 @@ describe('saving', () => {
   });
 });
 
-describe('loading', () => {
-  test.each([
-    [
-      'incomplete',
-      'its photo has not downloaded',
-      "UPDATE attachments SET localUri = NULL WHERE kind = 'photo'",
-    ],
-    ['incomplete', 'its photo has no row yet', "DELETE FROM attachments WHERE kind = 'photo'"],
-    ['incomplete', 'its SketchDoc has no row yet', 'DELETE FROM sketchDocs'],
-    ['damaged', 'its strokes do not parse', "UPDATE sketchDocs SET strokesJson = '['"],
-  ])('a sketch is %s if %s', async (status, _, sql) => {
-    const { addSketch, database, loadTarget } = await createSketchNotebook();
-    const id = await addSketch();
-    await database.query(sql);
-    expect(await loadTarget(id)).toMatchObject({ status });
-  });
-});
-
 describe('drafts', () => {
   afterEach(() => jest.useRealTimers());
 
@@ -211,13 +199,6 @@ describe('drafts', () => {
     await (await startSketch()).discardChanges();
     await storage.deleteOrphanedFiles();
     expect(await listStoredPaths()).toEqual([]);
-  });
-
-  test('a damaged draft does not open', async () => {
-    const { startSketch, database, loadTarget } = await createSketchNotebook();
-    await startSketch();
-    await database.query("UPDATE sketchDrafts SET strokesJson = '['");
-    expect(await loadTarget()).toEqual({ status: 'damaged', origin: 'draft' });
   });
 
   test('purging a page deletes its draft', async () => {

@@ -12,7 +12,7 @@ import { estimateLabelSize, getImageFrame, setItemFrame } from '../items';
 import { isSketchEmpty } from '../sketchDoc';
 import type { SketchSession } from '../SketchSession';
 import { BlankHint } from './BlankHint';
-import { createDrawGesture } from './drawGesture';
+import { createDrawGesture } from './createDrawGesture';
 import type { ItemFrame } from './ItemBox';
 import { ItemOverlay } from './ItemOverlay';
 import { SketchPicture } from './SketchPicture';

@@ -1,19 +1,24 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../device/ServicesContext';
+import { classifyCopyError, type AttachFailureReason } from '../../attachments/attachFailure';
 import { DOCUMENT_SIZE } from '../sketchDoc';
 import type { SketchSession } from '../SketchSession';
 import { SketchPicture } from './SketchPicture';
 
 /** The same long edge as a photo's. */
 const IMAGE_HEIGHT_PX = 2048;
+/** An upper bound on the PNG's size: a square image of uncompressed RGB pixels. */
+const MAX_IMAGE_BYTES = 3 * IMAGE_HEIGHT_PX ** 2;
 const PHOTO_TIMEOUT_MS = 15_000;
+
+export type SaveFailureReason = AttachFailureReason | 'photo' | 'timeout';
 
 interface SketchCaptureProps {
   session: SketchSession;
   /** Receives a temporary PNG file. */
   onCapture: (imageUri: string) => void;
-  onFailure: (cause: 'photo' | 'capture') => void;
+  onFailure: (reason: SaveFailureReason) => void;
 }
 
 /**
@@ -21,7 +26,7 @@ interface SketchCaptureProps {
  * photo is displayed. Mount it behind an opaque view.
  */
 export function SketchCapture({ session, onCapture, onFailure }: SketchCaptureProps): ReactElement {
-  const { viewCapture } = useServices();
+  const { files, viewCapture } = useServices();
   const pictureRef = useRef<View>(null);
   const [hasLayout, setHasLayout] = useState(false);
   const [displayedIds, setDisplayedIds] = useState<string[]>([]);
@@ -30,10 +35,13 @@ export function SketchCapture({ session, onCapture, onFailure }: SketchCapturePr
     hasLayout && doc.images.every(({ attachmentId }) => displayedIds.includes(attachmentId));
 
   const capturePicture = useEffectEvent((picture: View) => {
-    viewCapture.capturePng(picture).then(onCapture, () => onFailure('capture'));
+    viewCapture.capturePng(picture).then(onCapture, async (error: unknown) => {
+      const { reason } = await classifyCopyError(files, MAX_IMAGE_BYTES, error);
+      onFailure(reason);
+    });
   });
 
-  const reportTimeout = useEffectEvent(() => onFailure('capture'));
+  const reportTimeout = useEffectEvent(() => onFailure('timeout'));
 
   useEffect(() => {
     if (isReady && pictureRef.current) {

@@ -5,7 +5,7 @@ import { SketchCanvas } from '../canvas/SketchCanvas';
 import type { Size } from '../frames';
 import { removeItem } from '../items';
 import { DOCUMENT_SIZE } from '../sketchDoc';
-import { SelectionBar } from './FloatingBars';
+import { SelectionBar } from './SelectionBar';
 
 /** A selection bar at the bottom edge could cover an item that starts below this. */
 const MAX_UNCOVERED_ITEM_Y = 0.75 * DOCUMENT_SIZE.height;

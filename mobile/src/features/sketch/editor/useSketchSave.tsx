@@ -2,11 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../device/ServicesContext';
 import { useRuntime } from '../../../startup/runtime';
-import { getFailureReason, type AttachFailureReason } from '../../attachments/attachFailure';
-import { SketchCapture } from '../canvas/SketchCapture';
+import { getFailureReason } from '../../attachments/attachFailure';
+import { SketchCapture, type SaveFailureReason } from '../canvas/SketchCapture';
 import type { SketchSession } from '../SketchSession';
-
-type SaveFailure = AttachFailureReason | 'photo' | 'capture';
 
 interface SaveHandlers {
   onSaved: () => void;
@@ -30,10 +28,10 @@ export function useSketchSave(
   const { toasts } = useRuntime();
   const [isSaving, setIsSaving] = useState(false);
 
-  function reportFailure(failure: SaveFailure): void {
-    const hasOwnMessage = failure === 'diskFull' || failure === 'photo';
+  function reportFailure(reason: SaveFailureReason): void {
+    const hasOwnMessage = reason === 'diskFull' || reason === 'photo';
     setIsSaving(false);
-    onError(t(`sketch.saveFailed.${hasOwnMessage ? failure : 'other'}`));
+    onError(t(`sketch.saveFailed.${hasOwnMessage ? reason : 'other'}`));
   }
 
   async function storeImage(imageUri: string): Promise<void> {
