@@ -1,7 +1,9 @@
 import { mergeTests } from '@playwright/test';
 import {
+  addFixtureEntry,
   buildZip,
   editFixtureEntry,
+  FIXTURE_PDF_PATH,
   removeFixtureEntries,
   VERSION_1_ZIP,
 } from '../../mobile/test/backupFixture';
@@ -11,17 +13,30 @@ import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
 
 const test = mergeTests(screenshotTest, syncTest);
 
-test('Export and Backup cloud', async ({ app, backups, page, capture }) => {
+const REFUSALS: [name: string, zip: Uint8Array, expectedText: string][] = [
+  ['truncated', VERSION_1_ZIP.slice(0, 1000), 'complete zip file'],
+  ['foreign', buildZip([['notes.txt', 'text']]), 'isn’t a Daybinder backup'],
+  ['nested', buildZip([['Daybinder.zip', VERSION_1_ZIP]]), 'holds another zip'],
+  ['several', addFixtureEntry('old/daybinder-backup.json'), 'more than one backup'],
+  ['unsafe-path', addFixtureEntry('../a.txt'), 'outside its own folder'],
+  ['newer', editFixtureEntry('daybinder-backup.json', () => '{"version":2}'), 'newer version'],
+  ['missing-part', removeFixtureEntries(/^data\/page/), 'is incomplete'],
+  ['invalid-part', addFixtureEntry('data/page-0001.json'), 'is damaged'],
+  ['changed-file', addFixtureEntry(FIXTURE_PDF_PATH), 'has changed'],
+];
+
+test('Export', async ({ app, backups, page, capture }) => {
   await app.launchSample();
   await backups.openScreen('Export backup');
   await capture('backup-export', page.getByRole('group', { name: /Pages$/ }));
   await app.setControls({ freeBytes: 1000 });
   await app.press('Create backup');
   await capture('backup-export-failed', app.getButton('Retry'));
-  await app.setControls({ freeBytes: 1e10, notificationPermission: 'denied' });
-  await app.press('Back');
+});
 
-  await app.openCard('Backup cloud');
+test('Backup cloud', async ({ app, backups, page, capture }) => {
+  await app.launch({ sample: 'default', controls: { notificationPermission: 'denied' } });
+  await backups.openScreen('Backup cloud');
   await capture('backup-cloud', app.getButton('Make first backup'));
   await app.press('Make first backup');
   await app.getButton('Save or share').waitFor();
@@ -46,20 +61,55 @@ test('Export with files to download', async ({ account, backups, page, capture }
   await capture('backup-export-downloads', page.getByText('will be downloaded first'));
 });
 
+test('Export during the first download', async ({ app, account, backups, page, capture }) => {
+  await page.route('**/sync/pull*', (route) => route.abort());
+  await account.launch();
+  await app.press('Sign in with email');
+  await account.signIn(TEST_LOGIN.email);
+  await backups.openScreen('Export backup');
+  await app.press('Create backup');
+  await capture('backup-export-partial', page.getByText('hasn’t finished downloading'));
+});
+
 test('Restore refusals', async ({ app, backups, page, capture }) => {
   await app.launch();
   await capture('backup-welcome', app.getButton('Restore a backup'));
   await app.press('Restore a backup');
   await capture('backup-restore', app.getButton('Choose a backup'));
-  await backups.chooseBackup(VERSION_1_ZIP.slice(0, 1000));
-  await capture('backup-restore-truncated', page.getByText('complete zip file'));
-  await backups.chooseBackup(buildZip([['notes.txt', 'text']]));
-  await capture('backup-restore-foreign', page.getByText('isn’t a Daybinder backup'));
-  await backups.chooseBackup(editFixtureEntry('daybinder-backup.json', () => '{"version":2}'));
-  await capture('backup-restore-newer', page.getByText('newer version'));
-  await app.setControls({ isFileCopyBlocked: true });
+  for (const [name, zip, expectedText] of REFUSALS) {
+    await backups.chooseBackup(zip);
+    await capture(`backup-restore-${name}`, page.getByText(expectedText));
+  }
+  await app.setControls({ freeBytes: 1000 });
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await capture('backup-restore-no-storage', page.getByText('Free up at least'));
+  await app.setControls({ freeBytes: 1e10, isFileCopyBlocked: true });
   await backups.chooseBackup(VERSION_1_ZIP);
   await capture('backup-restore-checking', page.getByRole('progressbar'));
+});
+
+test('Restore failures', async ({ app, backups, page, capture }) => {
+  await app.launchSample();
+  await backups.openScreen('Restore backup');
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await app.setControls({ failingSql: 'INSERT INTO sketchDocs' });
+  await backups.confirmRestore();
+  await capture('backup-restore-failed', page.getByText('Something went wrong'));
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await app.getHeading('Ready to restore').waitFor();
+  await app.setControls({ isDiskFull: true });
+  await backups.confirmRestore();
+  await capture('backup-restore-disk-full', page.getByText('run out of storage'));
+});
+
+test('Restore while recording', async ({ app, audio, backups, page, capture }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await audio.startRecordingFromMenu();
+  await app.press('Pause recording');
+  while (!(await app.getButton(/^Sync: /).isVisible())) await app.press('Back');
+  await backups.openScreen('Restore backup');
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await capture('backup-restore-recording', page.getByText('Stop the recording'));
 });
 
 test('Restore while signed in', async ({ app, account, backups, page, capture }) => {

@@ -1,12 +1,8 @@
 import { buildFinderZip, VERSION_1_ZIP } from '../../mobile/test/backupFixture';
-import { PASSWORD } from '../support/LockDriver';
+import { restartWithoutFiles } from '../support/mediaSteps';
 import { expect, rejectPushes, test, TEST_LOGIN } from '../support/syncFixtures';
 
-test('a restore replaces the Tabs, and keeps the replaced ones in Trash', async ({
-  app,
-  backups,
-  page,
-}) => {
+test('a restore replaces the Tabs with the exported ones', async ({ app, backups, page }) => {
   await backups.launchWithBackup(VERSION_1_ZIP);
   await backups.openScreen('Export backup');
   await app.press('Create backup');
@@ -21,15 +17,32 @@ test('a restore replaces the Tabs, and keeps the replaced ones in Trash', async 
 
   await expect(app.getCard('Kitchen')).toBeVisible();
   await expect(app.getCard('Later')).toBeHidden();
+});
+
+test('a restore keeps the replaced Tabs in Trash', async ({ app, backups, page }) => {
+  await app.launch();
+  await app.press('Use offline only');
+  await app.createTab('Later');
+  await backups.openScreen('Restore backup');
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await backups.confirmRestore();
+  await app.getCard('Kitchen').waitFor();
   await app.openFromDrawer('Trash');
   await expect(page.getByText('Later', { exact: true })).toBeVisible();
+});
+
+test('an exported backup is named by its date', async ({ app, backups }) => {
+  await backups.launchWithBackup(VERSION_1_ZIP);
+  await backups.openScreen('Export backup');
+  await app.press('Create backup');
+  expect((await backups.receiveBackup()).name).toBe('Daybinder 2027-01-08.zip');
 });
 
 test('Settings shows when the last backup was exported', async ({ app, backups }) => {
   await backups.launchWithBackup(VERSION_1_ZIP);
   await backups.openScreen('Export backup');
   await app.press('Create backup');
-  expect((await backups.receiveBackup()).name).toBe('Daybinder 2027-01-08.zip');
+  await backups.receiveBackup();
   await app.press('Done');
   await expect(app.getCard('Export backup')).toContainText('Today');
 });
@@ -120,12 +133,9 @@ test('a device restore of the database alone opens the notes', async ({
   await app.openFromDrawer('Settings');
   await app.openCard('Password');
   await app.pressInSheet('I understand');
-  await lock.fillNewPassword(PASSWORD);
-  await app.pressInSheet('Set password');
+  await lock.submitCreateForm();
 
-  await page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('documents', { recursive: true }),
-  );
+  await restartWithoutFiles(page);
   await lock.restoreDevice();
 
   await expect(app.getButton('Set a new password')).toBeVisible();

@@ -24,6 +24,9 @@ export function listZipEntries(zip: Uint8Array = VERSION_1_ZIP): ZipEntry[] {
   return Object.entries(unzipSync(zip));
 }
 
+export const FIXTURE_PDF_PATH =
+  listZipEntries().find(([entryPath]) => entryPath.endsWith('.pdf'))?.[0] ?? '';
+
 export function readZipText(zip: Uint8Array, entryPath: string) {
   const bytes = unzipSync(zip)[entryPath];
   if (!bytes) throw new Error(`the zip has no entry ${entryPath}`);
@@ -32,6 +35,11 @@ export function readZipText(zip: Uint8Array, entryPath: string) {
 
 export function renameFixtureEntries(mapPath: (entryPath: string) => string): ZipEntry[] {
   return listZipEntries().map(([entryPath, content]) => [mapPath(entryPath), content]);
+}
+
+/** Adds a short text file, which replaces any entry at `entryPath`. */
+export function addFixtureEntry(entryPath: string) {
+  return buildZip([...listZipEntries(), [entryPath, 'text']]);
 }
 
 export function editFixtureEntry(entryPath: string, editText: (text: string) => string) {

@@ -17,7 +17,8 @@ export type BackupFailure =
         | 'diskFull'
         | 'unknown';
     }
-  | { reason: 'missingPart' | 'invalidPart' | 'changedFile'; fileName: string }
+  | { reason: 'missingPart' | 'invalidPart'; fileName: string }
+  | { reason: 'changedFile'; fileName: string; attachmentName: string }
   | { reason: 'insufficientStorage'; requiredBytes: number; freeBytes: number };
 
 export class BackupError extends Error {

@@ -40,22 +40,11 @@ export function BackupCloudScreen(): ReactElement {
     setIsOfferingReminder(!isConnected);
   }
 
-  const actions = (
-    <>
-      <Button
-        label={t(isConnected ? 'backup.cloud.backUpNow' : 'backup.cloud.start')}
-        onPress={backupExport.startExport}
-      />
-      {isConnected && (
-        <Button
-          variant="secondary"
-          label={t('backup.cloud.disconnect')}
-          onPress={() =>
-            void updateSettings({ isBackupCloudConnected: false, hasBackupReminder: false })
-          }
-        />
-      )}
-    </>
+  const exportButton = (
+    <Button
+      label={t(isConnected ? 'backup.cloud.backUpNow' : 'backup.cloud.start')}
+      onPress={backupExport.startExport}
+    />
   );
   return (
     <ExportSteps backupExport={backupExport} onDone={() => void finishExport()}>
@@ -63,7 +52,7 @@ export function BackupCloudScreen(): ReactElement {
         icon={CloudUpload}
         title={t('backup.cloud.title')}
         message={t(isConnected ? 'backup.cloud.connectedMessage' : 'backup.cloud.message')}
-        actions={actions}
+        actions={exportButton}
       >
         {isConnected ? (
           <RowGroup>
@@ -86,6 +75,15 @@ export function BackupCloudScreen(): ReactElement {
           />
         )}
         {hasBackupReminder && <ReminderPermissionBanner message={t('reminders.denied.message')} />}
+        {isConnected && (
+          <Button
+            variant="link"
+            label={t('backup.cloud.disconnect')}
+            onPress={() =>
+              void updateSettings({ isBackupCloudConnected: false, hasBackupReminder: false })
+            }
+          />
+        )}
         {isOfferingReminder && (
           <ConfirmDialog
             title={t('backup.cloud.offer.title')}

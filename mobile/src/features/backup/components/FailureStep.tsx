@@ -15,14 +15,19 @@ interface FailureStepProps {
 }
 
 function describeFailure(failure: BackupFailure): string {
-  if (failure.reason === 'insufficientStorage') {
-    return i18n.t('backup.failure.insufficientStorage', {
-      size: formatFileSize(failure.requiredBytes - failure.freeBytes),
-    });
+  switch (failure.reason) {
+    case 'insufficientStorage':
+      return i18n.t('backup.failure.insufficientStorage', {
+        size: formatFileSize(failure.requiredBytes - failure.freeBytes),
+      });
+    case 'changedFile':
+      return i18n.t('backup.failure.changedFile', failure);
+    case 'missingPart':
+    case 'invalidPart':
+      return i18n.t(`backup.failure.${failure.reason}`, { fileName: failure.fileName });
+    default:
+      return i18n.t(`backup.failure.${failure.reason}`);
   }
-  return 'fileName' in failure
-    ? i18n.t(`backup.failure.${failure.reason}`, { fileName: failure.fileName })
-    : i18n.t(`backup.failure.${failure.reason}`);
 }
 
 export function FailureStep({ title, failure, actions }: FailureStepProps): ReactElement {

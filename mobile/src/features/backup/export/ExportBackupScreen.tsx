@@ -21,8 +21,8 @@ export function ExportBackupScreen({ navigation }: ScreenProps<'ExportBackup'>):
   const counts = useCountContentsQuery().data;
   const downloadableBytes = useGetFileSummaryQuery().data?.downloadableBytes ?? 0;
   const explanations = [
-    { icon: FileText, text: t('backup.export.readable') },
     { icon: LockOpen, text: t('backup.export.unprotected') },
+    { icon: FileText, text: t('backup.export.readable') },
   ];
   if (downloadableBytes > 0) {
     const size = formatFileSize(downloadableBytes);

@@ -1,8 +1,10 @@
 import { createBackupNotebook, readDeviceState } from '../../../../test/backup';
 import {
+  addFixtureEntry,
   buildFinderZip,
   buildZip,
   editFixtureEntry,
+  FIXTURE_PDF_PATH,
   listZipEntries,
   removeFixtureEntries,
   renameFixtureEntries,
@@ -15,11 +17,6 @@ import { locateBackup } from './locateBackup';
 const PAGE_PART = 'data/page-0001.json';
 const INVALID_PAGE_PART: BackupFailure = { reason: 'invalidPart', fileName: PAGE_PART };
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
-const PDF_PATH = listZipEntries().find(([path]) => path.endsWith('.pdf'))?.[0] ?? '';
-
-function addFixtureEntry(path: string) {
-  return buildZip([...listZipEntries(), [path, 'text']]);
-}
 
 function replaceInPages(pattern: RegExp, replacement: string) {
   return editFixtureEntry(PAGE_PART, (json) => json.replace(pattern, replacement));
@@ -103,8 +100,8 @@ test.each<[string, Uint8Array, BackupFailure]>([
   ['a repeated id', replaceInPages(/"id":"[^"]*"/g, `"id":"${UNKNOWN_ID}"`), INVALID_PAGE_PART],
   [
     'a file of another size',
-    addFixtureEntry(PDF_PATH),
-    { reason: 'changedFile', fileName: PDF_PATH },
+    addFixtureEntry(FIXTURE_PDF_PATH),
+    { reason: 'changedFile', fileName: FIXTURE_PDF_PATH, attachmentName: 'смета.pdf' },
   ],
 ])('refuses %s and changes nothing', async (_, zip, failure) => {
   const notebook = await createBackupNotebook();

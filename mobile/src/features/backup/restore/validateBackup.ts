@@ -102,6 +102,7 @@ export async function validateBackup(
         throw new BackupError({
           reason: 'changedFile',
           fileName: path.slice(backup.contentsPath.length + 1),
+          attachmentName: attachment.name,
         });
       }
     }
