@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { createStylesHook } from '../../../theme/theme';
-import { radius, size, spacing } from '../../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, radius, size, spacing } from '../../../theme/tokens';
 
 const MAX_TILE_WIDTH = 220;
 
@@ -27,11 +27,22 @@ export function LabelledTile({
     <Touchable style={styles.tile} {...props}>
       {leading}
       <View style={styles.text}>
-        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          ellipsizeMode="middle"
+        >
           {title}
         </Text>
         <View style={styles.detail}>
-          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.text}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.text}
+          >
             {detail}
           </Text>
           {detailTrailing}

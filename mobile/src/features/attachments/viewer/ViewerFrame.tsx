@@ -53,10 +53,22 @@ export function ViewerFrame({
       <View style={[barStyle, styles.header, { marginTop: -insets.top, paddingTop: insets.top }]}>
         <HeaderBar leading={<BackButton />} trailing={headerTrailing}>
           <View style={styles.title}>
-            <Text role="heading" variant="label" numberOfLines={1} ellipsizeMode="middle">
+            <Text
+              role="heading"
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              ellipsizeMode="middle"
+            >
               {attachment.name}
             </Text>
-            <Text aria-live="polite" variant="caption" color="secondary" numberOfLines={1}>
+            <Text
+              aria-live="polite"
+              variant="caption"
+              color="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           </View>
