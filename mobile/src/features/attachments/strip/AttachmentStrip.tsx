@@ -25,6 +25,7 @@ export function AttachmentStrip({ pageId, isCollapsed }: AttachmentStripProps): 
   const { currentData: attachments, isError, refetch } = useListAttachmentsQuery(pageId);
   const [menuAttachment, setMenuAttachment] = useState<Attachment | null>(null);
   const [renamedAttachment, setRenamedAttachment] = useState<Attachment | null>(null);
+  const hasLoadFailed = !attachments && isError;
 
   return (
     <View
@@ -36,17 +37,20 @@ export function AttachmentStrip({ pageId, isCollapsed }: AttachmentStripProps): 
       <FailedUploadsBanner pageId={pageId} style={styles.banner} />
       <ImportFailures pageId={pageId} />
       <ImportStatus pageId={pageId} />
+      {hasLoadFailed && (
+        <View style={styles.banner}>
+          <Banner
+            message={t('attachments.loadFailed')}
+            action={{ label: t('common.retry'), onPress: () => void refetch() }}
+          />
+        </View>
+      )}
       <View style={styles.row}>
-        <AddAttachmentButton pageId={pageId} isLabelled={attachments?.length === 0} />
+        <AddAttachmentButton
+          pageId={pageId}
+          isLabelled={hasLoadFailed || attachments?.length === 0}
+        />
         {attachments && <TileList attachments={attachments} onOpenMenu={setMenuAttachment} />}
-        {!attachments && isError && (
-          <View style={styles.error}>
-            <Banner
-              message={t('attachments.loadFailed')}
-              action={{ label: t('common.retry'), onPress: () => void refetch() }}
-            />
-          </View>
-        )}
       </View>
       {menuAttachment && (
         <TileMenu
@@ -73,5 +77,4 @@ const styles = StyleSheet.create({
   collapsed: { display: 'none' },
   banner: { marginHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.lg },
-  error: { flex: 1, marginRight: spacing.lg },
 });

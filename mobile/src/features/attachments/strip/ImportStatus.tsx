@@ -32,7 +32,6 @@ function ImportProgress({ job }: { job: ImportJob }): ReactElement {
 
 /** Shows the page's imports in progress. */
 export function ImportStatus({ pageId }: { pageId: string }): ReactElement {
-  const { t } = useTranslation();
   const { fileImporter } = useRuntime();
   const jobs = useObservable(fileImporter.activeJobs).filter((job) => job.pageId === pageId);
   return (
