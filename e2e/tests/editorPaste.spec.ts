@@ -24,6 +24,26 @@ for (const { subject, html, expectedLines } of [
     expectedLines: ['3. Mix', '1. Slowly', '4. Bake'],
   },
   {
+    subject: 'the letters of a list',
+    html: '<ol type="A" start="26"><li>Mix</li><li>Bake</li></ol>',
+    expectedLines: ['Z. Mix', 'AA. Bake'],
+  },
+  {
+    subject: 'the letters of a Google Docs list',
+    html: '<ol><li style="list-style-type:lower-alpha"><p>Mix</p></li></ol>',
+    expectedLines: ['a. Mix'],
+  },
+  {
+    subject: 'the Roman numerals of a list',
+    html: '<ol style="list-style: lower-roman" start="13"><li>Mix</li><li>Bake</li></ol>',
+    expectedLines: ['xiii. Mix', 'xiv. Bake'],
+  },
+  {
+    subject: 'a list number that has no letter',
+    html: '<ol type="a" start="-1"><li>Mix</li></ol>',
+    expectedLines: ['-1. Mix'],
+  },
+  {
     subject: 'the lines of code',
     html: '<pre>if ready:\n  start()</pre>',
     expectedLines: ['if ready:', '  start()'],

@@ -1,4 +1,5 @@
 // Converts the lists of other apps to the schema's bullet list and checklist, or to text.
+import { formatListMarker, getListStyle } from './listMarkers';
 import { renameElement } from './pastedElements';
 
 /** Unwraps a block that starts `item`, so that text put before it shares its line. */
@@ -8,13 +9,14 @@ function unwrapFirstBlock(item: Element): void {
     unwrapFirstBlock(renameElement(first, 'span'));
 }
 
-function flattenNumberedList(list: HTMLOListElement): void {
+function flattenOrderedList(list: HTMLOListElement): void {
   const items = list.querySelectorAll<HTMLLIElement>(':scope > li');
   let itemNumber = list.reversed && !list.hasAttribute('start') ? items.length : list.start;
   for (const item of items) {
     if (item.hasAttribute('value')) itemNumber = item.value;
+    const marker = formatListMarker(itemNumber, getListStyle(item) || getListStyle(list));
     unwrapFirstBlock(item);
-    renameElement(item, 'div').prepend(`${itemNumber}. `);
+    renameElement(item, 'div').prepend(marker);
     itemNumber += list.reversed ? -1 : 1;
   }
   renameElement(list, 'div');
@@ -46,5 +48,5 @@ function convertWordBullet(marker: Element): void {
 export function convertLists(root: Element): void {
   root.querySelectorAll('[style*="mso-list"][style*="Ignore"]').forEach(convertWordBullet);
   root.querySelectorAll('ul > li').forEach(convertChecklistItem);
-  root.querySelectorAll('ol').forEach(flattenNumberedList);
+  root.querySelectorAll('ol').forEach(flattenOrderedList);
 }
