@@ -66,6 +66,23 @@ test('typed asterisks stay text', async ({ editor }) => {
   await expect(editor.body).toHaveText('2 * 3 * 4 and *five*');
 });
 
+for (const marker of ['-', '*']) {
+  test(`${marker} and a space start a bullet list`, async ({ editor }) => {
+    await editor.type(`${marker} Milk`);
+    await expect(editor.body.getByRole('listitem')).toHaveText('Milk');
+  });
+}
+
+test('a plus sign at the start of a line stays text', async ({ editor }) => {
+  await editor.type('+ 20 for delivery');
+  await expect(editor.body).toHaveText('+ 20 for delivery');
+});
+
+test('a toolbar button keeps its full size at 320 wide', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByLabel('Checklist')).toHaveCSS('width', '44px');
+});
+
 test('a page card counts checked items', async ({ app, editor }) => {
   await editor.type('[] Milk\nEggs');
   await editor.body.getByRole('checkbox', { name: 'Milk' }).check();

@@ -1,4 +1,4 @@
-import { getSchema, type JSONContent } from '@tiptap/core';
+import { getSchema, wrappingInputRule, type JSONContent } from '@tiptap/core';
 import { Bold } from '@tiptap/extension-bold';
 import { Document } from '@tiptap/extension-document';
 import { HardBreak } from '@tiptap/extension-hard-break';
@@ -12,13 +12,20 @@ import { Underline } from '@tiptap/extension-underline';
 import { isNodeList } from '../src/features/editor/body';
 import { parseUntrustedJson } from '../src/lib/untrustedJson';
 
+/** Tiptap's own pattern also takes `+ `, which would remove the sign from `+ 20 for delivery`. */
+const BULLET_INPUT_PATTERN = /^\s*[-*]\s$/;
+
 /** These nodes and marks define the stored format of `bodyJson`. */
 export const SCHEMA_EXTENSIONS = [
   Document,
   Paragraph,
   Text,
   Heading.configure({ levels: [1, 2] }),
-  BulletList,
+  BulletList.extend({
+    addInputRules() {
+      return [wrappingInputRule({ find: BULLET_INPUT_PATTERN, type: this.type })];
+    },
+  }),
   ListItem,
   TaskList,
   TaskItem.configure({ nested: true, a11y: { checkboxLabel: (node) => node.textContent } }),

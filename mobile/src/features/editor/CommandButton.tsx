@@ -41,6 +41,6 @@ export function CommandButton({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  toggle: { flexShrink: 1, borderRadius: radius.thumbnail },
+  toggle: { borderRadius: radius.thumbnail },
   active: { backgroundColor: colors.tint },
 }));
