@@ -52,6 +52,13 @@ test('scrolling loads older results', async ({ app }) => {
   await expect(app.getCard('Swim 1')).toBeInViewport();
 });
 
+test('results fill a tall window without scrolling', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 1366 });
+  await app.launch({ sample: 'extreme' });
+  await searchFor(app, 'swim');
+  await expect(app.getButton(/^Swim/).nth(15)).toBeInViewport();
+});
+
 test('results stay until the next ones arrive', async ({ app, page }) => {
   await app.launchSample();
   await searchFor(app, 'budget');

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
+import { useHasElapsed } from '../../lib/useHasElapsed';
 import { useRuntime } from '../../startup/runtime';
 import { spacing } from '../../theme/tokens';
 import type { ExportedPage } from './exportedPage';
@@ -36,7 +37,7 @@ export function ExportDialog({ target, page, onClosed }: ExportDialogProps): Rea
   const sheet = useSheet(onClosed);
   const visibility = useContentVisibility();
   const { preparation, retryPreparation } = useExportPreparation(target, page);
-  const [isShown, setIsShown] = useState(false);
+  const isShown = useHasElapsed(DIALOG_DELAY_MS);
   const isComplete = preparation.status === 'finished' && preparation.omissions.length === 0;
 
   function openSystemDialog(): void {
@@ -58,11 +59,6 @@ export function ExportDialog({ target, page, onClosed }: ExportDialogProps): Rea
     // A system dialog would show the page above the Lock screen.
     if (isComplete && visibility === 'visible') finishExport();
   }, [isComplete, visibility]);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsShown(true), DIALOG_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   function buildContent(): DialogContent {
     if (preparation.status === 'failed') {

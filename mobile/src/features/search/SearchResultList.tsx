@@ -12,8 +12,13 @@ import { ResultGroupHeader } from './ResultGroupHeader';
 import type { SearchBatch, SearchResult } from './searchRepository';
 import { SearchResultRow } from './SearchResultRow';
 
-/** The rendered range, in viewport heights. Before any scrolling, a keystroke renders one screen. */
-const WINDOW_SIZES = { atTop: 1, scrolled: 5 };
+/** The rows that fit above a phone's keyboard. FlatList adds any others that are visible. */
+const INITIAL_ROW_COUNT = 4;
+/** Before any scrolling the list renders one screen, in batches too small to delay a keystroke. */
+const RENDER_LIMITS = {
+  atTop: { windowSize: 1, maxToRenderPerBatch: 1 },
+  scrolled: { windowSize: 5, maxToRenderPerBatch: 10 },
+};
 
 interface SearchResultListProps {
   /** The request that `batches` answer. */
@@ -86,7 +91,8 @@ export const SearchResultList = memo(function SearchResultList({
       ListFooterComponent={batches.at(-1)?.nextKey === null ? null : footer}
       onEndReached={onLoadMore}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-      windowSize={isScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.atTop}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      {...(isScrolled ? RENDER_LIMITS.scrolled : RENDER_LIMITS.atTop)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryFallback } from '../../components/QueryFallback';
+import { ErrorState } from '../../components/ErrorState';
 import { useLoadMore } from '../../store/useLoadMore';
 import type { Tab } from '../tabs/tabsRepository';
 import type { SearchRequest } from './matchQuery';
 import { useSearchNotebookInfiniteQuery } from './searchApi';
 import { SearchMessage } from './SearchMessage';
 import { SearchResultList } from './SearchResultList';
+import { SearchSkeleton } from './SearchSkeleton';
 
 interface SearchResultsProps {
   request: SearchRequest;
@@ -29,9 +30,10 @@ export function SearchResults({
   const loadMore = useLoadMore(searchQuery, batches?.at(-1)?.nextKey);
 
   if (!batches?.[0]) {
+    if (!searchQuery.isError) return <SearchSkeleton />;
     return (
       <SearchMessage>
-        <QueryFallback query={searchQuery} />
+        <ErrorState onRetry={searchQuery.refetch} />
       </SearchMessage>
     );
   }
