@@ -1,9 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import type { Database } from '../src/db/database';
 import type { AttachmentRow, TaskRow } from '../src/db/entities';
 import { insertRow } from '../src/db/writeRow';
+import { updateSearchEntries } from '../src/features/search/searchEntries';
 import { indexNextBatch } from '../src/features/search/searchIndexer';
 import { searchNotebook } from '../src/features/search/searchRepository';
 import { createNotebook } from './notebook';
+
+/** Stores pages with the text "pulled" without the write path, as a sync pull does. */
+export function storePages(database: Database, tabId: string, ids: string[]) {
+  return database.runTransaction(async (transaction) => {
+    await transaction.query(
+      `INSERT INTO pages (id, tabId, date, title, sortOrder, updatedAt, plainText, bodyJson)
+       SELECT value, ?, '2027-01-01', '', 0, ?, 'pulled', '{}' FROM json_each(?)`,
+      [tabId, transaction.startedAt, JSON.stringify(ids)],
+    );
+    await updateSearchEntries(transaction, 'page', ids);
+  });
+}
+
+export function buildPageIds(length: number) {
+  return Array.from({ length }, (_, index) => `page-${index}`);
+}
 
 /** A notebook with builders for every kind of search result. */
 export async function createSearchNotebook() {

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database';
 import { createObservable } from '../../lib/observable';
+import { createTimer } from '../../lib/timer';
 import { findPageContent, savePageContent, type PageContent } from '../pages/pagesRepository';
 import { parseBlocks, serializeBody, type BodyNode } from './body';
 import type { BlockSplice } from './protocol';
@@ -25,8 +26,8 @@ export class EditorSession {
   private editCount = 0;
   private hasUncheckedPull = false;
   private lastSave = Promise.resolve(true);
-  private idleTimer: ReturnType<typeof setTimeout> | undefined;
-  private maxDelayTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly idleTimer = createTimer(() => void this.save());
+  private readonly maxDelayTimer = createTimer(() => void this.save());
 
   constructor(
     private readonly database: Database,
@@ -62,9 +63,8 @@ export class EditorSession {
 
   /** Writes unsaved edits now. Resolves to false if the write failed; it never rejects. */
   save(): Promise<boolean> {
-    clearTimeout(this.idleTimer);
-    clearTimeout(this.maxDelayTimer);
-    this.maxDelayTimer = undefined;
+    this.idleTimer.cancel();
+    this.maxDelayTimer.cancel();
     this.lastSave = this.lastSave.then(() => this.writeChanges());
     return this.lastSave;
   }
@@ -106,9 +106,8 @@ export class EditorSession {
     this.pulledContent.set(null);
     this.editCount += 1;
     if (this.saveStatus.get() === 'saved') this.saveStatus.set('unsaved');
-    clearTimeout(this.idleTimer);
-    this.idleTimer = setTimeout(() => void this.save(), AUTOSAVE_IDLE_MS);
-    this.maxDelayTimer ??= setTimeout(() => void this.save(), AUTOSAVE_MAX_DELAY_MS);
+    this.idleTimer.start(AUTOSAVE_IDLE_MS);
+    if (!this.maxDelayTimer.isPending()) this.maxDelayTimer.start(AUTOSAVE_MAX_DELAY_MS);
   }
 
   private async writeChanges(): Promise<boolean> {

@@ -9,7 +9,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
-import { useObservable } from '../../lib/observable';
 import { useStackNavigation } from '../../navigation/routes';
 import { DeleteWhileRecordingDialog } from '../audio/DeleteWhileRecordingDialog';
 import { useRecordingSession } from '../audio/useRecordingSession';
@@ -22,6 +21,7 @@ import { listHeadings } from './body';
 import type { EditorBridge } from './EditorBridge';
 import { OutlineSheet } from './OutlineSheet';
 import { ShortcutsSheet } from './ShortcutsSheet';
+import { useHasDocumentStatus } from './useHasDocumentStatus';
 
 export type EditorSheetName =
   'menu' | 'outline' | 'move' | 'shortcuts' | 'deleteWhileRecording' | ExportSheetName;
@@ -50,7 +50,7 @@ export function EditorSheets({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatDate } = useCalendar();
-  const isEditable = useObservable(bridge.documentStatus) === 'editable';
+  const isEditable = useHasDocumentStatus(bridge, 'editable');
   const recordingSession = useRecordingSession();
   const isRecordingHere = recordingSession?.recording.pageId === page.id;
   const menuActions: SheetAction[] = [

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { isNodeList, type BodyNode } from './body';
 import { EDITOR_COMMANDS } from './commands';
-import type { EditorEvent } from './protocol';
+import { EDITOR_NOTICES, type EditorEvent } from './protocol';
 
 const indexSchema = z.int().check(z.nonnegative());
 
@@ -36,16 +36,7 @@ const eventSchema: z.ZodMiniType<EditorEvent> = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('focusChanged'), isFocused: z.boolean() }),
   z.object({ type: z.literal('pageRequested'), pageId: z.string() }),
-  z.object({
-    type: z.literal('notice'),
-    notice: z.enum([
-      'bodyTooLarge',
-      'filePasted',
-      'listTooDeep',
-      'titleTooLong',
-      'titleOverflowed',
-    ]),
-  }),
+  z.object({ type: z.literal('notice'), notice: z.enum(EDITOR_NOTICES) }),
 ]);
 
 /** Returns null for a message that is not an EditorEvent. */

@@ -69,8 +69,15 @@ export interface CommandState {
   canRedo: boolean;
 }
 
-export type EditorNotice =
-  'bodyTooLarge' | 'filePasted' | 'listTooDeep' | 'titleTooLong' | 'titleOverflowed';
+export const EDITOR_NOTICES = [
+  'bodyTooLarge',
+  'filePasted',
+  'listTooDeep',
+  'titleTooLong',
+  'titleOverflowed',
+] as const;
+
+export type EditorNotice = (typeof EDITOR_NOTICES)[number];
 
 export type EditorEvent =
   | { type: 'ready' }

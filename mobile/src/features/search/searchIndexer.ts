@@ -1,5 +1,6 @@
 // Normalizes and indexes entries in the background. Until then, a search scans them.
 import type { Database, Queryable } from '../../db/database';
+import { createTimer } from '../../lib/timer';
 import { normalizeText } from './normalizeText';
 import { SOURCE_TEXT_SQL } from './searchEntries';
 
@@ -74,25 +75,20 @@ export function createIndexingStep(database: Database): () => Promise<boolean> {
 /** Indexes whenever nothing was written for `INDEXING_DELAY_MS`. Returns the stop function. */
 export function startSearchIndexer(database: Database): () => void {
   const runIndexingStep = createIndexingStep(database);
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const batchTimer = createTimer(() => void runBatch());
   let isStopped = false;
-
-  function scheduleBatch(delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => void runBatch(), delayMs);
-  }
 
   async function runBatch(): Promise<void> {
     // A failed batch stays searchable by scan, and the next commit schedules it again.
     const hasProgressed = await runIndexingStep().catch(() => false);
-    if (hasProgressed && !isStopped) scheduleBatch(0);
+    if (hasProgressed && !isStopped) batchTimer.start(0);
   }
 
-  scheduleBatch(INDEXING_DELAY_MS);
-  const unsubscribe = database.subscribeToCommits(() => scheduleBatch(INDEXING_DELAY_MS));
+  batchTimer.start(INDEXING_DELAY_MS);
+  const unsubscribe = database.subscribeToCommits(() => batchTimer.start(INDEXING_DELAY_MS));
   return () => {
     isStopped = true;
-    clearTimeout(timer);
+    batchTimer.cancel();
     unsubscribe();
   };
 }
