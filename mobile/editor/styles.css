@@ -1,4 +1,7 @@
-/* The app sets the colour variables, --scheme and --fontScale. 1rem is 16px at the default text size. */
+/*
+ * EditorDocument.tsx sets the variables. 1rem is 16px at the default text size. The title and the
+ * headings grow up to their --max*Scale, as in the app, but are never smaller than the body text.
+ */
 html {
   color-scheme: var(--scheme);
   font-size: calc(16px * var(--fontScale, 1));
@@ -85,11 +88,16 @@ header button::before {
 }
 
 #title,
+#title-matches,
+.tiptap :is(h1, h2) {
+  font-family: Newsreader, Georgia, serif;
+  font-weight: 600;
+}
+
+#title,
 #title-matches {
-  font:
-    600 2rem / 2.375rem Newsreader,
-    Georgia,
-    serif;
+  font-size: clamp(1em, 2rem, 32px * var(--maxTitleScale, 1));
+  line-height: calc(38 / 32);
 }
 
 #title-matches {
@@ -144,16 +152,17 @@ header button::before {
 }
 
 .tiptap :is(h1, h2) {
-  font:
-    600 1.375rem / 1.75rem Newsreader,
-    Georgia,
-    serif;
   scroll-margin-top: 16px;
 }
 
+.tiptap h1 {
+  font-size: clamp(1em, 1.375rem, 22px * var(--maxHeadingScale, 1));
+  line-height: calc(28 / 22);
+}
+
 .tiptap h2 {
-  font-size: 1.1875rem;
-  line-height: 1.5rem;
+  font-size: clamp(1em, 1.1875rem, 19px * var(--maxSubheadingScale, 1));
+  line-height: calc(24 / 19);
 }
 
 .tiptap > * + :is(h1, h2) {

@@ -35,7 +35,7 @@ export class EditorBridge {
   /** Emits the id of an adjacent page that the user asked for. */
   readonly pageRequests = createEmitter<string>();
   /** The host's React key. */
-  readonly crashCount = createObservable(0);
+  readonly restartCount = createObservable(0);
 
   private host: EditorHostHandle | null = null;
   private selection: EditorSelection | null = null;
@@ -43,7 +43,7 @@ export class EditorBridge {
 
   constructor(
     readonly session: EditorSession,
-    /** Such a page opens without the keyboard, which would hide its attachments. */
+    /** A page with attachments opens without the keyboard, which would hide them. */
     private readonly hasAttachments = false,
   ) {}
 
@@ -51,9 +51,9 @@ export class EditorBridge {
     this.host = host;
   };
 
-  readonly handleCrash = (): void => {
+  readonly restartDocument = (): void => {
     this.documentStatus.set('starting');
-    this.crashCount.set(this.crashCount.get() + 1);
+    this.restartCount.set(this.restartCount.get() + 1);
     void this.session.save();
   };
 
@@ -72,7 +72,7 @@ export class EditorBridge {
         break;
       case 'contentReplaced':
         this.session.replaceContent(event.content);
-        if (event.needsRestart) this.handleCrash();
+        if (event.needsRestart) this.restartDocument();
         break;
       case 'titleChanged':
         this.session.setTitle(event.title);

@@ -5,6 +5,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useServices } from '../../device/ServicesContext';
 import { useObservable } from '../../lib/observable';
 import { createStylesHook, useTheme } from '../../theme/theme';
+import { maxFontScale } from '../../theme/tokens';
 import type { EditorBridge } from './EditorBridge';
 import { EDITOR_HTML } from './generated/editorHtml';
 import { useBlurWhileLocked } from './useBlurWhileLocked';
@@ -24,13 +25,20 @@ export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): Rea
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { attachHost, handleMessage, handleCrash } = bridge;
-  const crashCount = useObservable(bridge.crashCount);
+  const { attachHost, handleMessage, restartDocument } = bridge;
+  const restartCount = useObservable(bridge.restartCount);
   const documentStatus = useObservable(bridge.documentStatus);
   const isRunning = documentStatus !== 'starting';
 
   useEffect(() => {
-    const cssVariables = { ...colors, scheme, fontScale: String(fontScale) };
+    const cssVariables = {
+      ...colors,
+      scheme,
+      fontScale: String(fontScale),
+      maxTitleScale: String(maxFontScale.display),
+      maxHeadingScale: String(maxFontScale.heading),
+      maxSubheadingScale: String(maxFontScale.cardTitle),
+    };
     if (isRunning) bridge.sendRequest({ type: 'setTheme', cssVariables });
   }, [bridge, isRunning, colors, scheme, fontScale]);
 
@@ -46,11 +54,11 @@ export function EditorDocument({ bridge, onOpenPage }: EditorDocumentProps): Rea
   return (
     <View style={styles.document}>
       <EditorHost
-        key={crashCount}
+        key={restartCount}
         ref={attachHost}
         html={EDITOR_HTML}
         onEvent={handleMessage}
-        onCrash={handleCrash}
+        onCrash={restartDocument}
       />
       {(documentStatus === 'starting' || documentStatus === 'loading') && (
         <View style={styles.loadingCover}>

@@ -17,6 +17,9 @@ import type { EditorSheetName } from './EditorSheets';
 import { useHasDocumentStatus } from './useHasDocumentStatus';
 import { useIsTyping } from './useIsTyping';
 
+/** A longer name follows the date, so that the chip truncates the name and keeps the date. */
+const MAX_LEADING_TAB_NAME_LENGTH = 8;
+
 interface EditorHeaderProps {
   bridge: EditorBridge;
   leading: ReactElement;
@@ -39,7 +42,11 @@ export function EditorHeader({
   const isEditable = useHasDocumentStatus(bridge, 'editable');
   const { formatDate } = useCalendar();
   const isCompact = useIsCompactWindow();
-  const location = `${tabName} · ${formatDate(date, isCompact ? 'dayMonth' : 'short')}`;
+  const formattedDate = formatDate(date, isCompact ? 'dayMonth' : 'short');
+  const location =
+    tabName.length > MAX_LEADING_TAB_NAME_LENGTH
+      ? `${formattedDate} · ${tabName}`
+      : `${tabName} · ${formattedDate}`;
 
   const menuButton = (
     <IconButton

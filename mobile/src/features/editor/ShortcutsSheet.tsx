@@ -23,15 +23,19 @@ export function ShortcutsSheet({ onClosed }: { onClosed: () => void }): ReactEle
     <Sheet sheet={sheet} title={t('editor.shortcuts.title')}>
       {EDITOR_COMMANDS.map((command) => (
         <View key={command} accessible style={styles.row}>
-          <Icon icon={COMMAND_ICONS[command]} color="secondary" />
-          <Text variant="row" style={styles.name}>
-            {t(`editor.commands.${command}`)}
-          </Text>
-          {COMMAND_SHORTCUTS[command].split('-').map((key) => (
-            <View key={key} style={styles.key}>
-              <Text variant="caption">{MODIFIER_LABELS[key] ?? key.toUpperCase()}</Text>
-            </View>
-          ))}
+          <View style={styles.command}>
+            <Icon icon={COMMAND_ICONS[command]} color="secondary" />
+            <Text variant="row" style={styles.name}>
+              {t(`editor.commands.${command}`)}
+            </Text>
+          </View>
+          <View style={styles.keys}>
+            {COMMAND_SHORTCUTS[command].split('-').map((key) => (
+              <View key={key} style={styles.key}>
+                <Text variant="caption">{MODIFIER_LABELS[key] ?? key.toUpperCase()}</Text>
+              </View>
+            ))}
+          </View>
         </View>
       ))}
       <Text variant="caption" color="secondary" style={styles.hint}>
@@ -45,11 +49,15 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: {
     minHeight: size.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
-  name: { flex: 1, marginLeft: spacing.sm },
+  command: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flexShrink: 1 },
+  keys: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.xs },
   key: {
     minWidth: 28,
     alignItems: 'center',
