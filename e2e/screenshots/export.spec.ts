@@ -14,9 +14,7 @@ const SECTION_HTML = `<h1>Morning pages</h1>
 
 test('sharing a page', async ({ app, page, capture }) => {
   await app.launchSample('Work', 'Quarterly planning');
-  await app.press('More actions');
-  await capture('export-menu', app.getButton('Print'));
-  await app.pressInSheet('Share');
+  await chooseInPageMenu(app, 'Share');
   await capture('export-share', app.getButton('Share as PDF'));
   await app.setControls({ isDiskFull: true });
   await app.pressInSheet('Share as PDF');
