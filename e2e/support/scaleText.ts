@@ -29,19 +29,29 @@ function applyFontScale(fontScale: number) {
       line-height: calc(${lineHeight} * ${scale}) !important;
     }`;
   });
-  // The editor document scales itself by this variable.
-  rules.push(`:root { --fontScale: ${fontScale} !important }`);
   const style = document.createElement('style');
   document.head.append(Object.assign(style, { id: 'font-scale', textContent: rules.join('') }));
 }
 
+/** Runs in the editor document, which scales itself by a variable and fits its title on a resize. */
+function applyEditorFontScale(fontScale: number) {
+  document.documentElement.style.setProperty('--fontScale', String(fontScale));
+  window.dispatchEvent(new Event('resize'));
+}
+
+async function scaleEditorDocuments(page: Page, fontScale: number) {
+  for (const frame of page.mainFrame().childFrames()) {
+    await frame.evaluate(applyEditorFontScale, fontScale);
+  }
+}
+
 /** Emulates the system's text size, which a browser lacks, until `resetTextScale`. */
 export async function scaleText(page: Page, fontScale: number) {
-  for (const frame of page.frames()) await frame.evaluate(applyFontScale, fontScale);
+  await page.evaluate(applyFontScale, fontScale);
+  await scaleEditorDocuments(page, fontScale);
 }
 
 export async function resetTextScale(page: Page) {
-  for (const frame of page.frames()) {
-    await frame.evaluate(() => document.getElementById('font-scale')?.remove());
-  }
+  await page.evaluate(() => document.getElementById('font-scale')?.remove());
+  await scaleEditorDocuments(page, 1);
 }

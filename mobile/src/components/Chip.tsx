@@ -9,12 +9,15 @@ interface ChipProps extends TouchableProps {
   label: string;
   leading?: ReactNode;
   variant?: 'outlined' | 'selected' | 'tinted';
+  /** Caps the label's growth where the chip has no room to widen. */
+  maxFontScale?: number;
 }
 
 export function Chip({
   label,
   leading,
   variant = 'outlined',
+  maxFontScale,
   style,
   ...props
 }: ChipProps): ReactElement {
@@ -28,6 +31,7 @@ export function Chip({
           variant={isAccented ? 'chipStrong' : 'chip'}
           color={isAccented ? 'accent' : 'text'}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

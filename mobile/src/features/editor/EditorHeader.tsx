@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/tokens';
 import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { RecordButton } from '../audio/RecordButton';
 import { useCalendar } from '../calendar/CalendarContext';
@@ -84,6 +85,7 @@ export function EditorHeader({
     <HeaderBar leading={leading} trailing={isTyping ? typingActions : readingActions}>
       <Chip
         variant="tinted"
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
         // The typing actions leave room for the date only.
         leading={!isTyping && !isCompact && <Dot />}
         label={isTyping ? formatDate(date, 'dayMonth') : location}

@@ -6,7 +6,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { createStylesHook, useTheme } from '../../theme/theme';
-import { size, spacing, typography } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, size, spacing, typography } from '../../theme/tokens';
 import { getPillStyle } from './pillStyle';
 
 /** Keeps the number of terms far below SQLite's limit on the depth of an expression. */
@@ -42,6 +42,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         cursorColor={colors.accent}
         value={value}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}
