@@ -22,7 +22,8 @@ export function ShortcutsSheet({ onClosed }: { onClosed: () => void }): ReactEle
   return (
     <Sheet sheet={sheet} title={t('editor.shortcuts.title')}>
       {EDITOR_COMMANDS.map((command) => (
-        <View key={command} accessible style={styles.row}>
+        // The rows take focus, so that a hardware keyboard can scroll the sheet.
+        <View key={command} accessible tabIndex={0} style={styles.row}>
           <View style={styles.command}>
             <Icon icon={COMMAND_ICONS[command]} color="secondary" />
             <Text variant="row" style={styles.name}>
