@@ -1,5 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,17 +9,18 @@ import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
 import type { ScreenProps } from '../../navigation/routes';
 import { size, spacing } from '../../theme/tokens';
-import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { useUpdateSettingsMutation } from '../settings/settingsApi';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const MAX_COLUMN_HEIGHT = 840;
+/** Includes its margins. With less free height, as at large text, the illustration is omitted. */
+const ILLUSTRATION_HEIGHT = 280;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const isCompact = useIsCompactWindow();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [updateSettings] = useUpdateSettingsMutation();
+  const [freeHeight, setFreeHeight] = useState(0);
   return (
     <Screen>
       <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
@@ -34,7 +35,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
               onPress={() => navigation.navigate('RestoreBackup')}
             />
           </View>
-          {!isCompact && <WelcomeIllustration />}
+          <View
+            style={styles.freeSpace}
+            onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
+          >
+            {freeHeight >= ILLUSTRATION_HEIGHT && (
+              <View style={styles.illustration}>
+                <WelcomeIllustration />
+              </View>
+            )}
+          </View>
           <View style={styles.introduction}>
             <Text role="heading" variant="hero">
               {t('welcome.headline')}
@@ -72,7 +82,7 @@ const styles = StyleSheet.create({
     maxHeight: MAX_COLUMN_HEIGHT,
     margin: 'auto',
   },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  content: { flexGrow: 1, padding: spacing.xxl },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -80,6 +90,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   restoreButton: { marginRight: -spacing.md },
+  freeSpace: { flexGrow: 1, minHeight: spacing.xxl },
+  illustration: { position: 'absolute', inset: 0, justifyContent: 'center' },
   introduction: { gap: spacing.md },
   actions: { gap: spacing.md, paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
   footnote: { textAlign: 'center' },
