@@ -66,13 +66,10 @@ export function TrashCard({ item, daysLeft }: TrashCardProps): ReactElement {
             {name}
           </Text>
           <Text variant="caption" color="secondary">
-            {detail} ·{' '}
-            <Text
-              variant="caption"
-              color={daysLeft <= EXPIRY_WARNING_DAYS ? 'danger' : 'secondary'}
-            >
-              {t('trash.daysLeft', { count: daysLeft })}
-            </Text>
+            {detail}
+          </Text>
+          <Text variant="caption" color={daysLeft <= EXPIRY_WARNING_DAYS ? 'danger' : 'secondary'}>
+            {t('trash.daysLeft', { count: daysLeft })}
           </Text>
         </View>
       </Touchable>
