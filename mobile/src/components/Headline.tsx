@@ -48,9 +48,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     marginTop: spacing.xs,
-    // The touch targets overlap the title's leading.
-    marginBottom: -spacing.sm,
-    zIndex: 1,
   },
   controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 
-/** A message with its action. An action wider than a third of the row moves under the text. */
+/** A message with its action. An action wider than 30% of the row moves under the text. */
 export const messageLayout = StyleSheet.create({
   row: {
     flex: 1,
@@ -10,5 +10,5 @@ export const messageLayout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  text: { flexGrow: 1, flexBasis: '66%', paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexBasis: '70%', paddingVertical: spacing.md },
 });
