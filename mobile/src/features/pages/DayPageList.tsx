@@ -7,7 +7,7 @@ import { Headline } from '../../components/Headline';
 import { QueryFallback } from '../../components/QueryFallback';
 import { SortableList } from '../../components/SortableList';
 import { SwipeArea } from '../../components/SwipeArea';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { useCalendar } from '../calendar/CalendarContext';
 import { DayStepButton } from '../calendar/DayStepButton';
 import { shiftDays, type LocalDate } from '../calendar/localDate';
@@ -55,7 +55,13 @@ export function DayPageList({
 
   const dayControls = (
     <>
-      {!isToday && <Chip label={t('calendar.today')} onPress={() => onSelectDate(today)} />}
+      {!isToday && (
+        <Chip
+          label={t('calendar.today')}
+          maxFontScale={COMPACT_MAX_FONT_SCALE}
+          onPress={() => onSelectDate(today)}
+        />
+      )}
       {hasArrows && <DayStepButton step={-1} onStep={stepDay} />}
       {hasArrows && <DayStepButton step={1} onStep={stepDay} />}
     </>

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { TopLevelHeader } from '../../navigation/TopLevelHeader';
 import { TabAccent } from '../../theme/TabAccent';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { useCurrentMinute } from '../calendar/useCurrentMinute';
 import { countDaysLeft, TRASH_RETENTION_DAYS } from './retention';
 import { useListTrashItemsQuery, usePurgeTrashItemsMutation } from './trashApi';
@@ -43,7 +43,11 @@ export function TrashScreen(): ReactElement {
     <Screen>
       <TopLevelHeader title={t('trash.title')} leadingButton="back">
         {hasItems && (
-          <Chip label={t('trash.empty.action')} onPress={() => setIsConfirmingEmpty(true)} />
+          <Chip
+            label={t('trash.empty.action')}
+            maxFontScale={COMPACT_MAX_FONT_SCALE}
+            onPress={() => setIsConfirmingEmpty(true)}
+          />
         )}
       </TopLevelHeader>
       <FlatList
