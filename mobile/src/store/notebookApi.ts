@@ -53,3 +53,14 @@ export function defineQuery<Result, Argument = void>(
 ): Endpoint<Result, NoInfer<Argument>> & { providesTags: ChangeTag[] } {
   return { ...defineMutation(callRepository), providesTags };
 }
+
+/**
+ * Wraps the read of a row that a screen opens by id. The result is dropped with its last subscriber:
+ * invalidation lags behind a commit, so a cached result could open a row that was just deleted.
+ */
+export function defineRowQuery<Result, Argument>(
+  callRepository: RepositoryFunction<Result, Argument>,
+  providesTags: ChangeTag[],
+): Endpoint<Result, NoInfer<Argument>> & { providesTags: ChangeTag[]; keepUnusedDataFor: number } {
+  return { ...defineQuery(callRepository, providesTags), keepUnusedDataFor: 0 };
+}

@@ -1,4 +1,4 @@
-import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
+import { defineMutation, defineQuery, defineRowQuery, notebookApi } from '../../store/notebookApi';
 import {
   listAttachments,
   listAttachmentsOfSamePage,
@@ -13,7 +13,7 @@ export const {
   endpoints: (build) => ({
     listAttachments: build.query(defineQuery(listAttachments, ['tab', 'page', 'attachment'])),
     listAttachmentsOfSamePage: build.query(
-      defineQuery(listAttachmentsOfSamePage, ['tab', 'page', 'attachment']),
+      defineRowQuery(listAttachmentsOfSamePage, ['tab', 'page', 'attachment']),
     ),
     renameAttachment: build.mutation(defineMutation(renameAttachment)),
   }),

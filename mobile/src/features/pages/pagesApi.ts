@@ -1,5 +1,5 @@
 import type { ChangeTag } from '../../db/database';
-import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
+import { defineMutation, defineQuery, defineRowQuery, notebookApi } from '../../store/notebookApi';
 import {
   countPagesByDate,
   countPagesInTab,
@@ -18,7 +18,7 @@ export const PAGE_SUMMARY_TAGS: ChangeTag[] = ['tab', 'page', 'attachment'];
 export const pagesApi = notebookApi.injectEndpoints({
   endpoints: (build) => ({
     listPagesByDate: build.query(defineQuery(listPagesByDate, PAGE_SUMMARY_TAGS)),
-    findPageSummary: build.query(defineQuery(findPageSummary, PAGE_SUMMARY_TAGS)),
+    findPageSummary: build.query(defineRowQuery(findPageSummary, PAGE_SUMMARY_TAGS)),
     findLatestPage: build.query(defineQuery(findLatestPage, PAGE_SUMMARY_TAGS)),
     listPagesOfEarlierYears: build.query(defineQuery(listPagesOfEarlierYears, PAGE_SUMMARY_TAGS)),
     findPagePosition: build.query(defineQuery(findPagePosition, ['tab', 'page'])),

@@ -1,5 +1,5 @@
 import type { ChangeTag } from '../../db/database';
-import { defineMutation, defineQuery, notebookApi } from '../../store/notebookApi';
+import { defineMutation, defineQuery, defineRowQuery, notebookApi } from '../../store/notebookApi';
 import {
   countOpenTasks,
   countOverdueTasks,
@@ -43,7 +43,7 @@ export const {
     listCompletedTasks: build.query(defineQuery(listCompletedTasks, TASK_TAGS)),
     listTasksDueOn: build.query(defineQuery(listTasksDueOn, TASK_TAGS)),
     listTasksByIds: build.query(defineQuery(listTasksByIds, [])),
-    findTask: build.query(defineQuery(findTask, TASK_TAGS)),
+    findTask: build.query(defineRowQuery(findTask, TASK_TAGS)),
     countOpenTasks: build.query(defineQuery(countOpenTasks, TASK_TAGS)),
     countOverdueTasks: build.query(defineQuery(countOverdueTasks, TASK_TAGS)),
     countTasksInTab: build.query(defineQuery(countTasksInTab, TASK_TAGS)),
