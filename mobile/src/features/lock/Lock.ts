@@ -13,7 +13,7 @@ const PROMPT_CLOSING_SEC = 5;
 export class Lock {
   readonly visibility = createObservable<ContentVisibility>('locked');
   readonly isInForeground = createObservable(true);
-  /** The database has had a password, but a device restore left the secure storage behind. */
+  /** The database has had a password, but a device restore did not include the secure storage. */
   readonly isPasswordLost = createObservable(false);
 
   constructor(

@@ -1,4 +1,5 @@
 import { createProtectedNotebook, PASSWORD } from '../../../test/lock';
+import { updateSettings } from '../settings/settingsRepository';
 
 const MESSAGE = { subject: 'Subject', body: 'Body' };
 
@@ -113,21 +114,32 @@ describe('biometrics', () => {
     { usesBiometrics: true, isRecognized: false, failureCount: 0, expected: 'locked' },
     { usesBiometrics: false, isRecognized: true, failureCount: 0, expected: 'locked' },
     { usesBiometrics: true, isRecognized: true, failureCount: 5, expected: 'locked' },
-  ])('%j', async ({ usesBiometrics, isRecognized, failureCount, expected }) => {
-    const { services, failAttempts, launchLock } = await createProtectedNotebook({
-      usesBiometrics,
-    });
-    services.biometrics.verifyBiometrics.mockResolvedValue(isRecognized);
-    await failAttempts(failureCount);
-    const lock = await launchLock();
-    await lock.unlockWithBiometrics(services.biometrics);
-    expect(lock.visibility.get()).toBe(expected);
-  });
+  ])(
+    'usesBiometrics $usesBiometrics, isRecognized $isRecognized and $failureCount failures leave the app $expected',
+    async ({ usesBiometrics, isRecognized, failureCount, expected }) => {
+      const { services, failAttempts, launchLock } = await createProtectedNotebook({
+        usesBiometrics,
+      });
+      services.biometrics.verifyBiometrics.mockResolvedValue(isRecognized);
+      await failAttempts(failureCount);
+      const lock = await launchLock();
+      await lock.unlockWithBiometrics(services.biometrics);
+      expect(lock.visibility.get()).toBe(expected);
+    },
+  );
 });
 
 describe('the offer of a new password', () => {
   test('is made when the database outlives the secure storage', async () => {
     const { services, launchLock } = await createProtectedNotebook();
+    await services.secureStorage.deleteValue('lock');
+    expect((await launchLock()).isPasswordLost.get()).toBe(true);
+  });
+
+  test('is made even if the first write of expectsPassword was lost', async () => {
+    const { database, services, launchLock } = await createProtectedNotebook();
+    await updateSettings(database, { expectsPassword: false });
+    await launchLock();
     await services.secureStorage.deleteValue('lock');
     expect((await launchLock()).isPasswordLost.get()).toBe(true);
   });

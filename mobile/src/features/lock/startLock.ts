@@ -31,6 +31,8 @@ export async function startLock(
 
   const { expectsPassword } = await getSettings(database);
   lock.isPasswordLost.set(expectsPassword && !hasPassword.get());
+  // The record and the marker are two writes, and a kill can separate them.
+  if (!expectsPassword && passwordStore.findRecord()) savePasswordMarker();
   applyScreenPrivacy();
 
   const unsubscribeFunctions = [
