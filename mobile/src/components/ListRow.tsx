@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
-import { ROW_LAYOUT } from './rowLayout';
+import { ROW_LAYOUT, ROW_TEXT_LAYOUT } from './rowLayout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -31,24 +31,33 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   return (
-    <Touchable style={[styles.row, style]} {...props}>
+    <Touchable style={[ROW_LAYOUT, style]} {...props}>
       {icon && <Icon icon={icon} color={color === 'text' ? 'secondary' : color} />}
-      <Text variant="row" color={color} style={styles.label}>
-        {label}
-      </Text>
-      {valueLeading}
-      {value !== undefined && (
-        <Text color="secondary" numberOfLines={1} style={styles.value}>
-          {value}
+      <View style={ROW_TEXT_LAYOUT}>
+        <Text variant="row" color={color} style={styles.text}>
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <View style={styles.value}>
+            {valueLeading}
+            <Text color="secondary" numberOfLines={1} style={styles.text}>
+              {value}
+            </Text>
+          </View>
+        )}
+      </View>
       {trailing}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...ROW_LAYOUT, paddingVertical: spacing.sm },
-  label: { flex: 1 },
-  value: { maxWidth: '45%', marginRight: -spacing.xs },
+  text: { flexShrink: 1 },
+  value: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: -spacing.xs,
+  },
 });
