@@ -1,9 +1,14 @@
-import { mergeTests } from '@playwright/test';
-import type { PullResponse } from '../../mobile/src/api/generated/schema';
+import { mergeTests, type Page, type Route } from '@playwright/test';
+import type { PullResponse, PushRequest } from '../../mobile/src/api/generated/schema';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 import { rejectPushes, test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
 
 const test = mergeTests(screenshotTest, syncTest);
+
+/** Resolves to the next request for `url`, which then waits for the caller to answer it. */
+function interceptRequest(page: Page, url: string) {
+  return new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
+}
 
 test('sign-in', async ({ context, page, app, account, capture }) => {
   await account.launch();
@@ -24,10 +29,10 @@ test('sign-in', async ({ context, page, app, account, capture }) => {
   await capture('sign-in-code-offline', app.getButton('Retry'));
 });
 
-test('account', async ({ context, page, app, account, capture, viewport }) => {
+test('account', async ({ context, page, app, account, capture }) => {
   await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
   await capture('sync-home', app.getCard('Work'));
-  if ((viewport?.width ?? 0) < 1100) await app.press('Open menu');
+  await app.openDrawer();
   await capture('sync-drawer', page.getByRole('link', { name: 'Settings' }));
   await page.getByRole('link', { name: 'Settings' }).click();
   await capture('sync-settings', app.getCard(TEST_LOGIN.email));
@@ -91,4 +96,34 @@ test('Conflict copy', async ({ page, app, editor, account, capture }) => {
   await app.openCard('Conflict copy');
   await editor.waitUntilSaved();
   await capture('conflict-editor', app.getButton('Open the original'));
+});
+
+test('a pull that erases a page with unsaved text', async ({
+  page,
+  app,
+  editor,
+  account,
+  capture,
+}) => {
+  await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
+  await app.openCard('Work');
+  await app.openCard('Vendor call');
+  const nextPush = interceptRequest(page, '**/sync/push');
+  await editor.title.fill('Vendor call notes');
+  const push = await nextPush;
+  const nextPull = interceptRequest(page, '**/sync/pull*');
+  await push.continue();
+  const pull = await nextPull;
+
+  // The paused clock suspends the autosave.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await editor.title.fill('Vendor call notes and prices');
+  const { mutations } = push.request().postDataJSON() as PushRequest;
+  const json = (await (await pull.fetch()).json()) as PullResponse;
+  json.changes = mutations.map(({ id }) => ({ entity: 'page', id, row: null }));
+  await pull.fulfill({ json });
+  const toast = page.getByText('Your text will be in the Recovered Tab.');
+  await toast.waitFor();
+  await page.clock.runFor(1000);
+  await capture('sync-page-erased', toast);
 });
