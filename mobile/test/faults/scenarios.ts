@@ -10,7 +10,7 @@ import { restoreBackup } from '../../src/features/backup/restore/restoreBackup';
 import { stageBackup } from '../../src/features/backup/restore/stageBackup';
 import { serializeBody } from '../../src/features/editor/body';
 import { createEditorSessions } from '../../src/features/editor/editorSessions';
-import { PasswordStore } from '../../src/features/lock/PasswordStore';
+import { startLock } from '../../src/features/lock/startLock';
 import { createPage } from '../../src/features/pages/pagesRepository';
 import { createSyncCycle } from '../../src/features/sync/syncCycle';
 import { createTab } from '../../src/features/tabs/tabsRepository';
@@ -27,9 +27,9 @@ async function prepareDevice(services: DeviceServices) {
   const database = await openDatabase(services);
   const account = await openAccount(database, services);
   await account.signIn(buildSession(), 'upload');
-  const passwordStore = new PasswordStore(services);
-  await passwordStore.loadConfig();
-  await passwordStore.createPassword('tulip');
+  const { lock, stopLock } = await startLock(database, services, account);
+  await lock.passwordStore.createPassword('tulip');
+  stopLock();
 
   const tabId = await createTab(database, { name: 'Work', colour: getTabColour('blue') });
   const pageId = await createPage(database, { tabId, date: TODAY });

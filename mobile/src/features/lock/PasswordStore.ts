@@ -27,7 +27,11 @@ export class PasswordStore {
 
   private readonly enqueueCheck = createSerialQueue();
 
-  constructor(private readonly services: PasswordServices) {}
+  constructor(
+    private readonly services: PasswordServices,
+    /** Records in the database whether a password exists. It must not reject. */
+    private readonly saveMarker: (expectsPassword: boolean) => Promise<void>,
+  ) {}
 
   async loadConfig(): Promise<void> {
     const config = await loadLockConfig(this.services.secureStorage);
@@ -74,6 +78,7 @@ export class PasswordStore {
     if (status !== 'off') throw new Error(`lock status must be off, got ${status}`);
     const passwordHash = await hashPassword(this.services, password);
     await this.saveRecord({ passwordHash, ...DEFAULT_OPTIONS, ...NO_FAILURES });
+    await this.saveMarker(true);
   }
 
   /** Resolves to false if `checkPassword` refuses `currentPassword`. */
@@ -89,6 +94,7 @@ export class PasswordStore {
     if (!(await this.checkPassword(currentPassword))) return false;
     await this.services.secureStorage.deleteValue('lock');
     this.resetConfig();
+    await this.saveMarker(false);
     return true;
   }
 
@@ -96,7 +102,7 @@ export class PasswordStore {
     return this.saveRecord({ ...this.getRecord(), ...options });
   }
 
-  /** A failed write keeps the count in memory: a full disk must not lock the owner out. */
+  /** A failed write keeps the count in memory: a full disk must not prevent an unlock. */
   private async recordFailures(failures: typeof NO_FAILURES): Promise<void> {
     const record = { ...this.getRecord(), ...failures };
     await this.saveRecord(record).catch(() => this.setConfig({ status: 'on', record }));

@@ -158,6 +158,16 @@ describe('the offer of a new password', () => {
   });
 });
 
+test('setting a password resolves only after expectsPassword is committed', async () => {
+  const { account, database, launchLock } = await createProtectedNotebook();
+  await account.signOutAndWipe();
+  const { passwordStore } = await launchLock();
+  const handleCommit = jest.fn();
+  database.subscribeToCommits(handleCommit);
+  await passwordStore.createPassword(PASSWORD);
+  expect(handleCommit).toHaveBeenCalledWith(['settings']);
+});
+
 test('a wipe removes the lock', async () => {
   const { account, lock, leaveApp } = await createProtectedNotebook();
   leaveApp(60);

@@ -14,7 +14,12 @@ export async function startLock(
   services: LockServices,
   account: Account,
 ): Promise<{ lock: Lock; stopLock: () => void }> {
-  const passwordStore = new PasswordStore(services);
+  function saveMarker(expectsPassword: boolean): Promise<void> {
+    // The marker only decides whether a new password is offered, so a failed write is harmless.
+    return updateSettings(database, { expectsPassword }).catch(() => undefined);
+  }
+
+  const passwordStore = new PasswordStore(services, saveMarker);
   await passwordStore.loadConfig();
   const { hasPassword } = passwordStore;
   const lock = new Lock(passwordStore, new BackgroundTimeout(services.monotonicClock));
@@ -24,23 +29,17 @@ export async function startLock(
     services.screenPrivacy.setEnabled(hasPassword.get()).catch(() => undefined);
   }
 
-  function savePasswordMarker(): void {
-    // The marker only decides whether a new password is offered, so a failed write is harmless.
-    updateSettings(database, { expectsPassword: hasPassword.get() }).catch(() => undefined);
-  }
-
   const { expectsPassword } = await getSettings(database);
   lock.isPasswordLost.set(expectsPassword && !hasPassword.get());
   // The record and the marker are two writes, and a kill can separate them.
-  if (!expectsPassword && passwordStore.findRecord()) savePasswordMarker();
+  if (!expectsPassword && passwordStore.findRecord()) await saveMarker(true);
   applyScreenPrivacy();
 
   const unsubscribeFunctions = [
     services.lifecycle.subscribe(lock.handleLifecycleChange),
     hasPassword.subscribe(lock.handlePasswordChange),
     hasPassword.subscribe(applyScreenPrivacy),
-    hasPassword.subscribe(savePasswordMarker),
-    lock.isPasswordLost.subscribe(savePasswordMarker),
+    lock.isPasswordLost.subscribe(() => void saveMarker(hasPassword.get())),
     account.subscribeToWipes(() => passwordStore.resetConfig()),
   ];
   return {
