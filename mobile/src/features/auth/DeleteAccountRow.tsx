@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
 import { useRuntime } from '../../startup/runtime';
 import { RecordingWipeWarning } from '../audio/RecordingWipeWarning';
+import { DraftWipeWarning } from '../sketch/DraftWipeWarning';
 import { describeFailure } from './describeFailure';
 
 export function DeleteAccountRow({ email }: { email: string }): ReactElement {
@@ -47,6 +48,7 @@ export function DeleteAccountRow({ email }: { email: string }): ReactElement {
           onClosed={() => setIsConfirming(false)}
         >
           <RecordingWipeWarning />
+          <DraftWipeWarning />
         </ConfirmDialog>
       )}
     </>
