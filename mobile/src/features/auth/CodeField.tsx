@@ -64,7 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.card,
+    borderRadius: radius.thumbnail,
   },
   current: {
     borderColor: colors.accent,

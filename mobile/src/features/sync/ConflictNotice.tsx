@@ -17,7 +17,7 @@ interface ConflictNoticeProps {
   onOpenPage: (pageId: string) => void;
 }
 
-/** Explains a Conflict copy above its text. It gives way to the keyboard. */
+/** Explains a Conflict copy above its text. It is hidden while the user types. */
 export function ConflictNotice({
   bridge,
   originalPageId,
@@ -50,6 +50,7 @@ export function ConflictNotice({
 
 const useStyles = createStylesHook(({ colors }) => ({
   notice: {
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.tint,

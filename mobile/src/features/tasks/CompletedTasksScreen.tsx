@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderBar } from '../../components/HeaderBar';
-import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { BackButton } from '../../navigation/BackButton';
+import { TaskListFallback } from './TaskListFallback';
 import { TaskListHeader } from './TaskListHeader';
 import { useListCompletedTasksQuery } from './tasksApi';
 import { TaskSectionList } from './TaskSectionList';
@@ -33,7 +33,7 @@ export function CompletedTasksScreen(): ReactElement {
         tabs={tabs}
         grouping="date"
         header={<TaskListHeader caption={caption} title={t('tasks.completed.title')} />}
-        emptyState={tasks ? emptyState : <QueryFallback query={tasksQuery} />}
+        emptyState={tasks ? emptyState : <TaskListFallback query={tasksQuery} />}
       />
     </Screen>
   );

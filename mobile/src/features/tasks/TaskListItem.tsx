@@ -77,11 +77,13 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
   checkedTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/FloatingButton';
-import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderPermissionBanner } from '../reminders/ReminderPermissionBanner';
@@ -9,6 +8,7 @@ import { useSettings } from '../settings/SettingsContext';
 import { hasDue } from './dueDate';
 import { ManualTaskList } from './ManualTaskList';
 import { NoPendingTasks } from './NoPendingTasks';
+import { TaskListFallback } from './TaskListFallback';
 import { TaskListHeader } from './TaskListHeader';
 import { useListOpenTasksQuery } from './tasksApi';
 import { TaskSectionList, type TaskListProps } from './TaskSectionList';
@@ -41,7 +41,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
     emptyState: tasks ? (
       <NoPendingTasks onAddTask={addTask} />
     ) : (
-      <QueryFallback query={tasksQuery} />
+      <TaskListFallback query={tasksQuery} />
     ),
   };
   return (

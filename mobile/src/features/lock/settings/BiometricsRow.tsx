@@ -32,7 +32,7 @@ export function BiometricsRow({ isOn }: { isOn: boolean }): ReactElement {
         <ConfirmDialog
           title={t('lock.biometrics.unavailable.title')}
           message={t('lock.biometrics.unavailable.message')}
-          confirmLabel={t('lock.biometrics.unavailable.confirm')}
+          confirmLabel={t('common.openSettings')}
           confirmVariant="primary"
           onConfirm={systemSettings.openAppSettings}
           onClosed={() => setIsDialogOpen(false)}

@@ -32,10 +32,15 @@ interface TaskEditorProps {
   initialFields: TaskFields;
   /** Null when saving creates the task. */
   storedTask: TaskRow | null;
-  warning?: string | undefined;
+  /** Another device deleted the task while the form was open. */
+  isDeletedElsewhere?: boolean;
 }
 
-export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorProps): ReactElement {
+export function TaskEditor({
+  initialFields,
+  storedTask,
+  isDeletedElsewhere = false,
+}: TaskEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const contentStyle = useListContentStyle();
@@ -54,15 +59,15 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
     return isValid;
   }
 
-  async function saveAndLeave(): Promise<void> {
+  async function saveTask(): Promise<void> {
     if (validateForm() && (await draft.saveDraft())) leaveScreen();
   }
 
-  async function saveAndToggle(task: TaskRow): Promise<void> {
+  async function saveAndToggleTask(task: TaskRow): Promise<void> {
     if (validateForm() && (await draft.saveDraft()) && (await toggleTask(task))) leaveScreen();
   }
 
-  async function shareByMail(): Promise<void> {
+  async function mailTask(): Promise<void> {
     if (validateForm()) await sendMail(buildTaskMail(title, [{ ...fields, title }], calendar));
   }
 
@@ -76,13 +81,13 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
           trailing={
             <Button
               label={t('common.save')}
-              onPress={() => void saveAndLeave()}
+              onPress={() => void saveTask()}
               style={styles.saveButton}
             />
           }
         >
           <Text role="heading" variant="barTitle">
-            {t(storedTask ? 'tasks.task' : 'tasks.form.createTitle')}
+            {t(storedTask || isDeletedElsewhere ? 'tasks.task' : 'tasks.form.createTitle')}
           </Text>
         </HeaderBar>
         <KeyboardAwareScrollView
@@ -91,14 +96,14 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
           keyboardDismissMode="interactive"
           contentContainerStyle={contentStyle}
         >
-          {warning !== undefined && <Banner message={warning} />}
+          {isDeletedElsewhere && <Banner message={t('tasks.form.deletedElsewhere')} />}
           <TitleField
             ref={titleInputRef}
             value={fields.title}
             error={draft.titleError}
             storedTask={storedTask}
             onChangeText={(text) => onChange({ title: text })}
-            onToggle={(task) => void saveAndToggle(task)}
+            onToggle={(task) => void saveAndToggleTask(task)}
           />
           <LocationFields fields={fields} onChange={onChange} />
           <ScheduleFields fields={fields} onChange={onChange} />
@@ -117,7 +122,7 @@ export function TaskEditor({ initialFields, storedTask, warning }: TaskEditorPro
             {storedTask && (
               <TaskActions
                 task={storedTask}
-                onShare={() => void shareByMail()}
+                onShare={() => void mailTask()}
                 onDeleted={leaveScreen}
               />
             )}

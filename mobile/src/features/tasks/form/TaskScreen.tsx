@@ -20,7 +20,7 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
       <TaskEditor
         initialFields={lastLiveTask}
         storedTask={task ?? null}
-        warning={task ? undefined : t('tasks.form.deletedElsewhere')}
+        isDeletedElsewhere={!task}
       />
     );
   }
