@@ -48,7 +48,7 @@ test('Lock screen', async ({ app, lock, page, capture }) => {
   await capture('lock-forgot', app.getHeading('You will lose'));
   await app.press('Cancel');
   await lock.failAttempts(4);
-  await capture('lock-backoff', page.getByText(/Too many tries/));
+  await capture('lock-backoff', page.getByText(/Too many tries/), { isClockPaused: true });
 });
 
 test('Lock without its secure storage', async ({ app, lock, page, capture }) => {

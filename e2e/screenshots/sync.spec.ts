@@ -18,9 +18,9 @@ test('sign-in', async ({ context, page, app, account, capture }) => {
   await capture('sign-in-email-invalid', page.getByRole('alert'));
   await account.requestCode(TEST_LOGIN.email);
   await account.codeField.fill('482');
-  await capture('sign-in-code', page.getByRole('timer'));
+  await capture('sign-in-code', page.getByRole('timer'), { isClockPaused: true });
   await account.codeField.fill('482000');
-  await capture('sign-in-code-wrong', page.getByRole('alert'));
+  await capture('sign-in-code-wrong', page.getByRole('alert'), { isClockPaused: true });
   await page.clock.setSystemTime('2027-01-08T10:00:00Z');
   await account.codeField.fill('482000');
   await capture('sign-in-code-expired', page.getByText('has expired'));
@@ -61,7 +61,9 @@ test('rejected change and expired token', async ({ page, app, account, mockServe
   await app.press('Sync now');
   await capture('sign-in-again', app.getButton('Continue offline'));
   await account.signIn('other@example.com');
-  await capture('sign-in-other-account', app.getButton('Add to this account'));
+  await capture('sign-in-other-account', app.getButton('Add to this account'), {
+    isClockPaused: true,
+  });
 });
 
 test('first download', async ({ page, app, account, mockServer, capture }) => {
@@ -105,11 +107,13 @@ test('a pull that erases a page with unsaved text', async ({
   account,
   capture,
 }) => {
-  await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
+  await account.launchSignedIn(TEST_LOGIN.email);
+  const tabPush = page.waitForResponse('**/sync/push');
+  await app.createTab('Work');
+  await tabPush;
   await app.openCard('Work');
-  await app.openCard('Vendor call');
   const nextPush = interceptRequest(page, '**/sync/push');
-  await editor.title.fill('Vendor call notes');
+  await editor.startPage();
   const push = await nextPush;
   const nextPull = interceptRequest(page, '**/sync/pull*');
   await push.continue();
@@ -117,7 +121,7 @@ test('a pull that erases a page with unsaved text', async ({
 
   // The paused clock suspends the autosave.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  await editor.title.fill('Vendor call notes and prices');
+  await editor.title.fill('Vendor call');
   const { mutations } = push.request().postDataJSON() as PushRequest;
   const json = (await (await pull.fetch()).json()) as PullResponse;
   json.changes = mutations.map(({ id }) => ({ entity: 'page', id, row: null }));

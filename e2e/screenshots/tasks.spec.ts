@@ -21,16 +21,26 @@ test('the Tasks overview', async ({ app, tasks, page, capture }) => {
   await capture('tasks-manual-undo', app.getButton('Undo'));
 });
 
-test('completed tasks and empty lists', async ({ app, tasks, capture }) => {
+test('completed tasks and empty lists', async ({ app, tasks, page, capture }) => {
   await tasks.launch();
   await app.press('Task options');
   await capture('tasks-menu', app.getButton('Email this list'));
   await app.pressInSheet('Completed tasks');
   await capture('tasks-completed', tasks.getCheckbox('Renew the domain'));
+  await app.openCard('Renew the domain');
+  await capture('task-completed', page.getByText('Completed on'));
+  await app.press('Close');
   await app.choose('Journal');
   await capture('tasks-completed-empty', app.getHeading('No completed tasks'));
   await app.press('Back');
   await capture('tasks-empty', app.getHeading('No pending tasks'));
+});
+
+test('Tasks without a Tab', async ({ app, page, capture }) => {
+  await app.launch();
+  await app.press('Use offline only');
+  await app.openFromDrawer('Tasks');
+  await capture('tasks-no-tabs', page.getByText('Every task belongs to a Tab.'));
 });
 
 test('tasks on their day', async ({ app, tasks, capture }) => {
@@ -80,6 +90,7 @@ test('refused notifications', async ({ app, tasks, capture }) => {
   await capture('tasks-reminders-off', app.getButton('Turn on'));
   await app.press('Turn on');
   await app.openCard('Send revised budget');
+  await app.getButton('Open Settings').scrollIntoViewIfNeeded();
   await capture('task-reminders-denied', app.getButton('Open Settings'));
 });
 
