@@ -41,7 +41,7 @@ test('acceptance 9: an offline edit reaches the second device after a reconnect'
   await expect(tablet.app.getCard('one offline')).toBeVisible({ timeout: 30_000 });
 });
 
-test('two open editors take turns without a Conflict copy', async ({ phone, tablet }) => {
+test('alternating edits in two open editors create no Conflict copy', async ({ phone, tablet }) => {
   await appendText(tablet, '');
   await appendText(phone, ' two');
   await expect(tablet.editor.body).toHaveText('one two');

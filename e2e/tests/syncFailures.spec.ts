@@ -76,7 +76,7 @@ test.describe('after a 401 with an unsent Tab', () => {
     await expect(app.getCard('Work')).toBeVisible();
   });
 
-  test('another account can take the notes', async ({ app, account }) => {
+  test('another account can upload the notes', async ({ app, account }) => {
     await account.signIn('other@example.com');
     await app.pressInSheet('Add to this account');
     await account.waitUntilSynced();
@@ -99,23 +99,26 @@ test('a rejected change is listed until Retry succeeds', async ({ page, app, acc
   await expect(page.getByText('Nothing', { exact: true })).toBeVisible();
 });
 
-test('sign-out counts the unsynced changes and can sync them first', async ({
-  page,
-  app,
-  account,
-  mockServer,
-}) => {
-  mockServer.setFault({ status: 500 });
-  await app.createTab('Work');
-  await account.openAccount();
-  await app.press('Sign out');
-  await expect(page.getByRole('dialog')).toContainText('1 change hasn’t synced yet');
-  await app.press('Sync first');
-  mockServer.setFault({});
-  await app.pressInSheet('Sign out');
-  await app.press('Sign in with email');
-  await account.signIn(TEST_LOGIN.email);
-  await expect(app.getCard('Work')).toBeVisible();
+test.describe('sign-out with an unsent Tab', () => {
+  test.beforeEach(async ({ app, account, mockServer }) => {
+    mockServer.setFault({ status: 500 });
+    await app.createTab('Work');
+    await account.openAccount();
+    await app.press('Sign out');
+  });
+
+  test('counts the unsynced change', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toContainText('1 change hasn’t synced yet');
+  });
+
+  test('can sync the change first', async ({ app, account, mockServer }) => {
+    await app.press('Sync first');
+    mockServer.setFault({});
+    await app.pressInSheet('Sign out');
+    await app.press('Sign in with email');
+    await account.signIn(TEST_LOGIN.email);
+    await expect(app.getCard('Work')).toBeVisible();
+  });
 });
 
 test('sign-out wipes the notes', async ({ app, account }) => {

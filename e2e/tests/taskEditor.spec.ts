@@ -105,16 +105,21 @@ test.describe('a stored monthly task', () => {
     await expect(app.getCard('File receipts')).toContainText('28 Feb');
   });
 
-  test('deleting this one moves on to the next occurrence', async ({ app }) => {
+  test('deleting this one creates the next occurrence', async ({ app }) => {
     await app.press('Delete task');
     await app.pressInSheet('Delete this one');
     await expect(app.getCard('File expenses')).toContainText('28 Feb');
   });
 
-  test('deleting all future moves the task to Trash, which restores it', async ({ app, page }) => {
+  test('deleting all future creates no next occurrence', async ({ app, page }) => {
     await app.press('Delete task');
     await app.pressInSheet('Delete all future');
     await expect(page.getByText('6 pending', { exact: true })).toBeVisible();
+  });
+
+  test('Trash restores a deleted series', async ({ app }) => {
+    await app.press('Delete task');
+    await app.pressInSheet('Delete all future');
     await app.openFromDrawer('Trash');
     await app.press('Restore File expenses');
     await app.press('Back');

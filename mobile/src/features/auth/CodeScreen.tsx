@@ -46,7 +46,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): Re
           onPress={resendCode}
         />
       )}
-      {state.status === 'asking' && (
+      {state.status === 'awaitingChoice' && (
         <LocalNotesDialog
           email={email}
           question={state.question}

@@ -61,15 +61,30 @@ test('uploading to another account requeues the media', async () => {
   ]);
 });
 
-test('a sign-out with no connection wipes the notes, the settings and the token', async () => {
-  const { account, database, services } = await createSyncedNotebook();
-  stubRequests().mockRejectedValue(new Error('Network Error'));
-  await account.signOutAndWipe();
-  expect(
-    await database.query('SELECT id FROM pages UNION ALL SELECT id FROM searchEntries'),
-  ).toEqual([]);
-  expect((await getSettings(database)).hasSeenWelcome).toBe(false);
-  expect(await services.secureStorage.getValue('session')).toBeNull();
+describe('a sign-out with no connection', () => {
+  async function signOutOffline() {
+    const notebook = await createSyncedNotebook();
+    stubRequests().mockRejectedValue(new Error('Network Error'));
+    await notebook.account.signOutAndWipe();
+    return notebook;
+  }
+
+  test('wipes the notes', async () => {
+    const { database } = await signOutOffline();
+    expect(
+      await database.query('SELECT id FROM pages UNION ALL SELECT id FROM searchEntries'),
+    ).toEqual([]);
+  });
+
+  test('resets the settings', async () => {
+    const { database } = await signOutOffline();
+    expect((await getSettings(database)).hasSeenWelcome).toBe(false);
+  });
+
+  test('deletes the token', async () => {
+    const { services } = await signOutOffline();
+    expect(await services.secureStorage.getValue('session')).toBeNull();
+  });
 });
 
 test('a sign-out revokes the token', async () => {

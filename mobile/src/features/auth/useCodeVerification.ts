@@ -19,7 +19,7 @@ type VerificationState =
   | { status: 'refused'; refusal: CodeRefusal }
   | { status: 'failed'; message: string; retry: () => void }
   | {
-      status: 'asking';
+      status: 'awaitingChoice';
       question: LocalNotesQuestion;
       submitChoice: (choice: LocalNotesChoice) => void;
     };
@@ -41,7 +41,7 @@ export function useCodeVerification(email: string, onSignedIn: () => void): Code
   const [state, setState] = useState<VerificationState>({ status: 'editing' });
   const [code, setCode] = useState('');
   const [codeSentAt, setCodeSentAt] = useState(clock.getNow);
-  const failedAttemptCount = useRef(0);
+  const failedAttemptCountRef = useRef(0);
   const api = createApiClient({ serverUrl: server.url });
 
   function runStep(step: () => Promise<void>): void {
@@ -57,12 +57,12 @@ export function useCodeVerification(email: string, onSignedIn: () => void): Code
       runStep(() => checkLocalNotes(session));
     } catch (error) {
       if (getApiErrorCode(error) !== 'code_invalid') throw error;
-      failedAttemptCount.current += 1;
+      failedAttemptCountRef.current += 1;
       const codeAgeMs = clock.getNow().getTime() - codeSentAt.getTime();
       setCode('');
       setState({
         status: 'refused',
-        refusal: inferCodeRefusal(failedAttemptCount.current, codeAgeMs),
+        refusal: inferCodeRefusal(failedAttemptCountRef.current, codeAgeMs),
       });
     }
   }
@@ -76,13 +76,13 @@ export function useCodeVerification(email: string, onSignedIn: () => void): Code
         await account.signIn(session, action);
         onSignedIn();
       });
-    if (question) setState({ status: 'asking', question, submitChoice });
+    if (question) setState({ status: 'awaitingChoice', question, submitChoice });
     else submitChoice('upload');
   }
 
   async function sendNewCode(): Promise<void> {
     await api.requestSignInCode({ email });
-    failedAttemptCount.current = 0;
+    failedAttemptCountRef.current = 0;
     setCode('');
     setCodeSentAt(clock.getNow());
     setState({ status: 'editing' });

@@ -18,7 +18,7 @@ const INTERRUPTIBLE_ROUTES: string[] = [
 export function useSignInPrompt(): void {
   const { editorSessions, screenRequests } = useRuntime();
   const isExpired = useAccountState().status === 'expired';
-  const hasPrompted = useRef(false);
+  const hasPromptedRef = useRef(false);
   const canInterrupt = useNavigationState((state) => {
     const route = findFocusedRoute(state);
     const params = route?.params as { openPageId?: string } | undefined;
@@ -26,13 +26,13 @@ export function useSignInPrompt(): void {
   });
 
   useEffect(() => {
-    hasPrompted.current = false;
+    hasPromptedRef.current = false;
     if (isExpired) void editorSessions.saveAll();
   }, [editorSessions, isExpired]);
 
   useEffect(() => {
-    if (!isExpired || !canInterrupt || hasPrompted.current) return;
-    hasPrompted.current = true;
+    if (!isExpired || !canInterrupt || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
     screenRequests.enqueue(() => ({ screen: 'SignIn' }));
   }, [canInterrupt, isExpired, screenRequests]);
 }

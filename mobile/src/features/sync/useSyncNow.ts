@@ -14,12 +14,12 @@ export function useSyncNow(): ManualSync {
   const canSync = useAccountState().status === 'signedIn';
   const [isSyncing, setIsSyncing] = useState(false);
 
-  async function saveAndSync(): Promise<void> {
+  async function runManualSync(): Promise<void> {
     setIsSyncing(true);
     await editorSessions.saveAll();
     await sync.syncNow();
     setIsSyncing(false);
   }
 
-  return { canSync, isSyncing, syncNow: () => void saveAndSync() };
+  return { canSync, isSyncing, syncNow: () => void runManualSync() };
 }

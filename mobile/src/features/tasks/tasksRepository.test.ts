@@ -55,13 +55,13 @@ describe('a recurring task', () => {
     expect(await listOpen()).toEqual([]);
   });
 
-  test('moves on to its successor when one occurrence is deleted', async () => {
+  test('is replaced by its successor when one occurrence is deleted', async () => {
     const { database, id, successorId, listOpen } = await createSeries();
     await deleteTask(database, { id, scope: 'occurrence' });
     expect(await listOpen()).toMatchObject([{ id: successorId }]);
   });
 
-  test('loses every open occurrence when the series is deleted', async () => {
+  test('has no open occurrence after the series is deleted', async () => {
     const { database, id, successorId, addTask, listOpenTitles } = await createSeries();
     await addTask({ title: 'Unrelated' });
     await completeTask(database, id);

@@ -112,7 +112,7 @@ export function reopenTask(database: Database, id: string): Promise<void> {
 
 export interface TaskDeletion {
   id: string;
-  /** `occurrence` moves an open recurring task on to its successor. `series` ends the series. */
+  /** `occurrence` creates the successor of an open recurring task. `series` creates none. */
   scope: 'occurrence' | 'series';
 }
 

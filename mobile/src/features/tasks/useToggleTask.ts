@@ -16,7 +16,7 @@ export function useToggleTask(): (task: TaskSummary) => Promise<boolean> {
   const [completeTask] = useCompleteTaskMutation();
   const [reopenTask] = useReopenTaskMutation();
 
-  async function completeWithUndo(id: string): Promise<boolean> {
+  async function completeTaskWithUndo(id: string): Promise<boolean> {
     const { data: nextDue, error } = await completeTask(id);
     if (error) return false;
     toasts.show({
@@ -28,7 +28,7 @@ export function useToggleTask(): (task: TaskSummary) => Promise<boolean> {
     return true;
   }
 
-  async function reopenWithUndo(id: string): Promise<boolean> {
+  async function reopenTaskWithUndo(id: string): Promise<boolean> {
     const { error } = await reopenTask(id);
     if (error) return false;
     toasts.show({
@@ -38,5 +38,5 @@ export function useToggleTask(): (task: TaskSummary) => Promise<boolean> {
     return true;
   }
 
-  return ({ id, completedAt }) => (completedAt ? reopenWithUndo(id) : completeWithUndo(id));
+  return ({ id, completedAt }) => (completedAt ? reopenTaskWithUndo(id) : completeTaskWithUndo(id));
 }

@@ -33,7 +33,7 @@ export function TaskActions({ task, onShare, onDeleted }: TaskActionsProps): Rea
   const [openSheet, setOpenSheet] = useFormSheet<'scope'>();
   const isRecurring = task.status === 'open' && computeNextDue(task) !== null;
 
-  async function deleteWithUndo(scope: TaskDeletion['scope']): Promise<void> {
+  async function deleteTaskWithUndo(scope: TaskDeletion['scope']): Promise<void> {
     const { data: trashedIds } = await deleteTask({ id: task.id, scope });
     if (!trashedIds) return;
     onDeleted();
@@ -51,7 +51,7 @@ export function TaskActions({ task, onShare, onDeleted }: TaskActionsProps): Rea
     icon,
     label: t(`tasks.delete.${scope}`),
     isDestructive: true,
-    onPress: () => deleteWithUndo(scope),
+    onPress: () => deleteTaskWithUndo(scope),
   }));
   return (
     <>
@@ -68,7 +68,9 @@ export function TaskActions({ task, onShare, onDeleted }: TaskActionsProps): Rea
           color="danger"
           label={t('tasks.delete.action')}
           trailing={null}
-          onPress={() => (isRecurring ? setOpenSheet('scope') : void deleteWithUndo('occurrence'))}
+          onPress={() =>
+            isRecurring ? setOpenSheet('scope') : void deleteTaskWithUndo('occurrence')
+          }
         />
       </RowGroup>
       {openSheet === 'scope' && (
