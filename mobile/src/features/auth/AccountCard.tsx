@@ -25,7 +25,7 @@ export function AccountCard({ onPress }: { onPress?: () => void }): ReactElement
         <IconBadge icon={icon} color={isSynced ? 'accent' : color} />
       </TabAccent>
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="label">
           {account.status === 'offlineOnly' ? t('auth.account.offlineOnly') : account.email}
         </Text>
         <Text variant="caption" color={color === 'danger' ? color : 'secondary'}>

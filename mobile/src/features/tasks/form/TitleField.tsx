@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { TaskRow } from '../../../db/entities';
 import { createStylesHook, useTheme } from '../../../theme/theme';
-import { size, spacing, typography } from '../../../theme/tokens';
+import { maxFontScale, size, spacing, typography } from '../../../theme/tokens';
 import { useCalendar } from '../../calendar/CalendarContext';
 import { toLocalDate } from '../../calendar/localDate';
 import { TaskCheckbox } from '../TaskCheckbox';
@@ -46,6 +46,7 @@ export function TitleField({
           ref={ref}
           multiline
           scrollEnabled={false}
+          maxFontSizeMultiplier={maxFontScale.title}
           autoFocus={!storedTask}
           aria-label={t('tasks.form.title')}
           placeholder={t('tasks.form.titlePlaceholder')}
