@@ -42,7 +42,12 @@ export function Chip({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  touchTarget: { minHeight: size.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: size.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: size.chip,
     flexDirection: 'row',
