@@ -26,7 +26,8 @@ export class BackupError extends Error {
     readonly failure: BackupFailure,
     options?: ErrorOptions,
   ) {
-    super(`backup operation failed: ${failure.reason}`, options);
+    const location = 'fileName' in failure ? ` in ${failure.fileName}` : '';
+    super(`backup operation failed: ${failure.reason}${location}`, options);
   }
 }
 

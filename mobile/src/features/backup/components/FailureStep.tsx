@@ -22,9 +22,6 @@ function describeFailure(failure: BackupFailure): string {
       });
     case 'changedFile':
       return i18n.t('backup.failure.changedFile', failure);
-    case 'missingPart':
-    case 'invalidPart':
-      return i18n.t(`backup.failure.${failure.reason}`, { fileName: failure.fileName });
     default:
       return i18n.t(`backup.failure.${failure.reason}`);
   }
