@@ -1,8 +1,13 @@
-import { createEmitter } from '../src/lib/emitter';
+import { EventEmitter } from 'node:events';
 
-/** The event API of an Expo module or shared object that has one event. */
+/** The event API of an Expo module or shared object. */
 export function createEventSource() {
-  const { emit, subscribe } = createEmitter<object>();
-  const addListener = (_name: string, listener: () => void) => ({ remove: subscribe(listener) });
-  return { emit, addListener };
+  const emitter = new EventEmitter();
+  return {
+    emit: (eventName: string, payload: object) => void emitter.emit(eventName, payload),
+    addListener: (eventName: string, listener: () => void) => {
+      emitter.on(eventName, listener);
+      return { remove: () => emitter.off(eventName, listener) };
+    },
+  };
 }

@@ -4,14 +4,20 @@ import { Platform } from 'react-native';
 /** The value of AudioManager's constant. A call causes it; music and video cause other values. */
 export const AUDIOFOCUS_LOSS_TRANSIENT = -2;
 
+interface AudioFocusEvents {
+  /** Android sends none after a permanent loss. */
+  focusChange: { focusChange: number };
+  callModeChange: { isCallMode: boolean };
+}
+
 interface AudioFocus {
   /** Returns false during a call. */
   requestFocus: () => boolean;
   abandonFocus: () => void;
   /** Reports changes between `requestFocus` and `abandonFocus`. */
-  addListener: (
-    eventName: 'focusChange',
-    listener: (event: { focusChange: number }) => void,
+  addListener: <EventName extends keyof AudioFocusEvents>(
+    eventName: EventName,
+    listener: (event: AudioFocusEvents[EventName]) => void,
   ) => { remove: () => void };
 }
 

@@ -61,7 +61,7 @@ test.each([
   [{ error: 'Cannot Open' }, 'failed'],
 ])('iOS maps %j to %s', (status, state) => {
   const { player, onStatus } = openPlayback('ios');
-  player.emit({ ...status, currentTime: 7 });
+  player.emit('playbackStatusUpdate', { ...status, currentTime: 7 });
   expect(onStatus).toHaveBeenCalledWith({ state, positionSec: 7 });
 });
 

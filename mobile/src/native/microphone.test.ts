@@ -120,30 +120,66 @@ test.each([
 test('a transient loss of audio focus pauses', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
   expect(capture.pollStatus().state).toBe('paused');
 });
 
 test('regained audio focus resumes', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
-  focus.emit({ focusChange: AUDIOFOCUS_GAIN });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_GAIN });
   expect(capture.pollStatus().state).toBe('recording');
 });
 
 test('a permanent loss of audio focus does not pause', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ focusChange: AUDIOFOCUS_LOSS });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS });
   expect(capture.pollStatus().state).toBe('recording');
 });
 
 test('a permanent loss of audio focus ends the pause for a call', async () => {
   const { capture, focus } = await prepareCapture('android');
   capture.record();
-  focus.emit({ focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
-  focus.emit({ focusChange: AUDIOFOCUS_LOSS });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS });
+  expect(capture.pollStatus().state).toBe('recording');
+});
+
+test('a call after a permanent loss of audio focus pauses', async () => {
+  const { capture, focus } = await prepareCapture('android');
+  capture.record();
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS });
+  focus.emit('callModeChange', { isCallMode: true });
+  expect(capture.pollStatus().state).toBe('paused');
+});
+
+test('a call that takes audio focus permanently stays paused', async () => {
+  const { capture, focus } = await prepareCapture('android');
+  capture.record();
+  focus.emit('callModeChange', { isCallMode: true });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS });
+  expect(capture.pollStatus().state).toBe('paused');
+});
+
+test('the end of a call resumes without audio focus', async () => {
+  const { capture, focus, recorder } = await prepareCapture('android');
+  capture.record();
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS });
+  focus.emit('callModeChange', { isCallMode: true });
+  focus.emit('callModeChange', { isCallMode: false });
+  expect(recorder.record).toHaveBeenCalledTimes(2);
+});
+
+test('a call whose end was not reported does not prolong the next one', async () => {
+  const { capture, focus } = await prepareCapture('android');
+  capture.record();
+  focus.emit('callModeChange', { isCallMode: true });
+  capture.pause();
+  capture.record();
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_LOSS_TRANSIENT });
+  focus.emit('focusChange', { focusChange: AUDIOFOCUS_GAIN });
   expect(capture.pollStatus().state).toBe('recording');
 });
 
@@ -181,7 +217,7 @@ test('record throws if audio focus is refused', async () => {
 
 test('a finish with an error ends the capture', async () => {
   const { capture, recorder, onStateChange } = await prepareCapture('android');
-  recorder.emit({ isFinished: true, hasError: true });
+  recorder.emit('recordingStatusUpdate', { isFinished: true, hasError: true });
   expect(onStateChange).toHaveBeenCalled();
   expect(capture.pollStatus()).toEqual({ state: 'ended' });
 });

@@ -27,6 +27,8 @@ const BYTES_PER_SECOND = BIT_RATE / 8 + (SAMPLE_RATE / SAMPLES_PER_FRAME) * FRAM
 /** Maps to the extension `.aac`. `audio/aac` maps to `.adts`, which few apps open. */
 const MIME = 'audio/x-aac';
 const ANDROID_13_API_LEVEL = 33;
+/** On Android, either signal indicates a call. */
+const NO_CALL_SIGNALS = { hasTransientFocusLoss: false, isCallMode: false };
 
 /** expo-audio fixes these names. */
 function getDirectoryPath(): string {
@@ -81,7 +83,7 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
   // The screen timeout would pause a capture that cannot run in the background.
   const releaseScreen = options.allowsBackground ? null : keepScreenOn('recording');
   let hasEnded = false;
-  let isPausedForCall = false;
+  let callSignals = NO_CALL_SIGNALS;
 
   function recordUntilLimit(): void {
     // `forDuration` counts from this call on Android, and from the start of the file on iOS.
@@ -89,19 +91,26 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
     recorder.record({ forDuration: (options.maxDurationMs - offsetMs) / 1000 });
   }
 
+  const isInCall = (): boolean => callSignals.hasTransientFocusLoss || callSignals.isCallMode;
+
+  function updateCallSignals(changes: Partial<typeof NO_CALL_SIGNALS>): void {
+    const wasInCall = isInCall();
+    callSignals = { ...callSignals, ...changes };
+    if (isInCall() && recorder.isRecording) recorder.pause();
+    if (wasInCall && !isInCall() && !recorder.isRecording) recordUntilLimit();
+    options.onStateChange();
+  }
+
   const subscriptions = [
     recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
       hasEnded ||= isFinished;
       options.onStateChange();
     }),
-    audioFocus?.addListener('focusChange', ({ focusChange }) => {
-      // Focus never returns after a permanent loss, so a pause for one would never end.
-      const isCall = focusChange === AUDIOFOCUS_LOSS_TRANSIENT;
-      if (isCall && recorder.isRecording) recorder.pause();
-      if (!isCall && isPausedForCall && !recorder.isRecording) recordUntilLimit();
-      isPausedForCall = isCall;
-      options.onStateChange();
-    }),
+    // Focus never returns after a permanent loss, so a pause for one would never end.
+    audioFocus?.addListener('focusChange', ({ focusChange }) =>
+      updateCallSignals({ hasTransientFocusLoss: focusChange === AUDIOFOCUS_LOSS_TRANSIENT }),
+    ),
+    audioFocus?.addListener('callModeChange', updateCallSignals),
   ];
 
   return {
@@ -113,6 +122,7 @@ async function prepareCapture(options: CaptureOptions): Promise<Capture> {
       if (!recorder.getStatus().canRecord) throw new Error('cannot record: the capture has ended');
       if (audioFocus?.requestFocus() ?? true) recordUntilLimit();
       if (!recorder.isRecording) throw new Error('cannot record: the microphone is in use');
+      callSignals = NO_CALL_SIGNALS;
     },
     pause() {
       audioFocus?.abandonFocus();
