@@ -18,13 +18,13 @@ function readSizeBytes(uri: string): number | null {
   }
 }
 
-export function joinUri(directory: Directory, path: string): string {
+export function buildFileUri(directory: Directory, path: string): string {
   // Paths.join leaves these characters unencoded, and Android's java.net.URI rejects them.
   return Paths.join(directory, path).replace(/[[\]^|]/g, encodeURIComponent);
 }
 
 function getUri(path: string): string {
-  return joinUri(Paths.document, path);
+  return buildFileUri(Paths.document, path);
 }
 
 export function prepareDestination(path: string): File {
@@ -36,6 +36,11 @@ export function prepareDestination(path: string): File {
 
 function deletePath(path: string): Promise<void> {
   return deleteAsync(getUri(path), { idempotent: true });
+}
+
+/** Deletes a subdirectory of the cache directory in the background, and ignores a failure. */
+export function discardCacheDirectory(name: string): void {
+  deleteAsync(buildFileUri(Paths.cache, name), { idempotent: true }).catch(() => undefined);
 }
 
 export const files: Files = {
@@ -64,6 +69,12 @@ export const files: Files = {
   deleteFile: deletePath,
   discardTemporaryFile(uri) {
     // A content: URI names another app's original.
-    if (uri.startsWith('file:')) deleteAsync(uri, { idempotent: true }).catch(() => undefined);
+    if (!uri.startsWith('file:')) return;
+    try {
+      // `deleteAsync` refuses iOS's tmp directory, which holds picked files and captured views.
+      new File(uri).delete();
+    } catch {
+      // The file is missing, or the system deletes it later.
+    }
   },
 };

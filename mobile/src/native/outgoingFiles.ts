@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { OutgoingFile } from '../device/fileSharing';
 import { toSafeFileName } from '../lib/fileName';
-import { files, joinUri } from './files';
+import { discardCacheDirectory, buildFileUri } from './files';
 
 const OUTGOING_DIRECTORY = 'outgoing';
 
@@ -11,7 +11,7 @@ const OUTGOING_DIRECTORY = 'outgoing';
 export function prepareNamedFile(name: string): File {
   const directory = new Directory(Paths.cache, OUTGOING_DIRECTORY, randomUUID());
   directory.create({ intermediates: true });
-  return new File(joinUri(directory, toSafeFileName(name)));
+  return new File(buildFileUri(directory, toSafeFileName(name)));
 }
 
 export async function createNamedCopy({ uri, name }: OutgoingFile): Promise<string> {
@@ -22,5 +22,5 @@ export async function createNamedCopy({ uri, name }: OutgoingFile): Promise<stri
 
 /** Call it at launch only: Android's share and print calls return before the file is read. */
 export function discardOutgoingFiles(): void {
-  files.discardTemporaryFile(Paths.join(Paths.cache, OUTGOING_DIRECTORY));
+  discardCacheDirectory(OUTGOING_DIRECTORY);
 }

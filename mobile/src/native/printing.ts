@@ -1,9 +1,8 @@
-import { Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { PAGE_MARGIN_PT, type Printing } from '../device/printing';
-import { files } from './files';
+import { discardCacheDirectory } from './files';
 import { hasErrorCode } from './hasErrorCode';
 import { createNamedCopy } from './outgoingFiles';
 
@@ -24,7 +23,7 @@ const IOS_MARGINS = {
 };
 
 export function createPrinting(): Printing {
-  files.discardTemporaryFile(Paths.join(Paths.cache, OUTPUT_DIRECTORY));
+  discardCacheDirectory(OUTPUT_DIRECTORY);
 
   return {
     async renderPdf(html) {
