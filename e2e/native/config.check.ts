@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { androidManifest, infoPlist } from './nativeConfig';
+import { androidManifest, entitlements, infoPlist } from './nativeConfig';
 
 void test('Android requests only the permissions that the app uses', () => {
   const permissions = androidManifest['uses-permission']
@@ -20,6 +20,16 @@ void test('Android requests only the permissions that the app uses', () => {
     // expo-image-picker needs it for the camera before Android 10.
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+void test('the only iOS entitlement is the app group of the share extension', () => {
+  assert.deepEqual(entitlements, {
+    'com.apple.security.application-groups': ['group.app.daybinder'],
+  });
+});
+
+void test('iOS explains the permission that "Save Image" in the share sheet requests', () => {
+  assert.match(String(infoPlist.NSPhotoLibraryAddUsageDescription), /^Daybinder saves/);
 });
 
 void test('iOS runs in the background only for audio', () => {

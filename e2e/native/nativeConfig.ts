@@ -16,7 +16,7 @@ interface AndroidManifest {
 interface IntrospectedConfig {
   _internal: {
     modResults: {
-      ios: { infoPlist: Record<string, unknown> };
+      ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
       android: { manifest: { manifest: AndroidManifest } };
     };
   };
@@ -27,5 +27,5 @@ const config = JSON.parse(
 ) as IntrospectedConfig;
 
 /** The native files as every config plugin leaves them. */
-export const infoPlist = config._internal.modResults.ios.infoPlist;
+export const { infoPlist, entitlements } = config._internal.modResults.ios;
 export const androidManifest = config._internal.modResults.android.manifest.manifest;

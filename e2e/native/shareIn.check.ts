@@ -35,3 +35,9 @@ void test('iOS hands over a copy, because the import deletes its source', () => 
 void test('Android links the listener that lets a shared text file through', () => {
   assert.match(resolveAndroidModules(), /app\.daybinder\.sharetype\.ShareTypePackage/);
 });
+
+void test('Android links the module and the listener of the intent queue', () => {
+  const modulesJson = resolveAndroidModules();
+  assert.match(modulesJson, /app\.daybinder\.intentqueue\.IntentQueueModule/);
+  assert.match(modulesJson, /app\.daybinder\.intentqueue\.IntentQueuePackage/);
+});

@@ -1,6 +1,9 @@
 import { addListener, initial, setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 import type { QuickActions } from '../device/quickActions';
+import { deliverQueuedIntents } from './intentQueue';
+
+const ANDROID_INTENT_ACTION = 'expo.modules.quickactions.SHORTCUT';
 
 export function createQuickActions(): QuickActions {
   let hasLaunchAction = Boolean(initial);
@@ -8,9 +11,13 @@ export function createQuickActions(): QuickActions {
     registerNewPageAction: (title) =>
       void setItems([{ id: 'newPage', title, icon: Platform.OS === 'ios' ? 'compose' : null }]),
     subscribe(listener) {
-      if (hasLaunchAction) listener();
-      hasLaunchAction = false;
       const subscription = addListener(listener);
+      if (Platform.OS === 'android') {
+        deliverQueuedIntents([ANDROID_INTENT_ACTION]);
+      } else if (hasLaunchAction) {
+        hasLaunchAction = false;
+        listener();
+      }
       return () => subscription.remove();
     },
   };

@@ -1,7 +1,8 @@
-import { getInitialURL } from 'expo-linking';
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { setImmediate } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { createEmitter } from '../lib/emitter';
+import { deliverQueuedIntents } from './intentQueue';
 import { createShareIntents } from './shareIntents';
 
 const mockShares = createEmitter<{ value: unknown }>();
@@ -17,6 +18,9 @@ jest.mock('expo-share-intent', () => ({
     getShareIntent: (url: string) => void mockGetShareIntent(url),
   },
 }));
+jest.mock('./intentQueue');
+
+beforeEach(() => jest.clearAllMocks());
 
 async function launchApp(platform: 'ios' | 'android', launchUrl: string | null = null) {
   jest.replaceProperty(Platform, 'OS', platform);
@@ -67,12 +71,29 @@ test('decodes the name of a file opened with the app on iOS', async () => {
 });
 
 test('reports a text file opened with the app on Android once, as a file', async () => {
-  const { listener } = await launchApp('android', 'content://files/1');
+  const { listener } = await launchApp('android');
+  jest.mocked(addEventListener).mock.lastCall?.[1]({ url: 'content://files/1' });
   mockShares.emit({ value: { text: 'content://files/1' } });
+  await setImmediate();
   expect(listener.mock.calls).toMatchObject([[{ files: [expect.anything()], text: '' }]]);
 });
 
-test('delivers the launch intent once', async () => {
+test('Android requests the queued shares again for a new activity', async () => {
+  const { listener, shareIntents } = await launchApp('android');
+  shareIntents.subscribe(listener);
+  expect(deliverQueuedIntents).toHaveBeenNthCalledWith(2, [
+    'android.intent.action.SEND',
+    'android.intent.action.SEND_MULTIPLE',
+    'android.intent.action.VIEW',
+  ]);
+});
+
+test('Android leaves the launch URL to the queue', async () => {
+  const { listener } = await launchApp('android', 'content://files/1');
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('iOS delivers the launch URL once', async () => {
   const { listener, shareIntents } = await launchApp('ios', 'file:///Inbox/a.pdf');
   shareIntents.subscribe(listener);
   await setImmediate();

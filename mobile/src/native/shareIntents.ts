@@ -10,6 +10,13 @@ import {
 import { Platform } from 'react-native';
 import type { SourceFile } from '../device/files';
 import type { SharedContent, ShareIntents } from '../device/shareIntents';
+import { deliverQueuedIntents } from './intentQueue';
+
+const ANDROID_INTENT_ACTIONS = [
+  'android.intent.action.SEND',
+  'android.intent.action.SEND_MULTIPLE',
+  'android.intent.action.VIEW',
+];
 
 /** JSON text on iOS, an object on Android. */
 type NativePayload = Parameters<typeof parseShareIntent>[0];
@@ -51,7 +58,7 @@ async function copyContentFile(uri: string): Promise<SourceFile> {
 
 // This uses the library's module instead of its hook, so that a share does not depend on what is mounted.
 export function createShareIntents(): ShareIntents {
-  let hasReadLaunchIntent = false;
+  let hasReadLaunchUrl = false;
 
   return {
     subscribe(listener) {
@@ -76,10 +83,11 @@ export function createShareIntents(): ShareIntents {
         if (!content.text.startsWith('content://')) listener(content);
       });
 
-      if (!hasReadLaunchIntent) {
-        hasReadLaunchIntent = true;
+      if (Platform.OS === 'android') {
+        deliverQueuedIntents(ANDROID_INTENT_ACTIONS);
+      } else if (!hasReadLaunchUrl) {
+        hasReadLaunchUrl = true;
         void getInitialURL().then(handleUrl);
-        if (Platform.OS === 'android') ShareIntentModule?.getShareIntent('');
       }
       return () => {
         urlSubscription.remove();
