@@ -1,18 +1,22 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/theme';
 import { radius, size, spacing } from '../theme/tokens';
 import { useIsWideWindow } from '../theme/useIsWideWindow';
 import { useIsAwaitingUnlock } from './contentVisibility';
+import { FormScrollView } from './FormScrollView';
 import { PrivateContent } from './PrivateContent';
 import { Text } from './Text';
 import type { SheetController } from './useSheet';
 import { useSheetMotion } from './useSheetMotion';
+
+/** With less height above the keyboard, a title and a fixed footer leave no room for an input. */
+const MIN_HEIGHT_ABOVE_KEYBOARD = 280;
 
 interface SheetProps extends PropsWithChildren {
   sheet: SheetController;
@@ -27,6 +31,19 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Focus inputs here: Android opens no keyboard for `autoFocus` inside a modal. */
   onShow?: () => void;
+}
+
+function getInsetStyle(insets: EdgeInsets, isCentered: boolean, isCompact: boolean): ViewStyle {
+  const margin = isCompact ? spacing.xs : spacing.lg;
+  const marginTop = insets.top + margin;
+  const bottomInset = isCompact ? 0 : insets.bottom;
+  if (isCentered) return { marginTop, marginBottom: bottomInset + margin };
+  return {
+    marginTop,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottomInset + spacing.md,
+  };
 }
 
 export function Sheet({
@@ -46,9 +63,9 @@ export function Sheet({
   const isAwaitingUnlock = useIsAwaitingUnlock();
   const isCentered = useIsWideWindow() || isDialog;
   const { scrimStyle, panelStyle, dragGesture } = useSheetMotion(sheet, isCentered);
-  const insetStyle = isCentered
-    ? { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg }
-    : { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.md };
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isCompact = windowHeight - keyboardHeight < MIN_HEIGHT_ABOVE_KEYBOARD;
 
   return (
     <Modal
@@ -81,28 +98,27 @@ export function Sheet({
                 styles.panel,
                 isCentered && styles.centeredPanel,
                 isFullHeight && styles.fullHeightPanel,
-                insetStyle,
+                getInsetStyle(insets, isCentered, isCompact),
                 panelStyle,
               ]}
             >
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} style={styles.header}>
                   {!isCentered && <View style={styles.handle} />}
-                  {!isTitleHidden && (
+                  {!isTitleHidden && !isCompact && (
                     <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                       {title}
                     </Text>
                   )}
                 </View>
               </GestureDetector>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-              >
+              <FormScrollView contentContainerStyle={styles.content}>
                 {children}
-              </ScrollView>
-              {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+                {footer !== undefined && isCompact && (
+                  <View style={styles.compactFooter}>{footer}</View>
+                )}
+              </FormScrollView>
+              {footer !== undefined && !isCompact && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </KeyboardAvoidingView>
         </GestureHandlerRootView>
@@ -140,4 +156,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   title: { marginTop: spacing.lg, marginBottom: spacing.xs },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  compactFooter: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -7,21 +7,20 @@ import { HeaderBar } from '../../components/HeaderBar';
 import { IconBadge } from '../../components/IconBadge';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useKeyboardClearance } from '../../components/useKeyboardClearance';
 import { BackButton } from '../../navigation/BackButton';
 import { size, spacing } from '../../theme/tokens';
-
-/** Keeps the error and the button under the focused field above the keyboard. */
-const KEYBOARD_CLEARANCE = 2 * size.button + spacing.xxxl;
 
 type SignInLayoutProps = PropsWithChildren<{ icon: LucideIcon; title: string; message: string }>;
 
 export function SignInLayout({ icon, title, message, children }: SignInLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardClearance = useKeyboardClearance();
   return (
     <Screen>
       <HeaderBar leading={<BackButton />} />
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={keyboardClearance}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, { paddingBottom: insets.bottom + spacing.lg }]}

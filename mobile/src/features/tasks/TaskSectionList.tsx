@@ -84,6 +84,7 @@ export function TaskSectionList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={pullToRefresh && <RefreshControl {...pullToRefresh} />}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
     />
   );

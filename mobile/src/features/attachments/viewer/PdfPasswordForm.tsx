@@ -6,6 +6,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { TextField } from '../../../components/TextField';
+import { useKeyboardClearance } from '../../../components/useKeyboardClearance';
+import { CONTENT_COLUMN } from '../../../components/useListContentStyle';
 import { size, spacing } from '../../../theme/tokens';
 
 interface PdfPasswordFormProps {
@@ -17,10 +19,11 @@ interface PdfPasswordFormProps {
 export function PdfPasswordForm({ wasRejected, onSubmit }: PdfPasswordFormProps): ReactElement {
   const { t } = useTranslation();
   const [password, setPassword] = useState('');
+  const keyboardClearance = useKeyboardClearance();
   return (
     <KeyboardAwareScrollView
       keyboardShouldPersistTaps="handled"
-      bottomOffset={2 * size.button}
+      bottomOffset={keyboardClearance}
       contentContainerStyle={styles.content}
     >
       <EmptyState
@@ -52,6 +55,6 @@ export function PdfPasswordForm({ wasRejected, onSubmit }: PdfPasswordFormProps)
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { ...CONTENT_COLUMN, flexGrow: 1 },
   form: { width: '100%', maxWidth: size.dialogWidth, gap: spacing.md },
 });

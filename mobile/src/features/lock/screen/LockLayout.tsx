@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '../../../components/FormScrollView';
 import { Logo } from '../../../components/Logo';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { useKeyboardClearance } from '../../../components/useKeyboardClearance';
 import { size, spacing } from '../../../theme/tokens';
 import { useIsCompactWindow } from '../../../theme/useIsCompactWindow';
 
@@ -13,12 +15,12 @@ type LockLayoutProps = PropsWithChildren<{ title: string; message: string; foote
 export function LockLayout({ title, message, footer, children }: LockLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactWindow();
+  const keyboardClearance = useKeyboardClearance();
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
+        <FormScrollView
+          bottomOffset={keyboardClearance}
           contentContainerStyle={[
             styles.content,
             isCompact && styles.compactContent,
@@ -38,7 +40,7 @@ export function LockLayout({ title, message, footer, children }: LockLayoutProps
           <View style={styles.controls}>{children}</View>
           <View style={styles.bottomSpacer} />
           <View style={styles.controls}>{footer}</View>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Screen>
   );
