@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { Text } from '../../../components/Text';
 import { useSheet } from '../../../components/useSheet';
 import { useRuntime } from '../../../startup/runtime';
@@ -58,7 +58,8 @@ export function PasswordSheet({ action, onClosed }: PasswordSheetProps): ReactEl
     </>
   );
   return (
-    <Sheet
+    <FormSheet
+      hasUnsavedChanges={values.newPassword !== ''}
       sheet={sheet}
       title={t(`lock.${action}.title`)}
       footer={footer}
@@ -83,7 +84,7 @@ export function PasswordSheet({ action, onClosed }: PasswordSheetProps): ReactEl
           />
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { Sheet } from '../../../components/Sheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { TextField } from '../../../components/TextField';
 import { useSheet } from '../../../components/useSheet';
 import { MAX_RECUR_INTERVAL } from '../../../db/limits';
@@ -51,7 +51,12 @@ export function RepeatSheet({
     </>
   );
   return (
-    <Sheet sheet={sheet} title={title} footer={buttons}>
+    <FormSheet
+      hasUnsavedChanges={recurInterval !== fields.recurInterval}
+      sheet={sheet}
+      title={title}
+      footer={buttons}
+    >
       <View style={styles.fields}>
         <ChipGroup
           label={title}
@@ -74,7 +79,7 @@ export function RepeatSheet({
         />
       </View>
       {recurrence && <NextOccurrence task={{ ...fields, ...recurrence }} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 
