@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { createStylesHook } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { getPillStyle } from './pillStyle';
 
 /** Opens Search. It fills the free width of a header. */
@@ -14,11 +15,16 @@ export function SearchPill(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
+  const isCompact = useIsCompactWindow();
   return (
-    <Touchable onPress={() => navigation.navigate('Search')} style={styles.pill}>
+    <Touchable
+      aria-label={t('search.label')}
+      onPress={() => navigation.navigate('Search')}
+      style={styles.pill}
+    >
       <Icon icon={Search} color="secondary" />
       <Text color="secondary" numberOfLines={1} style={styles.label}>
-        {t('search.label')}
+        {t(isCompact ? 'search.title' : 'search.label')}
       </Text>
     </Touchable>
   );
