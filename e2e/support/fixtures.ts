@@ -20,6 +20,13 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // The default context is incognito, where each read and write of SQLite is a message to the
+  // browser's process. An empty path gives a temporary profile, with real files.
+  context: async ({ playwright }, use) => {
+    const context = await playwright.chromium.launchPersistentContext('');
+    await use(context);
+    await context.close();
+  },
   app: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));

@@ -56,7 +56,7 @@ export const test = appTest.extend<Fixtures, { serverStack: ServerStack }>({
     ),
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   email: ({}, use) => use(`${randomUUID()}@daybinder.test`),
-  openDevice: async ({ browser, serverStack }, use) => {
+  openDevice: async ({ playwright, serverStack }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
     const server = {
@@ -64,7 +64,7 @@ export const test = appTest.extend<Fixtures, { serverStack: ServerStack }>({
       readCode: (email: string) => readSignInCode(serverStack.inboxUrl, email),
     };
     await use(async () => {
-      const context = await browser.newContext();
+      const context = await playwright.chromium.launchPersistentContext('');
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
