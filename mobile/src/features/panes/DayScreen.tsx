@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { BackButton } from '../../navigation/BackButton';
@@ -8,6 +8,7 @@ import { TabAccent } from '../../theme/TabAccent';
 import { spacing } from '../../theme/tokens';
 import { useIsWideWindow } from '../../theme/useIsWideWindow';
 import type { PageLocation } from '../pages/pagesRepository';
+import { useAdvanceDateOnResume } from '../pages/useAdvanceDateOnResume';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { ListPane } from './ListPane';
 import { NotebookPanes } from './NotebookPanes';
@@ -25,6 +26,10 @@ export function DayScreen({ navigation, route }: ScreenProps<'Day'>): ReactEleme
     (changes: Partial<PageLocation>) => navigation.setParams(changes),
     [navigation],
   );
+
+  // With a page open, here or on a screen above, the list stays on that page's day.
+  const isFocused = useIsFocused();
+  useAdvanceDateOnResume(isFocused && openPageId === undefined ? date : null, changeLocation);
 
   // After rotation to a narrow window the editor covers the list, so Android Back closes it first.
   const isListCovered = !isWide && openPageId !== undefined;
