@@ -90,7 +90,7 @@ export function TabsHomeScreen({ navigation }: ScreenProps<'TabsHome'>): ReactEl
         }
         footer={tabs.length > 0 ? <PendingTasksCard /> : null}
         emptyState={
-          tabsQuery.data && !isFirstSync ? emptyState : <QueryFallback query={tabsQuery} />
+          tabsQuery.data && isFirstSync === false ? emptyState : <QueryFallback query={tabsQuery} />
         }
         pullToRefresh={pullToRefresh}
         onReorder={reorderTab}
