@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -15,7 +15,10 @@ const LIMITS = {
   titleLength: MAX_PAGE_TITLE_LENGTH,
 };
 
-export function EditorBanners({ bridge }: { bridge: EditorBridge }): ReactElement {
+export function EditorBanners({
+  bridge,
+  children,
+}: PropsWithChildren<{ bridge: EditorBridge }>): ReactElement {
   const { t } = useTranslation();
   const saveStatus = useObservable(bridge.session.saveStatus);
   const documentStatus = useObservable(bridge.documentStatus);
@@ -39,6 +42,7 @@ export function EditorBanners({ bridge }: { bridge: EditorBridge }): ReactElemen
           action={{ label: t('common.ok'), onPress: () => bridge.notice.set(null) }}
         />
       )}
+      {children}
     </View>
   );
 }

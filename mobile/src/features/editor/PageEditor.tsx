@@ -9,6 +9,7 @@ import { TabAccent } from '../../theme/TabAccent';
 import { AttachmentStrip } from '../attachments/strip/AttachmentStrip';
 import { RecorderDock } from '../audio/bar/RecorderDock';
 import type { PageSummary } from '../pages/pageListRepository';
+import { ConflictCopyBanner } from '../sync/ConflictCopyBanner';
 import { ConflictNotice } from '../sync/ConflictNotice';
 import type { Tab } from '../tabs/tabsRepository';
 import { useMoveToTrash } from '../trash/useMoveToTrash';
@@ -88,7 +89,9 @@ export function PageEditor({
               onOpenPage={onOpenPage}
             />
           )}
-          <EditorBanners bridge={bridge} />
+          <EditorBanners bridge={bridge}>
+            <ConflictCopyBanner page={page} isTyping={isTyping} onOpenPage={onOpenPage} />
+          </EditorBanners>
           <EditorDocument bridge={bridge} onOpenPage={onOpenPage} />
           <ToastAnchor>
             <RecorderDock pageId={page.id} isStripVisible={!isTyping} />
