@@ -4,6 +4,7 @@ import type { TaskRow } from '../../../db/entities';
 import { MAX_BODY_MEGABYTES, MAX_TASK_TITLE_LENGTH } from '../../../db/limits';
 import { countCodePoints } from '../../../lib/codePoints';
 import { normalizeLine } from '../../../lib/normalizeLine';
+import { useRuntime } from '../../../startup/runtime';
 import { useListTabsQuery } from '../../tabs/tabsApi';
 import type { Tab } from '../../tabs/tabsRepository';
 import { areNotesTooLong, validateTaskTitle, type TaskFields } from '../taskFields';
@@ -35,6 +36,7 @@ interface TaskDraft extends TaskFieldsProps {
  */
 export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | null): TaskDraft {
   const { t } = useTranslation();
+  const { toasts } = useRuntime();
   const { data: tabs = [] } = useListTabsQuery();
   const [createTask, creation] = useCreateTaskMutation();
   const [updateTask] = useUpdateTaskMutation();
@@ -79,7 +81,10 @@ export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | nu
     const { error } = await (storedTask
       ? updateTask({ ...changes, id: storedTask.id })
       : createTask(values));
-    return !error;
+    if (error) return false;
+    // The Page editor, unlike Tasks, has no list in which the new task appears.
+    if (!storedTask && initialFields.pageId) toasts.show({ message: t('pages.taskAdded') });
+    return true;
   }
 
   return {
