@@ -35,8 +35,8 @@ export function ConflictCopyBanner({
     <Banner
       color="accent"
       icon={Files}
-      message={t('pages.conflictCopy.message')}
-      action={{ label: t('pages.conflictCopy.open'), onPress: () => onOpenPage(copyId) }}
+      message={t('sync.conflict.hasCopy')}
+      action={{ label: t('sync.conflict.openCopy'), onPress: () => onOpenPage(copyId) }}
     />
   );
 }

@@ -83,7 +83,7 @@ export function useTaskDraft(initialFields: TaskFields, storedTask: TaskRow | nu
       : createTask(values));
     if (error) return false;
     // The Page editor, unlike Tasks, has no list in which the new task appears.
-    if (!storedTask && initialFields.pageId) toasts.show({ message: t('pages.taskAdded') });
+    if (!storedTask && initialFields.pageId) toasts.show({ message: t('tasks.form.created') });
     return true;
   }
 
