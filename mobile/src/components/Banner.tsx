@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minWidth: size.touchTarget,
     minHeight: size.touchTarget,
     marginLeft: spacing.md,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },
