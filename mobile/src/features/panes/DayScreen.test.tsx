@@ -31,4 +31,12 @@ describe('after a night in the background', () => {
     await resumeNextMorning(services);
     expect(await screen.findByRole('radio', { name: /^Thursday 7 January/ })).toBeChecked();
   });
+
+  test('a list beside an open page keeps its day', async () => {
+    const services = await openToday();
+    await userEvent.press(screen.getByText('Stand-up'));
+    await screen.findByRole('button', { name: 'More actions' });
+    await resumeNextMorning(services);
+    expect(await screen.findByRole('radio', { name: /^Friday 8 January/ })).toBeChecked();
+  });
 });
