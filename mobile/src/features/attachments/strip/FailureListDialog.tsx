@@ -22,7 +22,8 @@ export function FailureListDialog({ messages, onClosed }: FailureListDialogProps
       title={t('attachments.import.failuresTitle')}
       footer={<Button label={t('common.ok')} onPress={() => sheet.close()} />}
     >
-      <View style={styles.list}>
+      {/* Focusable, so that a hardware keyboard can scroll the list. */}
+      <View tabIndex={0} style={styles.list}>
         {messages.map((message, index) => (
           <Text key={index} color="secondary">
             {message}
