@@ -106,7 +106,8 @@ test('Restore while recording', async ({ app, audio, backups, page, capture }) =
   await app.launchSample('Work', 'Vendor call');
   await audio.startRecordingFromMenu();
   await app.press('Pause recording');
-  while (!(await app.getButton(/^Sync: /).isVisible())) await app.press('Back');
+  const drawerControl = app.getButton('Open menu').or(page.getByRole('link', { name: 'Settings' }));
+  while (!(await drawerControl.isVisible())) await app.press('Back');
   await backups.openScreen('Restore backup');
   await backups.chooseBackup(VERSION_1_ZIP);
   await capture('backup-restore-recording', page.getByText('Stop the recording'));

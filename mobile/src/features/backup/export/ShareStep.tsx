@@ -60,6 +60,7 @@ export function ShareStep({ backup, onDone }: ShareStepProps): ReactElement {
       message={t(`backup.export.${phase}.message`)}
       actions={actions}
     >
+      {backup.isPartial && <Banner message={t('backup.export.partial')} />}
       <RowGroup>
         <ValueRow
           icon={FileArchive}
@@ -67,7 +68,6 @@ export function ShareStep({ backup, onDone }: ShareStepProps): ReactElement {
           value={formatFileSize(backup.sizeBytes)}
         />
       </RowGroup>
-      {backup.isPartial && <Banner message={t('backup.export.partial')} />}
       <MissingFilesNotice
         fileNames={backup.missingFileNames}
         explanation={t('backup.export.missingFiles')}
