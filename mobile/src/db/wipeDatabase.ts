@@ -10,8 +10,10 @@ export async function deleteAllRows(
     `SELECT name FROM pragma_table_list
      WHERE schema = 'main' AND type = 'table' AND name NOT LIKE 'sqlite%'`,
   );
-  // The entities come first, because their triggers keep the search tables consistent.
+  // The entities' triggers copy bodies into the outbox and keep the search tables consistent.
+  // So the outbox is emptied before the entities, and the search tables after them.
   const tables = new Set([
+    'outbox',
     ...Object.values(ENTITY_DEFINITIONS).map(({ table }) => table),
     ...allTables.map(({ name }) => name),
   ]);
