@@ -1,4 +1,5 @@
 import { createSyncedNotebook, listOutboxPayloads } from '../../../test/account';
+import { nodeHashing } from '../../../test/fakes/hashing';
 import { ApiError, type ApiErrorCode } from '../../api/ApiError';
 import type { Mutation, PushRequest, PushResponse } from '../../api/generated/schema';
 import type { Database } from '../../db/database';
@@ -114,4 +115,27 @@ test('a rejection blocks the entries of its row in the next batch', async () => 
   const { database, pageId } = await prepareNewPage(BATCH_FILLING_TEXT);
   await savePageContent(database, pageId, { title: 'Title' });
   expect(await collectBatches(database, 'rejected')).toHaveLength(1);
+});
+
+test('the attempt after a failed request also sends the batch that was prepared', async () => {
+  const { database, pageId } = await prepareNewPage(BATCH_FILLING_TEXT);
+  await savePageContent(database, pageId, { title: 'Title' });
+  const api = { pushMutations: () => Promise.reject(new ApiError('network', 'network')) };
+  await expect(pushOutbox(database, api, createBatchSize())).rejects.toThrow('network');
+  expect(await collectBatches(database)).toMatchObject([[{ op: 'create' }], [{ op: 'update' }]]);
+});
+
+test('an edit during a request is based on the body in the prepared batch', async () => {
+  const { database, pageId } = await prepareNewPage(BATCH_FILLING_TEXT);
+  await savePageContent(database, pageId, { bodyJson: 'two', plainText: 'two' });
+  async function pushMutations({ mutations }: PushRequest): Promise<PushResponse> {
+    // The next batch is prepared after this query and before the edit.
+    await database.query('SELECT 1');
+    await savePageContent(database, pageId, { bodyJson: 'three', plainText: 'three' });
+    return { results: mutations.map(({ mutationId }) => ({ mutationId, status: 'accepted' })) };
+  }
+  await pushOutbox(database, { pushMutations }, createBatchSize());
+  expect(await listOutboxPayloads(database)).toMatchObject([
+    { bodyJson: 'three', baseBodyHash: await nodeHashing.computeSha256('two') },
+  ]);
 });
