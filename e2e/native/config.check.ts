@@ -46,3 +46,10 @@ void test('Android removes the photo permission that expo-screen-capture adds', 
 void test('iOS explains why the app uses Face ID', () => {
   assert.equal(infoPlist.NSFaceIDUsageDescription, 'Daybinder uses Face ID to unlock your notes.');
 });
+
+void test("Android disables Sentry's ANR reports", () => {
+  const item = androidManifest.application[0]?.['meta-data'].find(
+    ({ $ }) => $['android:name'] === 'io.sentry.anr.enable',
+  );
+  assert.equal(item?.$['android:value'], 'false');
+});

@@ -8,9 +8,15 @@ interface Activity {
   'intent-filter'?: { action: ManifestElement[]; data?: ManifestElement[] }[];
 }
 
+interface Application extends ManifestElement {
+  activity: Activity[];
+  service?: ManifestElement[];
+  'meta-data': ManifestElement[];
+}
+
 interface AndroidManifest {
   'uses-permission': ManifestElement[];
-  application: (ManifestElement & { activity: Activity[]; service?: ManifestElement[] })[];
+  application: Application[];
 }
 
 interface IntrospectedConfig {
