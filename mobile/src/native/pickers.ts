@@ -11,10 +11,7 @@ import type { SourceFile } from '../device/files';
 import type { Pickers } from '../device/pickers';
 import { hasErrorCode } from './hasErrorCode';
 
-const PERMISSION_ERROR_CODES = [
-  'ERR_USER_REJECTED_PERMISSIONS',
-  'ERR_MISSING_PHOTO_LIBRARY_PERMISSION',
-];
+const PERMISSION_ERROR_CODES = ['ERR_USER_REJECTED_PERMISSIONS'];
 
 function toSourceFiles({ assets }: ImagePickerResult): SourceFile[] {
   return (assets ?? []).map(({ uri, fileName, mimeType }) => ({

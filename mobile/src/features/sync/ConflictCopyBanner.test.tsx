@@ -58,5 +58,5 @@ test('a copy that arrives during typing shows the banner', async () => {
   await addCopy();
   // The autosave invalidates the page queries, as the commit of a pull does.
   await emitEditorEvent({ type: 'titleChanged', title: 'Edited' });
-  expect(await screen.findByText(MESSAGE, {}, { timeout: 5000 })).toBeOnTheScreen();
+  expect(await screen.findByText(MESSAGE)).toBeOnTheScreen();
 });
