@@ -152,3 +152,17 @@ test('Move deselects a Tab that the other device deletes', async ({ phone, table
   await phone.app.pressInSheet('Move to Trash');
   await expect(tablet.page.getByRole('radio', { name: 'Work' })).toBeChecked();
 });
+
+test('two panes show one message when another device deletes their Tab', async ({
+  phone,
+  tablet,
+}) => {
+  await tablet.page.setViewportSize({ width: 1194, height: 834 });
+  await tablet.app.openCard('one');
+  await phone.app.press('Back');
+  await phone.app.press('Options for Work');
+  await phone.app.pressInSheet('Delete Tab');
+  await phone.app.pressInSheet('Move to Trash');
+  await expect(tablet.app.getHeading('This page was deleted')).toBeVisible();
+  await expect(tablet.app.getButton('Open Trash')).toHaveCount(1);
+});

@@ -14,7 +14,7 @@ import { SearchButton } from '../search/SearchButton';
 import { updateSettings } from '../settings/settingsRepository';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { TimelineView } from '../timeline/TimelineView';
-import { DeletedItemState } from '../trash/DeletedItemState';
+import { DeletedTabState } from './DeletedTabState';
 
 type ListPaneProps = Omit<PageListProps, 'tabs' | 'tab' | 'headerTrailing'>;
 
@@ -40,7 +40,7 @@ export function ListPane(props: ListPaneProps): ReactElement {
     return (
       <FallbackScreen>
         {tabs ? (
-          <DeletedItemState title={t('pages.tabDeleted')} />
+          <DeletedTabState openPageId={props.openPageId} />
         ) : (
           <QueryFallback query={tabsQuery} />
         )}
