@@ -196,3 +196,12 @@ test('discarding a damaged draft opens the canvas', async ({ app, sketch }) => {
   await app.press('Discard unsaved changes');
   await expect(sketch.canvas).toBeVisible();
 });
+
+test('Annotate is not offered for a photo that has no file', async ({ app, attachments }) => {
+  await app.launch({ sample: 'attachments' });
+  await app.openCard('Work');
+  await app.openCard('Vendor call');
+  await attachments.openTileMenu('Warehouse.jpg, not on this device');
+  await expect(app.getButton('Rename')).toBeVisible();
+  await expect(app.getButton('Annotate')).toBeHidden();
+});
