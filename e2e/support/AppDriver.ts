@@ -3,7 +3,7 @@ import type { PreviewControls } from '../../dev/standIns/previewControls';
 import { breakpoint } from '../../mobile/src/theme/tokens';
 
 /** Friday 8 January 2027, 09:41 in London. The clock runs on from here. */
-export const START_TIME = '2027-01-08T09:41:00Z';
+const START_TIME = '2027-01-08T09:41:00Z';
 
 interface LaunchOptions {
   /** The sample notebook to load. Without it the app starts as a fresh install. */

@@ -9,6 +9,7 @@ import Image from 'lucide-react-native/icons/image';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { i18n } from '../../i18n/i18n';
 import type { AccentName } from '../../theme/palette';
+import { formatFileSize } from './formatFileSize';
 
 interface FileType {
   name:
@@ -46,15 +47,6 @@ const OTHER_FILE_TYPE: FileType = { name: 'other', icon: File, accentName: 'slat
 
 export function getFileType(mime: string): FileType {
   return FILE_TYPES.find(([pattern]) => pattern.test(mime))?.[1] ?? OTHER_FILE_TYPE;
-}
-
-export function formatFileSize(sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1024);
-  if (kilobytes < 1000) return i18n.t('attachments.size.kilobytes', { size: kilobytes });
-  const megabytes = kilobytes / 1024;
-  return megabytes < 1000
-    ? i18n.t('attachments.size.megabytes', { size: Number(megabytes.toFixed(1)) })
-    : i18n.t('attachments.size.gigabytes', { size: Number((megabytes / 1024).toFixed(1)) });
 }
 
 /** For example "PDF · 840 KB". */

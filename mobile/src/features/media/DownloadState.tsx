@@ -13,7 +13,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../startup/runtime';
 import type { Attachment } from '../attachments/attachmentsRepository';
-import { formatFileSize } from '../attachments/fileType';
+import { formatFileSize } from '../attachments/formatFileSize';
 import type { DownloadFailure } from './downloader';
 import { useDownload } from './useDownload';
 import { useTransferFraction } from './useTransferFraction';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingFileIcon } from '../../media/MissingFileIcon';
 import { UploadBadge } from '../../media/UploadBadge';
-import { formatFileSize } from '../fileType';
+import { formatFileSize } from '../formatFileSize';
 import { FileTypeIcon } from '../FileTypeIcon';
 import { LabelledTile } from './LabelledTile';
 import type { TileProps } from './tileProps';

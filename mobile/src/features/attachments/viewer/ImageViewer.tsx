@@ -11,7 +11,7 @@ import { getTheme, ThemeContext } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { MissingFileState } from '../../media/MissingFileState';
 import type { Attachment } from '../attachmentsRepository';
-import { formatFileSize } from '../fileType';
+import { formatFileSize } from '../formatFileSize';
 import { useFileUri } from '../useFileUri';
 import { GalleryImage } from './GalleryImage';
 import { StateScrollView } from './StateScrollView';

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../../i18n/i18n';
-import { formatFileSize } from '../../attachments/fileType';
+import { formatFileSize } from '../../attachments/formatFileSize';
 import type { BackupFailure } from '../BackupError';
 import { BackupLayout } from './BackupLayout';
 import { ExplanationCard } from './ExplanationCard';

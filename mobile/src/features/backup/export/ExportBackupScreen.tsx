@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import type { ScreenProps } from '../../../navigation/routes';
-import { formatFileSize } from '../../attachments/fileType';
+import { formatFileSize } from '../../attachments/formatFileSize';
 import { useGetFileSummaryQuery } from '../../media/mediaApi';
 import { useCountContentsQuery } from '../backupApi';
 import { BackupLayout } from '../components/BackupLayout';

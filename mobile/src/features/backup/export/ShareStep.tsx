@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/RowGroup';
 import { ValueRow } from '../../../components/ValueRow';
 import { useRuntime } from '../../../startup/runtime';
-import { formatFileSize } from '../../attachments/fileType';
+import { formatFileSize } from '../../attachments/formatFileSize';
 import { useUpdateSettingsMutation } from '../../settings/settingsApi';
 import { BackupLayout } from '../components/BackupLayout';
 import { MissingFilesNotice } from '../components/MissingFilesNotice';
