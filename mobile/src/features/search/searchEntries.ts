@@ -56,7 +56,7 @@ export async function updateSearchEntries(
   ids: string[],
 ): Promise<void> {
   const sourceQuery = SOURCE_QUERIES[entity];
-  if (!sourceQuery) return;
+  if (!sourceQuery || ids.length === 0) return;
   // SQLite needs the WHERE clause to parse an upsert from a SELECT.
   await transaction.query(
     `WITH changedRows (entity, id, tabId, date) AS (${sourceQuery}),
