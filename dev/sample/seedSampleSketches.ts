@@ -8,9 +8,9 @@ import {
 import { writeDraft } from '@daybinder/mobile/src/features/sketch/draftsRepository';
 import { getImageFrame } from '@daybinder/mobile/src/features/sketch/items';
 import {
+  countStrokesBytes,
   DOCUMENT_SIZE,
   serializeSketchDoc,
-  serializeStrokes,
   type Point,
   type SketchImage,
   type SketchLabel,
@@ -94,7 +94,7 @@ const DAMAGED_DRAFT = { strokesJson: '[', imagesJson: '[]', labelsJson: '[]', ph
 function fillToSizeLimit(strokes: Stroke[]): Stroke[] {
   const point: Point = [150.5, 1336.5];
   const dot = buildStroke(black, () => point);
-  const freeBytes = MAX_STROKES_BYTES - serializeStrokes([...strokes, dot]).length;
+  const freeBytes = MAX_STROKES_BYTES - countStrokesBytes([...strokes, dot]);
   const pointCount = POINT_COUNT + Math.floor(freeBytes / `${JSON.stringify(point)},`.length);
   return [...strokes, { ...dot, points: new Array<Point>(pointCount).fill(point) }];
 }

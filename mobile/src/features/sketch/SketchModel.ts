@@ -1,6 +1,6 @@
 import { MAX_STROKES_BYTES } from '../../db/limits';
 import { createObservable, type Observable } from '../../lib/observable';
-import { serializeStrokes, type Point, type SketchDoc, type Stroke } from './sketchDoc';
+import { countStrokesBytes, type Point, type SketchDoc, type Stroke } from './sketchDoc';
 import { eraseStrokes } from './strokeGeometry';
 
 const MAX_UNDO_STEPS = 500;
@@ -86,7 +86,7 @@ export class SketchModel {
   endGesture(): 'applied' | 'tooLarge' {
     const stroke = this.currentStroke.get();
     const strokes = stroke ? [...this.getDoc().strokes, stroke] : this.remainingStrokes.get();
-    const isTooLarge = strokes !== null && serializeStrokes(strokes).length > MAX_STROKES_BYTES;
+    const isTooLarge = strokes !== null && countStrokesBytes(strokes) > MAX_STROKES_BYTES;
     if (strokes && !isTooLarge) this.applyEdit((doc) => ({ ...doc, strokes }));
     this.currentStroke.set(null);
     this.eraser.set(null);

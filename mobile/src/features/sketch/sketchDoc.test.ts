@@ -1,5 +1,11 @@
 import { buildStroke } from '../../../test/sketch';
-import { parseSketchDoc, remapImageIds, serializeSketchDoc, type SketchDoc } from './sketchDoc';
+import {
+  countStrokesBytes,
+  parseSketchDoc,
+  remapImageIds,
+  serializeSketchDoc,
+  type SketchDoc,
+} from './sketchDoc';
 
 const image = { attachmentId: 'old', x: 1, y: 2, scale: 0.5, aspectRatio: 1.5 };
 const doc: SketchDoc = {
@@ -10,6 +16,13 @@ const doc: SketchDoc = {
 
 test('a serialized document parses to the same document', () => {
   expect(parseSketchDoc(serializeSketchDoc(doc))).toEqual(doc);
+});
+
+test.each([0, 1, 3])('the byte count of %i strokes is the size of their JSON', (strokeCount) => {
+  const strokes = Array.from({ length: strokeCount }, () => buildStroke());
+  expect(serializeSketchDoc({ ...doc, strokes }).strokesJson).toHaveLength(
+    countStrokesBytes(strokes),
+  );
 });
 
 test.each([

@@ -88,8 +88,16 @@ export function parseSketchDoc(columns: SketchDocColumns): SketchDoc | null {
 
 const serializeStroke = weakMapMemoize((stroke: Stroke): string => JSON.stringify(stroke));
 
-/** The result is ASCII, so its length is its size in bytes. */
-export function serializeStrokes(strokes: Stroke[]): string {
+/** Returns the size of `serializeStrokes(strokes)`, which is ASCII, without building it. */
+export function countStrokesBytes(strokes: Stroke[]): number {
+  const punctuationBytes = '[]'.length + Math.max(strokes.length - 1, 0);
+  return strokes.reduce(
+    (total, stroke) => total + serializeStroke(stroke).length,
+    punctuationBytes,
+  );
+}
+
+function serializeStrokes(strokes: Stroke[]): string {
   return `[${strokes.map((stroke) => serializeStroke(stroke)).join(',')}]`;
 }
 
