@@ -105,7 +105,7 @@ async function purgeItem({ database, editor, history }: Actor, item: RowReferenc
 
 function changeConnection({ link, random }: Actor) {
   link.isOffline = !link.isOffline && random.drawFraction() < 0.4;
-  link.pullLimit = random.drawItem([2, 500, 500]);
+  link.batchLimit = random.drawItem([2, 500, 500]);
 }
 
 function skewClock({ clock, random }: Actor) {
