@@ -15,6 +15,8 @@ export const imageProcessor: ImageProcessor = {
     const bitmap = await createImageBitmap(await readBlob(sourceUri));
     const { width, height } = limitImageSize(bitmap, maxEdgePx);
     const context = createCanvasContext(width, height);
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
     return URL.createObjectURL(await context.canvas.convertToBlob({ type: 'image/jpeg', quality }));

@@ -37,6 +37,15 @@ test('a stored photo has no EXIF data', async ({ app, attachments, page }) => {
   expect((await attachments.receiveFile('Share')).bytes.includes('Exif')).toBe(false);
 });
 
+test('a transparent picture is stored on white', async ({ app, attachments, sketch }) => {
+  await app.launchSample('Work', 'Vendor call');
+  await attachments.pickFiles([await sketch.buildPhoto('transparent')]);
+  await app.press('Board.jpg');
+  const { bytes } = await attachments.receiveFile('Share');
+  const frame = { x: 0, y: 0, width: 100, height: 100 };
+  expect(await sketch.measureCoverage(bytes, frame, '#ffffff')).toBe(1);
+});
+
 test('a file of 100 MB is stored byte for byte', async ({ app, attachments }, testInfo) => {
   const bytes = randomBytes(MAX_ATTACHMENT_BYTES);
   await writeFile(testInfo.outputPath('Archive.zip'), bytes);

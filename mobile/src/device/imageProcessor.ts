@@ -6,7 +6,7 @@ export interface JpegOptions {
 }
 
 export interface ImageProcessor {
-  /** Writes an upright JPEG without metadata to a temporary file, and returns its URI. */
+  /** Writes a temporary, upright JPEG without metadata, on white, and returns its URI. */
   encodeJpeg: (sourceUri: string, options: JpegOptions) => Promise<string>;
   /** Rejects if the file cannot be decoded. */
   getImageSize: (uri: string) => Promise<ImageSize>;

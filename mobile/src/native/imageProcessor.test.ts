@@ -1,4 +1,4 @@
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { imageProcessor } from './imageProcessor';
 
 const mockContext = {
@@ -9,6 +9,11 @@ const mockContext = {
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
   SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const mockSaveJpegOnWhite = jest.fn(() => Promise.resolve('file:///cache/opaque.jpg'));
+jest.mock('expo', () => ({
+  requireNativeModule: () => ({ saveJpegOnWhite: mockSaveJpegOnWhite }),
 }));
 
 const saveAsync = jest.fn(() => Promise.resolve({ uri: 'file:///cache/out.jpg' }));
@@ -24,8 +29,22 @@ test('limits the long edge of a portrait image', async () => {
 });
 
 test('re-encodes a small image at its own size', async () => {
-  expect(await encodeImage(640, 480)).toBe('file:///cache/out.jpg');
+  await encodeImage(640, 480);
   expect(mockContext.resize).toHaveBeenLastCalledWith({ width: 640, height: 480 });
+});
+
+test('Android saves the JPEG on white', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  expect(await encodeImage(640, 480)).toBe('file:///cache/opaque.jpg');
+  expect(mockSaveJpegOnWhite).toHaveBeenLastCalledWith(
+    expect.objectContaining({ width: 640 }),
+    0.8,
+  );
+});
+
+test('iOS saves the JPEG through the library', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  expect(await encodeImage(640, 480)).toBe('file:///cache/out.jpg');
   expect(saveAsync).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.8 });
 });
 
