@@ -23,6 +23,7 @@ const SCREENSHOT_DEVICES = {
 
 export default defineConfig<ScreenshotOptions>({
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -129,5 +129,5 @@ test('a pull that erases a page with unsaved text', async ({
   const toast = page.getByText('Your text will be in the Recovered Tab.');
   await toast.waitFor();
   await page.clock.runFor(1000);
-  await capture('sync-page-erased', toast);
+  await capture('sync-page-erased', toast, { isClockPaused: true });
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingFileIcon } from '../../media/MissingFileIcon';
 import { UploadBadge } from '../../media/UploadBadge';
-import { formatFileSize } from '../formatFileSize';
 import { FileTypeIcon } from '../FileTypeIcon';
+import { formatFileSize } from '../formatFileSize';
 import { LabelledTile } from './LabelledTile';
 import type { TileProps } from './tileProps';
 
