@@ -100,6 +100,15 @@ test.describe('at 320 wide', () => {
     expect(box?.width).toBeGreaterThanOrEqual(44);
   });
 
+  test('the header abbreviates the month', async ({ app }) => {
+    await expect(app.getButton(/choose a date/)).toHaveText('Jan 2027');
+  });
+
+  test('the calendar abbreviates the month', async ({ app }) => {
+    await app.press(/choose a date/);
+    await expect(app.getButton(/choose a month and year/)).toHaveText('Jan 2027');
+  });
+
   test('Previous day moves one day', async ({ app }) => {
     await app.press('Previous day');
     await expect(app.getHeading('Thursday 7 Jan')).toBeVisible();

@@ -11,6 +11,7 @@ import { SwipeArea } from '../../components/SwipeArea';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { size, spacing } from '../../theme/tokens';
+import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { useCalendar } from './CalendarContext';
 import type { PageCountsByDate } from './DayCell';
 import { DayGrid } from './DayGrid';
@@ -38,8 +39,10 @@ export function CalendarPicker({
 }: CalendarPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useCalendar();
+  const isCompact = useIsCompactWindow();
   const [isYearView, setIsYearView] = useState(false);
   const monthName = formatDate(month, 'monthYear');
+  const monthTitle = isCompact ? formatDate(month, 'monthYearShort') : monthName;
   const year = getYear(month);
 
   function moveVisibleRange(step: 1 | -1): void {
@@ -64,7 +67,7 @@ export function CalendarPicker({
           style={styles.titleButton}
         >
           <Text variant="title" style={styles.title}>
-            {isYearView ? year : monthName}
+            {isYearView ? year : monthTitle}
           </Text>
           <Icon icon={isYearView ? ChevronUp : ChevronDown} />
         </Touchable>

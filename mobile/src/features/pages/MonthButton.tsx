@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { size, spacing } from '../../theme/tokens';
+import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { useCalendar } from '../calendar/CalendarContext';
 import type { LocalDate } from '../calendar/localDate';
 import type { Tab } from '../tabs/tabsRepository';
@@ -22,7 +23,9 @@ interface MonthButtonProps {
 export function MonthButton(props: MonthButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const month = useCalendar().formatDate(props.selectedDate, 'monthYear');
+  const { formatDate } = useCalendar();
+  const isCompact = useIsCompactWindow();
+  const month = formatDate(props.selectedDate, 'monthYear');
   return (
     <>
       <Touchable
@@ -31,7 +34,7 @@ export function MonthButton(props: MonthButtonProps): ReactElement {
         style={styles.button}
       >
         <Text variant="barTitle" numberOfLines={1} style={styles.label}>
-          {month}
+          {isCompact ? formatDate(props.selectedDate, 'monthYearShort') : month}
         </Text>
         <Icon icon={ChevronDown} />
       </Touchable>
