@@ -94,6 +94,14 @@ test('A damaged picture', async ({ app, attachments, capture, editor }) => {
   await capture('viewer-photo-damaged', app.getHeading('Couldn’t show this picture'));
 });
 
+test('An attachment that is loading', async ({ app, capture, page }) => {
+  await app.launchSample('Work', 'Quarterly planning');
+  await app.getButton('Forecast.pdf').waitFor();
+  await app.setControls({ blockedSql: LIST_SQL });
+  await app.press('Forecast.pdf');
+  await capture('viewer-loading', page.getByRole('progressbar', { name: 'Loading' }));
+});
+
 test('Attachments that do not load', async ({ app, capture, editor, page }) => {
   await app.launchSample('Work');
   await app.setControls({ failingSql: LIST_SQL });

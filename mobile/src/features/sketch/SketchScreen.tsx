@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { MediaSkeleton } from '../../components/MediaSkeleton';
 import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { TabAccent } from '../../theme/TabAccent';
@@ -14,7 +15,6 @@ import { useFindDownloadablePhotoQuery } from '../media/mediaApi';
 import { useFindPageSummaryQuery } from '../pages/pagesApi';
 import { useListTabsQuery } from '../tabs/tabsApi';
 import { DeletedItemState } from '../trash/DeletedItemState';
-import { CanvasSkeleton } from './CanvasSkeleton';
 import { SketchEditor } from './editor/SketchEditor';
 import { useDiscardSketchDraftMutation } from './sketchApi';
 import { useSketchLoad } from './useSketchLoad';
@@ -66,7 +66,7 @@ export function SketchScreen({ route, navigation }: ScreenProps<'Sketch'>): Reac
       case 'failed':
         return <ErrorState onRetry={reloadSketch} />;
       default:
-        return <CanvasSkeleton />;
+        return <MediaSkeleton />;
     }
   }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../../components/ErrorState';
+import { MediaSkeleton } from '../../../components/MediaSkeleton';
 import { FallbackScreen } from '../../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { DeletedItemState } from '../../trash/DeletedItemState';
@@ -23,8 +24,13 @@ export function AttachmentScreen({ route }: ScreenProps<'Attachment'>): ReactEle
   const [visibleId, setVisibleId] = useState(route.params.attachmentId);
   const attachment = attachments?.find(({ id }) => id === visibleId);
 
-  if (!attachments)
-    return <FallbackScreen>{isError && <ErrorState onRetry={refetch} />}</FallbackScreen>;
+  if (!attachments) {
+    return (
+      <FallbackScreen>
+        {isError ? <ErrorState onRetry={refetch} /> : <MediaSkeleton />}
+      </FallbackScreen>
+    );
+  }
   if (!attachment) {
     return (
       <FallbackScreen>
