@@ -34,31 +34,33 @@ export function TaskDetails({
   const { t } = useTranslation();
   const calendar = useCalendar();
   const dueColor = isOverdue ? 'danger' : 'secondary';
+  const showsTabName = tabName !== undefined;
+  const showsOverdueLabel = isOverdue && !isOverdueImplied;
   const separator = (
-    <Text variant="caption" color="secondary">
+    <Text variant="caption" color="secondary" style={styles.separator}>
       ·
     </Text>
   );
   return (
     <View style={styles.details}>
-      {tabName !== undefined && (
+      {showsTabName && (
         <View style={styles.detail}>
           <Text variant="caption" color="accent" numberOfLines={1} style={styles.text}>
             {tabName}
           </Text>
-          {hasDue(task) && separator}
         </View>
       )}
-      {isOverdue && !isOverdueImplied && (
+      {showsOverdueLabel && (
         <View style={styles.detail}>
+          {showsTabName && separator}
           <Text variant="caption" color="danger">
             {t('tasks.sections.overdue')}
           </Text>
-          {separator}
         </View>
       )}
       {hasDue(task) && (
         <View style={styles.detail}>
+          {(showsTabName || showsOverdueLabel) && separator}
           <Text variant="caption" color={dueColor} style={styles.text}>
             {describeDue(task, calendar, impliedDate)}
           </Text>
@@ -74,7 +76,15 @@ export function TaskDetails({
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, overflow: 'hidden' },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Positioned in the column gap, so `details` clips it when its detail wraps to a new line.
+  separator: {
+    position: 'absolute',
+    top: 0,
+    left: -spacing.md,
+    width: spacing.md,
+    textAlign: 'center',
+  },
   text: { flexShrink: 1 },
 });
