@@ -37,7 +37,9 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor }]}>
-      <Icon icon={icon} color={color} />
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} />
+      </View>
       <View style={messageLayout.row}>
         <Text role="alert" variant="chip" color={color} style={messageLayout.text}>
           {message}
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
   },
+  icon: { alignSelf: 'flex-start', paddingTop: spacing.md },
   action: {
     flexShrink: 1,
     minWidth: size.touchTarget,
