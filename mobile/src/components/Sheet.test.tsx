@@ -9,14 +9,14 @@ import { FormScrollView } from './FormScrollView';
 import { Sheet } from './Sheet';
 
 /** Returns the sheet's scroll view. */
-function renderSheet({ keyboardHeight = 0, sideInset = 0 }) {
+function renderSheet({ keyboardHeight = 0, sideInset = 0, isDialog = false }) {
   jest.useFakeTimers();
   jest.mocked(useKeyboardState).mockReturnValue(keyboardHeight);
   const sheet = { phase: 'open', close: jest.fn(), handleModalDismiss: jest.fn() } as const;
   render(
     <I18nextProvider i18n={i18n}>
       <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: sideInset, right: sideInset }}>
-        <Sheet sheet={sheet} title="Rename" footer={<Text>Save</Text>} />
+        <Sheet isDialog={isDialog} sheet={sheet} title="Rename" footer={<Text>Save</Text>} />
       </SafeAreaInsetsContext>
     </I18nextProvider>,
   );
@@ -31,6 +31,11 @@ test('the footer is fixed above a keyboard in portrait', () => {
 test('the footer scrolls with the content above a keyboard in landscape', () => {
   setWindowSize(844, 390);
   expect(within(renderSheet({ keyboardHeight: 209 })).getByText('Save')).toBeOnTheScreen();
+});
+
+test('the buttons of a dialog scroll with its text', () => {
+  setWindowSize(390, 844);
+  expect(within(renderSheet({ isDialog: true })).getByText('Save')).toBeOnTheScreen();
 });
 
 test('a bottom sheet stays clear of a navigation bar at the side', () => {

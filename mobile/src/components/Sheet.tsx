@@ -27,7 +27,7 @@ interface SheetProps extends PropsWithChildren {
   isDialog?: boolean;
   /** Keeps the height constant while the content changes, as search results do. */
   isFullHeight?: boolean;
-  /** Stays visible while the content scrolls. */
+  /** Stays visible while the content scrolls, except in a dialog. */
   footer?: ReactNode;
   /** Focus inputs here: Android opens no keyboard for `autoFocus` inside a modal. */
   onShow?: () => void;
@@ -66,6 +66,8 @@ export function Sheet({
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const isCompact = windowHeight - keyboardHeight < MIN_HEIGHT_ABOVE_KEYBOARD;
+  // A dialog's buttons follow its text, so that nobody confirms with a warning out of view.
+  const isFooterFixed = !isCompact && !isDialog;
 
   return (
     <Modal
@@ -114,11 +116,13 @@ export function Sheet({
               </GestureDetector>
               <FormScrollView contentContainerStyle={styles.content}>
                 {children}
-                {footer !== undefined && isCompact && (
-                  <View style={styles.compactFooter}>{footer}</View>
+                {footer !== undefined && !isFooterFixed && (
+                  <View style={isCompact ? styles.compactFooter : styles.dialogFooter}>
+                    {footer}
+                  </View>
                 )}
               </FormScrollView>
-              {footer !== undefined && !isCompact && <View style={styles.footer}>{footer}</View>}
+              {footer !== undefined && isFooterFixed && <View style={styles.footer}>{footer}</View>}
             </Animated.View>
           </KeyboardAvoidingView>
         </GestureHandlerRootView>
@@ -156,5 +160,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   title: { marginTop: spacing.lg, marginBottom: spacing.xs },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  dialogFooter: { gap: spacing.sm, paddingTop: spacing.xl },
   compactFooter: { gap: spacing.sm, paddingTop: spacing.sm },
 }));
