@@ -27,6 +27,13 @@ export const test = baseTest.extend<Fixtures>({
     await use(context);
     await context.close();
   },
+  // A profile starts with a blank tab.
+  page: async ({ context }, use) => {
+    const [blankPage] = context.pages();
+    const page = await context.newPage();
+    await blankPage?.close();
+    await use(page);
+  },
   app: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
