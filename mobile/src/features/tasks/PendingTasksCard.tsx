@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { useCurrentMinute } from '../calendar/useCurrentMinute';
+import { useIsFirstSync } from '../sync/useIsFirstSync';
 import { useCountOpenTasksQuery, useCountOverdueTasksQuery } from './tasksApi';
 
 /** The link from Tabs home to Tasks, with the pending and overdue counts. */
@@ -19,7 +20,8 @@ export function PendingTasksCard(): ReactElement | null {
   const navigation = useStackNavigation();
   const { data: counts } = useCountOpenTasksQuery();
   const { data: overdueCount = 0 } = useCountOverdueTasksQuery(useCurrentMinute().toISOString());
-  if (!counts) return null;
+  const isFirstSync = useIsFirstSync();
+  if (!counts || (counts.total === 0 && isFirstSync)) return null;
   return (
     <>
       <SectionLabel>{t('tasks.title')}</SectionLabel>
