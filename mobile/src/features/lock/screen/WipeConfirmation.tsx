@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { useRuntime } from '../../../startup/runtime';
 import { RecordingWipeWarning } from '../../audio/RecordingWipeWarning';
 import { useHasPendingRecording } from '../../audio/useRecordingSession';
-import { useAccountState } from '../../auth/useAccountState';
 import { useListLossesQuery } from '../lockApi';
 import { LockLayout } from './LockLayout';
 import { LossList } from './LossList';
@@ -15,7 +14,9 @@ import { LossList } from './LossList';
 export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
   const { account, toasts } = useRuntime();
-  const mode = useAccountState().status === 'offlineOnly' ? 'offlineOnly' : 'account';
+  // The wipe signs out before this screen closes, and its wording must not change meanwhile.
+  const [initialAccountStatus] = useState(account.state.get().status);
+  const mode = initialAccountStatus === 'offlineOnly' ? 'offlineOnly' : 'account';
   const { data: losses, isError, refetch } = useListLossesQuery();
   const hasPendingRecording = useHasPendingRecording();
   const [status, setStatus] = useState<'idle' | 'wiping' | 'failed'>('idle');
