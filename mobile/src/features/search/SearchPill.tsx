@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { createStylesHook } from '../../theme/theme';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
 import { getPillStyle } from './pillStyle';
 
@@ -23,7 +23,12 @@ export function SearchPill(): ReactElement {
       style={styles.pill}
     >
       <Icon icon={Search} color="secondary" />
-      <Text color="secondary" numberOfLines={1} style={styles.label}>
+      <Text
+        color="secondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {t(isCompact ? 'search.title' : 'search.label')}
       </Text>
     </Touchable>
