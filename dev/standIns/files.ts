@@ -60,6 +60,7 @@ export const files: Files = {
   listFiles: (directoryPath) =>
     Promise.resolve([...urisByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`))),
   async copyFile(sourceUri, destinationPath) {
+    if (window.preview.isFileUnreadable) throw new Error(`cannot read ${sourceUri}`);
     const source = await readBlob(sourceUri);
     if (window.preview.isFileCopyBlocked) {
       await writeBlob(destinationPath, new Blob());

@@ -9,6 +9,10 @@ export interface PreviewControls {
   freeBytes?: number;
   /** File copies never finish. */
   isFileCopyBlocked?: boolean;
+  /** File copies fail, as they do for a cloud file that cannot be downloaded. */
+  isFileUnreadable?: boolean;
+  /** Every zip entry is listed as encrypted. */
+  isZipEncrypted?: boolean;
   /** Rendering a PDF waits while this is true. */
   isPdfRenderBlocked?: boolean;
   /** Rendering a sketch's image fails. */

@@ -80,7 +80,13 @@ test('Restore refusals', async ({ app, backups, page, capture }) => {
     await backups.chooseBackup(zip);
     await capture(`backup-restore-${name}`, page.getByText(expectedText));
   }
-  await app.setControls({ freeBytes: 1000 });
+  await app.setControls({ isZipEncrypted: true });
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await capture('backup-restore-encrypted', page.getByText('has a password'));
+  await app.setControls({ isFileUnreadable: true });
+  await backups.chooseBackup(VERSION_1_ZIP);
+  await capture('backup-restore-unreadable', page.getByText('couldn’t be opened'));
+  await app.setControls({ isFileUnreadable: false, freeBytes: 1000 });
   await backups.chooseBackup(VERSION_1_ZIP);
   await capture('backup-restore-no-storage', page.getByText('Free up at least'));
   await app.setControls({ freeBytes: 1e10, isFileCopyBlocked: true });

@@ -4,6 +4,7 @@ import { AppDriver } from '../support/AppDriver';
 import { launchWithRemoteFiles } from '../support/mediaSteps';
 import { test as screenshotTest } from '../support/screenshotFixtures';
 import { test as syncTest, TEST_LOGIN } from '../support/syncFixtures';
+import { buildTextFile } from '../support/testFiles';
 
 const test = mergeTests(screenshotTest, syncTest);
 
@@ -27,6 +28,29 @@ test('uploads', async ({ app, account, capture, context, mockServer, page }) => 
   await page.reload();
   await account.openAccount();
   await capture('media-account-failed', app.getButton('Retry'));
+});
+
+test.describe('a failed upload', () => {
+  test.beforeEach(async ({ app, account }) => {
+    await account.launchSignedIn(TEST_LOGIN.email, { sample: 'default' });
+    await app.openCard('Work');
+    await app.openCard('Vendor call');
+  });
+
+  test('to a full account', async ({ attachments, capture, page }) => {
+    const error = { code: 'quota_exceeded', message: 'media must total at most 10 GB' };
+    await page.route('**/media/*', (route) => route.fulfill({ status: 413, json: { error } }));
+    await attachments.pickFiles([buildTextFile('Notes.txt', 'text')]);
+    await capture('media-upload-account-full', page.getByText('Your account is full'));
+  });
+
+  test('after every retry', async ({ attachments, capture, mockServer, page }) => {
+    mockServer.setFault({ status: 500, pathPrefix: '/media' });
+    await attachments.pickFiles([buildTextFile('Notes.txt', 'text')]);
+    const banner = page.getByText('Your files are safe on this device');
+    while (!(await banner.isVisible())) await page.clock.fastForward(1000);
+    await capture('media-upload-retries-exhausted', banner);
+  });
 });
 
 test('downloads', async ({ app, account, capture, context, mockServer, page }) => {
