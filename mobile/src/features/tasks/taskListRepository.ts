@@ -37,13 +37,13 @@ async function listSummaries(
   parameters: SqlValue[],
 ): Promise<TaskSummary[]> {
   const arraysSql = SUMMARY_COLUMNS.map((column) => `'${column}', json_group_array(${column})`);
-  const [row] = await source.query<{ columnsJson: string }>(
-    `SELECT json_object(${arraysSql.join(', ')}) AS columnsJson
+  const [row] = await source.query<{ tasksJson: string }>(
+    `SELECT json_object(${arraysSql.join(', ')}) AS tasksJson
      FROM (SELECT ${SUMMARY_COLUMNS.join(', ')} FROM liveTasks ${clausesSql})`,
     parameters,
   );
   if (!row) throw new Error('an aggregate query must return one row');
-  const columns = JSON.parse(row.columnsJson) as Record<keyof TaskSummary, SqlValue[]>;
+  const columns = JSON.parse(row.tasksJson) as Record<keyof TaskSummary, SqlValue[]>;
   return columns.id.map((id, index) => ({
     id,
     tabId: columns.tabId[index],
