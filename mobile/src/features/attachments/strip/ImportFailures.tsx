@@ -6,7 +6,7 @@ import { useObservable } from '../../../lib/observable';
 import { useRuntime } from '../../../startup/runtime';
 import { spacing } from '../../../theme/tokens';
 import { describeAttachFailure } from '../describeAttachFailure';
-import { FailureListDialog } from './FailureListDialog';
+import { FailureListSheet } from './FailureListSheet';
 
 /** More messages would cover the page's text, so a dialog lists them. */
 const MAX_INLINE_FAILURE_COUNT = 2;
@@ -45,7 +45,7 @@ export function ImportFailures({ pageId }: { pageId: string }): ReactElement | n
           />
         )}
       </ScrollView>
-      {isListOpen && <FailureListDialog messages={messages} onClosed={dismissFailures} />}
+      {isListOpen && <FailureListSheet messages={messages} onClosed={dismissFailures} />}
     </>
   );
 }

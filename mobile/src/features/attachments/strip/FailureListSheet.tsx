@@ -7,17 +7,16 @@ import { Text } from '../../../components/Text';
 import { useSheet } from '../../../components/useSheet';
 import { spacing } from '../../../theme/tokens';
 
-interface FailureListDialogProps {
+interface FailureListSheetProps {
   messages: string[];
   onClosed: () => void;
 }
 
-export function FailureListDialog({ messages, onClosed }: FailureListDialogProps): ReactElement {
+export function FailureListSheet({ messages, onClosed }: FailureListSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   return (
     <Sheet
-      isDialog
       sheet={sheet}
       title={t('attachments.import.failuresTitle')}
       footer={<Button label={t('common.ok')} onPress={() => sheet.close()} />}
