@@ -44,7 +44,7 @@ async function listSummaries(
   );
   if (!row) throw new Error('an aggregate query must return one row');
   const columns = JSON.parse(row.tasksJson) as Record<keyof TaskSummary, SqlValue[]>;
-  return columns.id.map((id, index) => ({
+  return columns.id.map((id, index): Record<keyof TaskSummary, unknown> => ({
     id,
     tabId: columns.tabId[index],
     title: columns.title[index],
