@@ -72,6 +72,8 @@ test('first download', async ({ page, app, account, mockServer, capture }) => {
   await app.press('Sign in with email');
   await account.signIn(TEST_LOGIN.email);
   await capture('sync-first-download', page.getByText('You can start writing meanwhile.'));
+  await app.openFromDrawer('Tasks');
+  await capture('sync-first-download-tasks', app.getHeading('Tasks'));
 });
 
 test('Conflict copy', async ({ page, app, editor, account, capture }) => {

@@ -21,7 +21,7 @@ export function PendingTasksCard(): ReactElement | null {
   const { data: counts } = useCountOpenTasksQuery();
   const { data: overdueCount = 0 } = useCountOverdueTasksQuery(useCurrentMinute().toISOString());
   const isFirstSync = useIsFirstSync();
-  if (!counts || (counts.total === 0 && isFirstSync)) return null;
+  if (!counts || (counts.total === 0 && isFirstSync !== false)) return null;
   return (
     <>
       <SectionLabel>{t('tasks.title')}</SectionLabel>

@@ -5,6 +5,8 @@ import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderPermissionBanner } from '../reminders/ReminderPermissionBanner';
 import { useSettings } from '../settings/SettingsContext';
+import { FirstSyncCard } from '../sync/FirstSyncCard';
+import { useIsFirstSync } from '../sync/useIsFirstSync';
 import { hasDue } from './dueDate';
 import { ManualTaskList } from './ManualTaskList';
 import { NoPendingTasks } from './NoPendingTasks';
@@ -21,7 +23,10 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
   const { tabs, selectedTab } = useTaskFilter();
   const tabId = selectedTab?.id ?? null;
   const tasksQuery = useListOpenTasksQuery({ tabId, sort: taskSort });
-  const tasks = tasksQuery.currentData;
+  const isFirstSync = useIsFirstSync();
+  const isAwaitingSync = isFirstSync === true && tasksQuery.currentData?.length === 0;
+  const tasks = isAwaitingSync ? undefined : tasksQuery.currentData;
+  const hasAddButton = isAwaitingSync ? tabs.length > 0 : Boolean(tasksQuery.data?.length);
 
   function addTask(): void {
     const tab = selectedTab ?? tabs.find(({ id }) => id === lastTabId) ?? tabs[0];
@@ -35,6 +40,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
     header: (
       <>
         <TaskListHeader caption={caption} title={t('tasks.title')} />
+        {isAwaitingSync && <FirstSyncCard />}
         {tasks?.some(hasDue) && <ReminderPermissionBanner isHiddenWhenDenied />}
       </>
     ),
@@ -52,7 +58,7 @@ export function TasksScreen({ navigation }: ScreenProps<'Tasks'>): ReactElement 
       ) : (
         <TaskSectionList {...listProps} grouping={taskSort === 'due' ? 'date' : 'priority'} />
       )}
-      {Boolean(tasksQuery.data?.length) && (
+      {hasAddButton && (
         <FloatingButton
           label={t('tasks.task')}
           accessibilityLabel={t('tasks.add')}
