@@ -56,7 +56,7 @@ export function WipeConfirmation({ onCancel }: { onCancel: () => void }): ReactE
       footer={buttons}
     >
       {losses && losses.length > 0 && <LossList losses={losses} />}
-      {losses?.length === 0 && !hasPendingRecording && (
+      {losses?.length === 0 && !hasPendingRecording && status !== 'wiping' && (
         <Banner color="accent" icon={CircleCheck} message={t('lock.losses.none')} />
       )}
       <RecordingWipeWarning />
