@@ -41,6 +41,8 @@ export function FormScrollView({
       onLayout={({ nativeEvent }) => {
         viewportHeightRef.current = nativeEvent.layout.height;
       }}
+      // Content that is cut off between two items would otherwise look complete.
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       {...scrollViewProps}
     />
   );

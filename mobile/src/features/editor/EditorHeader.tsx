@@ -8,7 +8,7 @@ import { Dot } from '../../components/Dot';
 import { HeaderBar } from '../../components/HeaderBar';
 import { IconButton } from '../../components/IconButton';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/tokens';
-import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
+import { useIsCompactHeader } from '../../theme/useIsCompactHeader';
 import { RecordButton } from '../audio/RecordButton';
 import { useCalendar } from '../calendar/CalendarContext';
 import type { LocalDate } from '../calendar/localDate';
@@ -42,7 +42,7 @@ export function EditorHeader({
   const isTyping = useIsTyping(bridge);
   const isEditable = useHasDocumentStatus(bridge, 'editable');
   const { formatDate } = useCalendar();
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsCompactHeader();
   const formattedDate = formatDate(date, isCompact ? 'dayMonth' : 'short');
   const location =
     tabName.length > MAX_LEADING_TAB_NAME_LENGTH

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { createStylesHook } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
-import { useIsCompactWindow } from '../../theme/useIsCompactWindow';
+import { useIsCompactHeader } from '../../theme/useIsCompactHeader';
 import { getPillStyle } from './pillStyle';
 
 /** Opens Search. It fills the free width of a header. */
@@ -15,7 +15,7 @@ export function SearchPill(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const isCompact = useIsCompactWindow();
+  const isCompact = useIsCompactHeader();
   return (
     <Touchable
       aria-label={t('search.label')}
