@@ -40,11 +40,16 @@ export function ConfirmDialog({
   return (
     <Sheet isDialog sheet={sheet} title={title} footer={buttons}>
       <View style={styles.content}>
-        <Text color="secondary">{message}</Text>
+        <Text color="secondary" style={styles.message}>
+          {message}
+        </Text>
         {children}
       </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, marginHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  message: { marginHorizontal: spacing.xs },
+});

@@ -37,7 +37,7 @@ export function PhotoAccessDialog({
         label={t('common.openSettings')}
         onPress={() => sheet.close(systemSettings.openAppSettings)}
       />
-      <Button variant="link" label={t('common.cancel')} onPress={() => sheet.close()} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => sheet.close()} />
     </>
   );
   return (

@@ -67,12 +67,14 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
   return (
     <Sheet isDialog sheet={sheet} title={t('auth.signOut.title')} footer={buttons}>
       <View style={styles.content}>
-        <Text color="secondary">
-          {hasUnsyncedChanges
-            ? t('auth.signOut.unsynced', { count: unsyncedCount })
-            : t('auth.signOut.message')}
-        </Text>
-        <SyncStatusLine />
+        <View style={styles.message}>
+          <Text color="secondary">
+            {hasUnsyncedChanges
+              ? t('auth.signOut.unsynced', { count: unsyncedCount })
+              : t('auth.signOut.message')}
+          </Text>
+          <SyncStatusLine />
+        </View>
         <RecordingWipeWarning />
         <DraftWipeWarning />
       </View>
@@ -80,4 +82,7 @@ export function SignOutDialog({ unsyncedCount, onClosed }: SignOutDialogProps): 
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, marginHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  message: { gap: spacing.md, marginHorizontal: spacing.xs },
+});
