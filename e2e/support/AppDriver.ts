@@ -49,9 +49,11 @@ export class AppDriver {
 
   /** Returns the button that shows `title`, such as a Tab's or a page's card. */
   getCard(title: string) {
+    // The recorder bar also shows a page's title, until its recording is saved.
     return this.page
       .getByRole('button')
-      .filter({ has: this.page.getByText(title, { exact: true }) });
+      .filter({ has: this.page.getByText(title, { exact: true }) })
+      .and(this.page.locator(':not([aria-label="Recorder"] *)'));
   }
 
   async press(name: string | RegExp) {
