@@ -1,4 +1,4 @@
-import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { findFocusedRoute, type NavigationState } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import ListTodo from 'lucide-react-native/icons/list-todo';
@@ -19,7 +19,7 @@ import { TabAccent } from '../theme/TabAccent';
 import { spacing } from '../theme/tokens';
 import { DrawerRow } from './DrawerRow';
 import type { DrawerRoutes, StackRoutes } from './routes';
-import { useIsDrawerPermanent } from './useIsDrawerPermanent';
+import { useIsDrawerClosed } from './useIsDrawerClosed';
 
 const SETTINGS_ROUTES: (keyof StackRoutes)[] = [
   'Settings',
@@ -59,8 +59,7 @@ const DrawerContent = memo(function DrawerContent({
 }: DrawerContentProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useCalendar();
-  const isPermanent = useIsDrawerPermanent();
-  const isClosed = useDrawerStatus() === 'closed' && !isPermanent;
+  const isClosed = useIsDrawerClosed();
   const { data: tabs = [] } = useListTabsQuery();
   const { data: taskCounts } = useCountOpenTasksQuery();
 

@@ -7,6 +7,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme/theme';
 import { iconSize, radius, size, spacing } from '../theme/tokens';
+import { useIsDrawerClosed } from './useIsDrawerClosed';
 
 interface DrawerRowProps {
   label: string;
@@ -26,9 +27,12 @@ export function DrawerRow({
 }: DrawerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isDrawerClosed = useIsDrawerClosed();
   return (
     <Touchable
       role="link"
+      // A closed drawer stays mounted, where a hardware keyboard could activate its rows.
+      tabIndex={isDrawerClosed ? -1 : 0}
       accessibilityState={{ selected: isActive }}
       onPress={onPress}
       style={[styles.row, isActive && styles.active]}
