@@ -45,7 +45,8 @@ export function AboutSheet({ topic, onClosed }: AboutSheetProps): ReactElement {
       footer={<Button variant="secondary" label={t('common.done')} onPress={() => sheet.close()} />}
     >
       {FACTS_BY_TOPIC[topic].map(({ name, icon }) => (
-        <View key={name} style={styles.fact}>
+        // Focusable, so that a hardware keyboard can scroll the list.
+        <View key={name} accessible tabIndex={0} style={styles.fact}>
           <IconBadge icon={icon} iconSize="medium" />
           <View style={styles.text}>
             <Text variant="label">{t(`about.facts.${name}.title`)}</Text>

@@ -40,7 +40,12 @@ export function BackupLayout({
     <Screen>
       <HeaderBar leading={<BackButton />} />
       <View style={[styles.column, { paddingBottom: insets.bottom + spacing.md }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {/* Focusable, so that a hardware keyboard can scroll a step that has only text. */}
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <View>
             <EmptyState icon={icon} title={title} message={message} />
           </View>
